@@ -1,0 +1,36 @@
+import { createActivityApi } from './activity';
+import { createAnalyticsApi } from './analytics';
+import { createAuthApi } from './auth';
+import { createHttpClient } from './createHttpClient';
+import { createItemsApi } from './items';
+import { createProjectsApi } from './projects';
+import { createReleasesApi } from './releases';
+import { createSprintsApi } from './sprints';
+import { createWorkspacesApi } from './workspaces';
+
+/**
+ * Creates the client of one server. Every method rejects with an `ApiError`.
+ *
+ * @param {object} options
+ * @param {string} options.baseUrl Server address without a trailing slash.
+ * @param {() => string|null} options.getToken
+ * @param {() => void} [options.onUnauthorized] Called when the server refuses the current token.
+ * @param {import('axios').AxiosAdapter} [options.adapter] Replaces the platform's HTTP transport.
+ */
+export function createApiClient(options) {
+  const { baseUrl, getToken } = options;
+  const http = createHttpClient(options);
+  return {
+    baseUrl,
+    getSocketUrl: () =>
+      `${baseUrl.replace(/^http/, 'ws')}/ws?token=${encodeURIComponent(getToken())}`,
+    activity: createActivityApi(http),
+    analytics: createAnalyticsApi(http),
+    auth: createAuthApi(http),
+    items: createItemsApi(http),
+    projects: createProjectsApi(http),
+    releases: createReleasesApi(http),
+    sprints: createSprintsApi(http),
+    workspaces: createWorkspacesApi(http),
+  };
+}

@@ -1,0 +1,7 @@
+/** @param {import('./createHttpClient').HttpClient} http */
+export function createReleasesApi(http) {
+  return {
+    create: (fields, position) => http.write('post', '/releases', fields, position),
+    update: (id, changes, position) => http.write('patch', `/releases/${id}`, changes, position),
+  };
+}

@@ -1,0 +1,8 @@
+/** @param {import('./createHttpClient').HttpClient} http */
+export function createWorkspacesApi(http) {
+  return {
+    list: () => http.request('get', '/workspaces'),
+    /** @param {{name: string}} fields */
+    create: (fields) => http.request('post', '/workspaces', fields),
+  };
+}
