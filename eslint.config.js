@@ -1,0 +1,124 @@
+const { defineConfig, globalIgnores } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
+
+const TEST_FILES = ['**/*.test.js', 'test/**'];
+
+// Each layer may import only from the layers after it.
+const LAYERS = [
+  ['navigation'],
+  ['screens'],
+  ['components', 'hooks'],
+  ['sync'],
+  ['store', 'api'],
+  ['domain'],
+];
+
+const toSourcePaths = (directories) => directories.map((directory) => `./src/${directory}`);
+
+const importZones = [
+  ...LAYERS.slice(1).map((layer, index) => ({
+    target: toSourcePaths(layer),
+    from: toSourcePaths(LAYERS.slice(0, index + 1).flat()),
+    message: 'Imports go navigation → screens → components, hooks → sync → store, api → domain.',
+  })),
+  {
+    target: toSourcePaths(['theme', 'components/ui']),
+    from: toSourcePaths(['hooks', 'sync', 'store', 'api']),
+    message: 'theme/ and components/ui/ must not depend on application state.',
+  },
+  {
+    target: ['./src', './index.js'],
+    from: ['./dev', './test', './e2e'],
+    message: 'Production code must not import dev/, test/ or e2e/. Pass stand-ins to <App>.',
+  },
+];
+
+const missingInHermes = [
+  { property: 'toSorted' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Map', property: 'groupBy' },
+  ...['RelativeTimeFormat', 'ListFormat', 'Locale', 'PluralRules', 'Segmenter'].map((property) => ({
+    object: 'Intl',
+    property,
+  })),
+].map((restriction) => ({ ...restriction, message: 'Hermes does not implement it.' }));
+
+const BROWSER_MESSAGE = 'src/ must not depend on the browser. Pass a stand-in from dev/.';
+const browserGlobals = ['window', 'document', 'navigator', 'location', 'localStorage'].map(
+  (name) => ({ name, message: BROWSER_MESSAGE })
+);
+const browserBranches = [
+  'BinaryExpression > Literal[value="web"]',
+  'SwitchCase > Literal[value="web"]',
+  'CallExpression[callee.object.name="Platform"] Property[key.name="web"]',
+].map((selector) => ({ selector, message: BROWSER_MESSAGE }));
+
+const COLOR_PATTERN = '/^(#[0-9a-f]{3,8}$|(rgb|hsl)a?\\()/i';
+const colorLiterals = [
+  `Literal[value=${COLOR_PATTERN}]`,
+  `TemplateElement[value.raw=${COLOR_PATTERN}]`,
+  'Property[key.name=/color$/i] > Literal[value=/^(white|black|gray|red|green|blue|orange)$/]',
+].map((selector) => ({ selector, message: 'Color literals belong in src/theme.' }));
+
+const toReadonlyGlobals = (names) => Object.fromEntries(names.map((name) => [name, 'readonly']));
+
+module.exports = defineConfig([
+  globalIgnores([
+    'server/',
+    '**/dist/',
+    '**/.expo/',
+    'dev/.local/',
+    'coverage/',
+    'test-results/',
+    'src/api/schema.d.ts',
+  ]),
+  expoConfig,
+  { rules: { 'import/named': 'error' } },
+  {
+    files: ['index.js', 'src/**/*.js'],
+    ignores: TEST_FILES,
+    rules: {
+      'import/no-restricted-paths': ['error', { basePath: __dirname, zones: importZones }],
+      'no-restricted-properties': ['error', ...missingInHermes],
+      'no-restricted-globals': ['error', ...browserGlobals],
+      'no-restricted-syntax': ['error', ...browserBranches, ...colorLiterals],
+    },
+  },
+  {
+    files: ['src/theme/**/*.js'],
+    rules: { 'no-restricted-syntax': ['error', ...browserBranches] },
+  },
+  {
+    files: ['src/domain/**/*.js'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: [{ regex: '^(react|expo)', message: 'domain/ holds pure rules only.' }] },
+      ],
+    },
+  },
+  {
+    files: ['src/**/*.web.js'],
+    rules: { 'no-restricted-syntax': ['error', { selector: 'Program', message: BROWSER_MESSAGE }] },
+  },
+  {
+    files: ['*.config.js', 'dev/**', 'e2e/**', ...TEST_FILES],
+    languageOptions: { globals: toReadonlyGlobals(['__dirname', 'Buffer']) },
+  },
+  {
+    files: TEST_FILES,
+    languageOptions: {
+      globals: toReadonlyGlobals([
+        'jest',
+        'describe',
+        'it',
+        'expect',
+        'beforeAll',
+        'beforeEach',
+        'afterAll',
+        'afterEach',
+      ]),
+    },
+  },
+]);
