@@ -1,0 +1,60 @@
+import { Image } from 'expo-image';
+import { StyleSheet, View } from 'react-native';
+
+import { createStyles, radius, useTheme } from '../../theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+function getInitials(name) {
+  const words = name.trim().split(/\s+/);
+  const outerWords = words.length > 1 ? [words[0], words[words.length - 1]] : words;
+  return outerWords
+    .map((word) => Array.from(word)[0])
+    .join('')
+    .toUpperCase();
+}
+
+function selectColor(palette, colorKey) {
+  const sum = Array.from(colorKey).reduce((total, letter) => total + letter.codePointAt(0), 0);
+  return palette[sum % palette.length];
+}
+
+/**
+ * A person's photo or initials, or a dashed outline when `name` is absent. It is decorative.
+ * @param {{name?: string | null, size?: number, imageSource?: object | null}} props
+ */
+export function Avatar({ name, size = 28, imageSource }) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const dimensions = { width: size, height: size };
+  if (!name) {
+    return (
+      <View aria-hidden style={[styles.avatar, styles.unassigned, dimensions]}>
+        <Icon name="user" size={size / 2} color="secondaryText" />
+      </View>
+    );
+  }
+  const backgroundColor = selectColor(colors.avatars, name);
+  return (
+    <View aria-hidden style={[styles.avatar, dimensions, { backgroundColor }]}>
+      <Text
+        weight="extrabold"
+        color="onPrimary"
+        allowFontScaling={false}
+        style={{ fontSize: size * 0.4, lineHeight: size * 0.56 }}>
+        {getInitials(name)}
+      </Text>
+      {imageSource && <Image source={imageSource} style={StyleSheet.absoluteFill} />}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  avatar: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+    overflow: 'hidden',
+  },
+  unassigned: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.inputBorder },
+}));

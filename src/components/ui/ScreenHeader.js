@@ -1,0 +1,77 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { sizes, spacing } from '../../theme';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/**
+ * @param {object} props
+ * @param {string} props.title
+ * @param {string} [props.subtitle]
+ * @param {() => void} [props.onBack] Adds the Back button.
+ * @param {import('react').ReactNode} [props.leading] Drawn before the title.
+ * @param {() => void} [props.onTitlePress] Makes the title a button with a chevron.
+ * @param {import('react').ReactNode} [props.actions] Icon buttons after the title.
+ */
+export function ScreenHeader({ title, subtitle, onBack, leading, onTitlePress, actions }) {
+  const { t } = useTranslation();
+  const titles = (
+    <>
+      <View style={styles.titleRow}>
+        <Text
+          role="heading"
+          variant="title"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.4}
+          style={styles.title}>
+          {title}
+        </Text>
+        {onTitlePress && <Icon name="chevron-down" size={18} />}
+      </View>
+      {subtitle ? (
+        <Text
+          variant="metadata"
+          color="secondaryText"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.4}>
+          {subtitle}
+        </Text>
+      ) : null}
+    </>
+  );
+  return (
+    <View style={styles.header}>
+      {onBack && <IconButton icon="chevron-left" label={t('back')} onPress={onBack} />}
+      {leading}
+      {onTitlePress ? (
+        <Touchable
+          label={[title, subtitle].filter(Boolean).join(', ')}
+          onPress={onTitlePress}
+          style={styles.titles}>
+          {titles}
+        </Touchable>
+      ) : (
+        <View style={styles.titles}>{titles}</View>
+      )}
+      <View style={styles.actions}>{actions}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.screen,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+  },
+  titles: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center', marginRight: -6 },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  title: { flexShrink: 1 },
+  actions: { flexDirection: 'row', gap: spacing.sm },
+});

@@ -1,0 +1,39 @@
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+
+import activity from './en/activity.json';
+import auth from './en/auth.json';
+import backlog from './en/backlog.json';
+import board from './en/board.json';
+import common from './en/common.json';
+import item from './en/item.json';
+import navigation from './en/navigation.json';
+import plan from './en/plan.json';
+import sprint from './en/sprint.json';
+import sync from './en/sync.json';
+import workspaces from './en/workspaces.json';
+
+const en = {
+  activity,
+  auth,
+  backlog,
+  board,
+  common,
+  item,
+  navigation,
+  plan,
+  sprint,
+  sync,
+  workspaces,
+};
+
+/** The translations. Importing this module registers them with react-i18next. */
+export const i18n = createInstance();
+
+i18n.use(initReactI18next).init({
+  lng: 'en',
+  resources: { en },
+  defaultNS: 'common',
+  initAsync: false,
+  interpolation: { escapeValue: false },
+});

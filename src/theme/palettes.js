@@ -1,0 +1,96 @@
+const sharedColors = {
+  primary: '#FF943A',
+  onPrimary: '#2A2A2A',
+  onPrimaryFill: 'rgba(255, 255, 255, 0.45)',
+  logo: '#2A2A2A',
+  logoBars: ['#FF943A', '#FFBF76', '#F8F4E8'],
+  avatars: ['#FFD3A1', '#BFE0F8', '#C7EBD2', '#F6C6C8', '#DDD2F6', '#F3E3A3'],
+  alert: '#D32F2F',
+  onAlert: '#FFFFFF',
+  transparent: 'transparent',
+  chart: {
+    points: '#E0700F',
+    todo: '#8F8468',
+    inProgress: '#3B8BD4',
+    done: '#2E9E5B',
+    opened: '#D9534F',
+  },
+};
+
+const gradients = {
+  brand: ['#FFBF76', '#FF943A'],
+  blue: ['#9CD0F5', '#64B0E9'],
+  red: ['#F5AFB0', '#ED8688'],
+};
+
+export const lightTheme = {
+  isDark: false,
+  colors: {
+    ...sharedColors,
+    background: '#F8F4E8',
+    card: '#FFFFFF',
+    surface: '#FBF1DB',
+    fill: '#EFE3C8',
+    border: '#E5DCC7',
+    inputBorder: '#8F8468',
+    text: '#2A2A2A',
+    secondaryText: '#5F5F5F',
+    accent: '#9E4600',
+    danger: '#B3261E',
+    success: '#1B6B3A',
+    backdrop: 'rgba(26, 26, 26, 0.5)',
+    toast: '#2A2A2A',
+    onToast: '#F5F2EA',
+    toastAction: '#FFB26B',
+    onBanner: '#2A2A2A',
+  },
+  tones: {
+    neutral: { fill: '#EFE3C8', text: '#2A2A2A' },
+    amber: { fill: '#FFF2E0', text: '#8A5A00' },
+    blue: { fill: '#EAF4FD', text: '#1E5A8A' },
+    red: { fill: '#FFE9E9', text: '#9B2C2C' },
+    green: { fill: '#E4F5E9', text: '#1B6B3A' },
+  },
+  gradients: { ...gradients, banner: gradients.brand },
+  shadows: {
+    card: '0px 4px 10px rgba(0, 0, 0, 0.03)',
+    lifted: '0px 12px 24px rgba(0, 0, 0, 0.18)',
+    fab: '0px 8px 18px rgba(224, 112, 15, 0.3)',
+  },
+};
+
+export const darkTheme = {
+  isDark: true,
+  colors: {
+    ...sharedColors,
+    background: '#1A1A1A',
+    card: '#262626',
+    surface: '#202020',
+    fill: '#313131',
+    border: '#363636',
+    inputBorder: '#8A8A8A',
+    text: '#F5F2EA',
+    secondaryText: '#B0ACA3',
+    accent: '#FFB26B',
+    danger: '#FFA8A8',
+    success: '#8FDBA8',
+    backdrop: 'rgba(0, 0, 0, 0.65)',
+    toast: '#F5F2EA',
+    onToast: '#2A2A2A',
+    toastAction: '#9E4600',
+    onBanner: '#FFC98A',
+  },
+  tones: {
+    neutral: { fill: '#313131', text: '#F5F2EA' },
+    amber: { fill: '#3A2A14', text: '#FFC98A' },
+    blue: { fill: '#16293A', text: '#9CCDF5' },
+    red: { fill: '#3D1C1C', text: '#FFA8A8' },
+    green: { fill: '#16301F', text: '#8FDBA8' },
+  },
+  gradients: { ...gradients, banner: ['#3A2A14', '#3A2A14'] },
+  shadows: {
+    card: '0px 4px 10px rgba(0, 0, 0, 0.03)',
+    lifted: '0px 12px 24px rgba(0, 0, 0, 0.55)',
+    fab: '0px 8px 18px rgba(0, 0, 0, 0.45)',
+  },
+};
