@@ -26,4 +26,5 @@ export { Text } from './Text';
 export { TextField } from './TextField';
 export { Touchable } from './Touchable';
 export { useBackHandler } from './useBackHandler';
+export { useLatestCallback } from './useLatestCallback';
 export { useOverlay } from './useOverlay';

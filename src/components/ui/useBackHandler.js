@@ -1,5 +1,7 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 import { BackHandler, Platform } from 'react-native';
+
+import { useLatestCallback } from './useLatestCallback';
 
 /**
  * Calls `onBack` instead of navigating when Android's Back is pressed while `isActive`.
@@ -8,7 +10,7 @@ import { BackHandler, Platform } from 'react-native';
  * @param {() => void} onBack
  */
 export function useBackHandler(isActive, onBack) {
-  const handleBack = useEffectEvent(onBack);
+  const handleBack = useLatestCallback(onBack);
   useEffect(() => {
     if (!isActive || Platform.OS !== 'android') return undefined;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -16,5 +18,5 @@ export function useBackHandler(isActive, onBack) {
       return true;
     });
     return () => subscription.remove();
-  }, [isActive]);
+  }, [isActive, handleBack]);
 }
