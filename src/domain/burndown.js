@@ -1,0 +1,69 @@
+import { addCalendarDays, getDaysBetween } from './dates';
+
+/**
+ * @typedef {object} BurndownDay
+ * @property {string} date
+ * @property {number|null} remainingPoints Null in the future, and before the first known day.
+ * @property {number|null} totalPoints
+ * @property {number|null} idealPoints
+ */
+
+const UNKNOWN_POINTS = { remainingPoints: null, totalPoints: null };
+
+/**
+ * Builds the burndown of a running sprint: past days from `history`, today from `progress`.
+ * A day missing from `history` carries the previous value. Before the start date, `progress`
+ * is shown on the first day.
+ * @param {object} options
+ * @param {{startDate: string, endDate: string, committedPoints: number}} options.period
+ * @param {BurndownDay[]} options.history The server's series, possibly stale or empty.
+ * @param {{donePoints: number, totalPoints: number}} options.progress
+ * @param {string} options.today
+ * @returns {BurndownDay[]}
+ */
+export function buildLiveBurndown({ period, history, progress, today }) {
+  const { startDate, endDate, committedPoints } = period;
+  const endIndex = Math.max(getDaysBetween(startDate, endDate), 1);
+  const todayIndex = Math.max(getDaysBetween(startDate, today), 0);
+  const recordedDays = new Map(getRecordedDays(history).map((day) => [day.date, day]));
+  const livePoints = {
+    remainingPoints: progress.totalPoints - progress.donePoints,
+    totalPoints: progress.totalPoints,
+  };
+
+  let points = UNKNOWN_POINTS;
+  return Array.from({ length: Math.max(endIndex, todayIndex) + 1 }, (_, index) => {
+    const date = addCalendarDays(startDate, index);
+    if (index < todayIndex) points = recordedDays.get(date) ?? points;
+    else points = index === todayIndex ? livePoints : UNKNOWN_POINTS;
+    return {
+      date,
+      remainingPoints: points.remainingPoints,
+      totalPoints: points.totalPoints,
+      idealPoints: (committedPoints * Math.max(endIndex - index, 0)) / endIndex,
+    };
+  });
+}
+
+/** Returns the days of `burndown` that have a value. The last one is today or the closing day. */
+export function getRecordedDays(burndown) {
+  return burndown.filter((day) => day.remainingPoints !== null);
+}
+
+/**
+ * Maps a burndown onto a `width` × `height` area whose origin is at the top left.
+ * @param {BurndownDay[]} burndown
+ * @returns {{remaining: {x: number, y: number}[], ideal: {x: number, y: number}[]}}
+ */
+export function plotBurndown(burndown, { width, height }) {
+  const maxPoints = burndown.reduce(
+    (max, day) => Math.max(max, day.remainingPoints ?? 0, day.idealPoints ?? 0),
+    1
+  );
+  const stepWidth = width / Math.max(burndown.length - 1, 1);
+  const plotField = (field) =>
+    burndown.flatMap((day, index) =>
+      day[field] === null ? [] : { x: index * stepWidth, y: height * (1 - day[field] / maxPoints) }
+    );
+  return { remaining: plotField('remainingPoints'), ideal: plotField('idealPoints') };
+}
