@@ -11,17 +11,17 @@ import { addCalendarDays, getDaysBetween } from './dates';
 const UNKNOWN_POINTS = { remainingPoints: null, totalPoints: null };
 
 /**
- * Builds the burndown of a running sprint: past days from `history`, today from `progress`.
+ * Builds a burndown: past days from `history`, today from `progress`.
  * A day missing from `history` carries the previous value. Before the start date, `progress`
  * is shown on the first day.
  * @param {object} options
  * @param {{startDate: string, endDate: string, committedPoints: number}} options.period
  * @param {BurndownDay[]} options.history The server's series, possibly stale or empty.
  * @param {{donePoints: number, totalPoints: number}} options.progress
- * @param {string} options.today
+ * @param {string} options.today For a closed sprint, its closing day.
  * @returns {BurndownDay[]}
  */
-export function buildLiveBurndown({ period, history, progress, today }) {
+export function buildBurndown({ period, history, progress, today }) {
   const { startDate, endDate, committedPoints } = period;
   const endIndex = Math.max(getDaysBetween(startDate, endDate), 1);
   const todayIndex = Math.max(getDaysBetween(startDate, today), 0);

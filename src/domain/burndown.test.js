@@ -1,40 +1,40 @@
-import { buildLiveBurndown, getRecordedDays, plotBurndown } from './burndown';
+import { buildBurndown, getRecordedDays, plotBurndown } from './burndown';
 import { getTodayInZone } from './dates';
 
 const period = { startDate: '2027-03-08', endDate: '2027-03-12', committedPoints: 8 };
 const recordDay = (date, remainingPoints) => ({ date, remainingPoints, totalPoints: 8 });
 const getRemaining = (burndown) => burndown.map((day) => day.remainingPoints);
 
-function buildBurndown(options) {
+function buildExample(options) {
   const progress = { donePoints: 5, totalPoints: 8 };
-  return buildLiveBurndown({ period, history: [], progress, today: '2027-03-10', ...options });
+  return buildBurndown({ period, history: [], progress, today: '2027-03-10', ...options });
 }
 
-describe('buildLiveBurndown', () => {
+describe('buildBurndown', () => {
   it("takes past days from the history and today's point from local progress", () => {
     const history = ['08', '09', '10'].map((day) => recordDay(`2027-03-${day}`, 8));
 
-    expect(getRemaining(buildBurndown({ history }))).toEqual([8, 8, 3, null, null]);
+    expect(getRemaining(buildExample({ history }))).toEqual([8, 8, 3, null, null]);
   });
 
   it('carries the last known value over days that a stale history lacks', () => {
     const history = [recordDay('2027-03-08', 6), recordDay('2027-03-09', null)];
 
-    expect(getRemaining(buildBurndown({ history, today: '2027-03-11' }))).toEqual([6, 6, 6, 3, null]);
+    expect(getRemaining(buildExample({ history, today: '2027-03-11' }))).toEqual([6, 6, 6, 3, null]);
   });
 
   it('leaves past days unknown when no history was loaded', () => {
-    expect(getRemaining(buildBurndown())).toEqual([null, null, 3, null, null]);
+    expect(getRemaining(buildExample())).toEqual([null, null, 3, null, null]);
   });
 
   it('runs the ideal line from the committed points to zero, whatever was added since', () => {
-    const burndown = buildBurndown({ progress: { donePoints: 0, totalPoints: 18 } });
+    const burndown = buildExample({ progress: { donePoints: 0, totalPoints: 18 } });
 
     expect(burndown.map((day) => day.idealPoints)).toEqual([8, 6, 4, 2, 0]);
   });
 
   it('extends to today when the sprint is overdue', () => {
-    expect(buildBurndown({ today: '2027-03-14' }).at(-1)).toEqual({
+    expect(buildExample({ today: '2027-03-14' }).at(-1)).toEqual({
       date: '2027-03-14',
       remainingPoints: 3,
       totalPoints: 8,
@@ -43,7 +43,7 @@ describe('buildLiveBurndown', () => {
   });
 
   it('shows progress on the first day of a sprint that was started early', () => {
-    expect(getRemaining(buildBurndown({ today: '2027-03-05' }))).toEqual([3, null, null, null, null]);
+    expect(getRemaining(buildExample({ today: '2027-03-05' }))).toEqual([3, null, null, null, null]);
   });
 
   describe('across a daylight saving change in Los Angeles', () => {
@@ -53,14 +53,14 @@ describe('buildLiveBurndown', () => {
     };
 
     it('has one entry for each calendar date', () => {
-      const dates = buildBurndown(options).map((day) => day.date);
+      const dates = buildExample(options).map((day) => day.date);
 
       expect(dates).toHaveLength(12);
       expect(new Set(dates).size).toBe(12);
     });
 
     it("counts work finished in the evening on the project's date, not the UTC date", () => {
-      expect(getRecordedDays(buildBurndown(options))).toMatchObject([
+      expect(getRecordedDays(buildExample(options))).toMatchObject([
         { date: '2027-03-19', remainingPoints: 3 },
       ]);
     });
@@ -74,7 +74,7 @@ describe('plotBurndown', () => {
     const history = [recordDay('2027-03-08', 16)];
     const progress = { donePoints: 8, totalPoints: 16 };
 
-    const { remaining } = plotBurndown(buildBurndown({ history, progress }), area);
+    const { remaining } = plotBurndown(buildExample({ history, progress }), area);
 
     expect(remaining).toEqual([
       { x: 0, y: 0 },
@@ -84,7 +84,7 @@ describe('plotBurndown', () => {
   });
 
   it('draws a sprint without points on the baseline', () => {
-    const burndown = buildBurndown({
+    const burndown = buildExample({
       period: { ...period, committedPoints: 0 },
       progress: { donePoints: 0, totalPoints: 0 },
     });

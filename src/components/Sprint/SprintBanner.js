@@ -1,0 +1,120 @@
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import { formatCalendarDate, getTodayInZone } from '../../domain/dates';
+import { getSprintCountdown } from '../../domain/sprints';
+import { useProject, useSprint, useToday } from '../../hooks/useProjectData';
+import { useIsOnline } from '../../hooks/useSyncState';
+import { createStyles, radius, sizes, spacing } from '../../theme';
+import { Button, Gradient, Text, useOverlay } from '../ui';
+import { MiniBurndown } from './MiniBurndown';
+import { StartSprintSheet } from './StartSprintSheet';
+import { useSprintProgress } from './useSprintProgress';
+
+const CHART_WIDTH_RATIO = 0.32;
+const CHART_HEIGHT = 56;
+const COLLAPSED_CHART = { width: 64, height: 32 };
+const MAX_FONT_SCALE = 1.4;
+
+function useCountdownText(sprint) {
+  const { t } = useTranslation('sprint');
+  const { timeZone } = useProject();
+  const today = useToday();
+  if (sprint.state === 'closed') {
+    const date = formatCalendarDate(getTodayInZone(timeZone, sprint.closedAt));
+    return t('countdown.closedOn', { date });
+  }
+  const { kind, dayCount } = getSprintCountdown(sprint, today);
+  return t(`countdown.${kind}`, { count: dayCount });
+}
+
+function BannerText(props) {
+  return (
+    <Text variant="smallCard" color="onBanner" maxFontSizeMultiplier={MAX_FONT_SCALE} {...props} />
+  );
+}
+
+function BannerContent({ sprint, isCollapsed }) {
+  const { t } = useTranslation('sprint');
+  const styles = useStyles();
+  const { openSheet } = useOverlay();
+  const { width } = useWindowDimensions();
+  const isOnline = useIsOnline();
+  const progress = useSprintProgress(sprint);
+  const { donePoints, totalPoints, unestimatedCount } = progress;
+  const isPlanned = sprint.state === 'planned';
+  const details = [
+    useCountdownText(sprint),
+    unestimatedCount > 0 && t('unestimated', { count: unestimatedCount }),
+    sprint.goal,
+  ].filter(Boolean);
+  const summary = [t('pointsDone', { done: donePoints, count: totalPoints }), ...details];
+  const chartSize = isCollapsed
+    ? COLLAPSED_CHART
+    : { width: Math.min(width, sizes.tabletBreakpoint) * CHART_WIDTH_RATIO, height: CHART_HEIGHT };
+
+  return (
+    <Gradient name="banner" style={[styles.banner, isCollapsed && styles.collapsedBanner]}>
+      <View
+        accessible
+        role="summary"
+        aria-label={summary.join(', ')}
+        style={[styles.texts, isCollapsed && styles.collapsedTexts]}>
+        <BannerText variant={isCollapsed ? 'smallCard' : 'control'} weight="semibold">
+          <BannerText variant={isCollapsed ? 'section' : 'figure'} weight="extrabold">
+            {t('pointsRatio', { done: donePoints, total: totalPoints })}
+          </BannerText>{' '}
+          {t('pointsUnit')}
+        </BannerText>
+        <BannerText weight="bold" numberOfLines={isCollapsed ? 1 : 2} style={styles.details}>
+          {details.join(' · ')}
+        </BannerText>
+        {isPlanned && !isOnline && !isCollapsed && <BannerText>{t('start.offline')}</BannerText>}
+      </View>
+      {!isPlanned && <MiniBurndown sprint={sprint} progress={progress} {...chartSize} />}
+      {isPlanned && !isCollapsed && (
+        <Button
+          isCompact
+          variant="secondary"
+          icon="play"
+          label={t('start.short')}
+          isDisabled={!isOnline}
+          onPress={() => openSheet(<StartSprintSheet sprintId={sprint.id} />)}
+          style={styles.startButton}
+        />
+      )}
+    </Gradient>
+  );
+}
+
+/**
+ * The board's header strip: points done, days left, the goal, and the burndown or Start.
+ * @param {{sprintId: string, isCollapsed?: boolean}} props `isCollapsed` draws it as one line.
+ */
+export function SprintBanner({ sprintId, isCollapsed = false }) {
+  const sprint = useSprint(sprintId);
+  return sprint ? <BannerContent sprint={sprint} isCollapsed={isCollapsed} /> : null;
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  banner: {
+    minHeight: 72,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.sm,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.sm,
+    borderRadius: radius.banner,
+  },
+  collapsedBanner: { minHeight: sizes.pill, paddingVertical: 2, borderRadius: radius.control },
+  texts: { flex: 1, paddingBottom: spacing.xs },
+  collapsedTexts: {
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    gap: spacing.md,
+    paddingBottom: 0,
+  },
+  details: { flexShrink: 1 },
+  startButton: { marginRight: 6, backgroundColor: colors.card },
+}));
