@@ -20,7 +20,13 @@ describe('buildBurndown', () => {
   it('carries the last known value over days that a stale history lacks', () => {
     const history = [recordDay('2027-03-08', 6), recordDay('2027-03-09', null)];
 
-    expect(getRemaining(buildExample({ history, today: '2027-03-11' }))).toEqual([6, 6, 6, 3, null]);
+    expect(getRemaining(buildExample({ history, today: '2027-03-11' }))).toEqual([
+      6,
+      6,
+      6,
+      3,
+      null,
+    ]);
   });
 
   it('leaves past days unknown when no history was loaded', () => {
@@ -43,7 +49,13 @@ describe('buildBurndown', () => {
   });
 
   it('shows progress on the first day of a sprint that was started early', () => {
-    expect(getRemaining(buildExample({ today: '2027-03-05' }))).toEqual([3, null, null, null, null]);
+    expect(getRemaining(buildExample({ today: '2027-03-05' }))).toEqual([
+      3,
+      null,
+      null,
+      null,
+      null,
+    ]);
   });
 
   describe('across a daylight saving change in Los Angeles', () => {

@@ -1,4 +1,9 @@
-import { countUnfinishedItems, getDefaultSprintDates, getSprintCountdown, sortSprints } from './sprints';
+import {
+  countUnfinishedItems,
+  getDefaultSprintDates,
+  getSprintCountdown,
+  sortSprints,
+} from './sprints';
 
 describe('sortSprints', () => {
   it('lists the active sprint, then planned ones by date, then the latest closed first', () => {
@@ -29,7 +34,10 @@ describe('getDefaultSprintDates', () => {
   });
 
   it('keeps the weekdays of a two-week sprint', () => {
-    const sprints = [buildRange('2027-01-04', '2027-01-15'), buildRange('2026-12-21', '2027-01-01')];
+    const sprints = [
+      buildRange('2027-01-04', '2027-01-15'),
+      buildRange('2026-12-21', '2027-01-01'),
+    ];
 
     expect(getDefaultSprintDates(sprints, today)).toEqual(buildRange('2027-01-18', '2027-01-29'));
   });

@@ -43,6 +43,10 @@ export function validateDescription(description) {
   return validateText(description, LIMITS.description, 'descriptionTooLong');
 }
 
+export function validateGoal(goal) {
+  return validateText(goal, LIMITS.goal, 'goalTooLong');
+}
+
 export function validateEmail(email) {
   const error = validateRequiredText(email, LIMITS.email, 'invalidEmail');
   return error ?? (/^[^\s@]+@[^\s@]+$/.test(email.trim()) ? null : 'invalidEmail');

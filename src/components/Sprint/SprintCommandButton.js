@@ -15,7 +15,13 @@ import { useSprintErrorMessage } from './useSprintErrorMessage';
  * @param {() => Promise<string>} props.runCommand Resolves to the text of the success toast.
  * @param {() => void} [props.onSuccess] Not called if the user dismissed the sheet meanwhile.
  */
-export function SprintCommandButton({ label, offlineReason, blockedReason, runCommand, onSuccess }) {
+export function SprintCommandButton({
+  label,
+  offlineReason,
+  blockedReason,
+  runCommand,
+  onSuccess,
+}) {
   const { closeSheet, showToast } = useOverlay();
   const isOnline = useIsOnline();
   const getErrorMessage = useSprintErrorMessage();

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { usePlanItems } from '../../hooks/usePlanItems';
 import { useProjectActions } from '../../hooks/useProjectActions';
-import { usePlanItems } from '../Plan/usePlanItems';
 import { useOverlay } from '../ui';
 import { CloseSprintSheet } from './CloseSprintSheet';
 
