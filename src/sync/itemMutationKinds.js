@@ -1,0 +1,96 @@
+import { getAllowedStatuses, getNextDoneAt, isFinished } from '../domain/status';
+import { selectOverlayingMutations, selectRecord } from '../store/selectors';
+
+const TEXT_FIELDS = ['title', 'description'];
+
+/** Returns the item that the server will store for a create, without its number. */
+function buildPendingItem({ targetId, projectId, fields, userId, createdAt }) {
+  return {
+    id: targetId,
+    projectId,
+    number: null,
+    description: '',
+    status: getAllowedStatuses(fields.type)[0],
+    assigneeId: null,
+    points: null,
+    severity: fields.type === 'issue' ? 'medium' : null,
+    parentId: null,
+    sprintId: null,
+    releaseId: null,
+    createdBy: userId,
+    createdAt,
+    updatedAt: null,
+    doneAt: isFinished(fields.status) ? createdAt : null,
+    commentCount: 0,
+    ...fields,
+  };
+}
+
+/** Returns `item` after an update, with the changes that follow from its new status. */
+function applyItemUpdate(item, { fields, createdAt }, sprints) {
+  const next = { ...item, ...fields };
+  next.doneAt = getNextDoneAt(item, next.status, createdAt);
+  const isReopened = isFinished(item.status) && !isFinished(next.status);
+  if (isReopened && item.type !== 'task' && sprints.get(next.sprintId)?.state === 'closed') {
+    next.sprintId = null;
+  }
+  return next;
+}
+
+// `updatedAt` has microseconds, which Date drops. Without the "Z", UTC instants order as text
+// whatever their number of fraction digits. Null stands for the creation time.
+function pickOlderInstant(first, second) {
+  if (first === null || second === null) return null;
+  return first.replace('Z', '') <= second.replace('Z', '') ? first : second;
+}
+
+function prepareItemUpdate(draft, state) {
+  const item = selectRecord(state, 'items', draft.targetId);
+  const { baseUpdatedAt = item?.updatedAt ?? null } = draft;
+  // A pending value hides a teammate's change to that field, so the user has not seen it.
+  const earlierBases = selectOverlayingMutations(state)
+    .filter(({ kind, targetId }) => kind === 'updateItem' && targetId === draft.targetId)
+    .filter(({ fields }) => Object.keys(fields).some((field) => field in draft.fields))
+    .map((mutation) => mutation.baseUpdatedAt);
+  const isFinishingStory = item?.type === 'story' && isFinished(draft.fields.status);
+  return {
+    baseUpdatedAt: earlierBases.reduce(pickOlderInstant, baseUpdatedAt),
+    finishedInSprintId: isFinishingStory ? { ...item, ...draft.fields }.sprintId : null,
+  };
+}
+
+/** @type {Object<string, import('./mutationKinds').MutationKind>} */
+export const ITEM_MUTATION_KINDS = {
+  createItem: {
+    collection: 'items',
+    isCreate: true,
+    textFields: TEXT_FIELDS,
+    send: (api, { targetId, projectId, fields }, position) =>
+      api.items.create({ id: targetId, projectId, ...fields }, position),
+    overlay: (item, mutation) => item ?? buildPendingItem(mutation),
+    onAcknowledged({ fields }, item, { notify }) {
+      if (fields.sprintId && item.sprintId === null) {
+        notify({ type: 'createdUnplanned', itemId: item.id, label: item.title });
+      }
+    },
+  },
+  updateItem: {
+    collection: 'items',
+    textFields: TEXT_FIELDS,
+    prepare: prepareItemUpdate,
+    send: (api, { targetId, fields, baseUpdatedAt }, position) =>
+      api.items.update(targetId, { ...fields, updatedAt: baseUpdatedAt }, position),
+    overlay: (item, mutation, { sprints }) => item && applyItemUpdate(item, mutation, sprints),
+    onAcknowledged({ finishedInSprintId }, item, { notify }) {
+      if (finishedInSprintId && item.sprintId !== finishedInSprintId) {
+        notify({ type: 'finishedOutsideSprint', itemId: item.id, label: item.title });
+      }
+    },
+  },
+  deleteItem: {
+    collection: 'items',
+    isDelete: true,
+    send: (api, { targetId }, position) => api.items.delete(targetId, position),
+    overlay: () => undefined,
+  },
+};
