@@ -28,3 +28,4 @@ export { Touchable } from './Touchable';
 export { useBackHandler } from './useBackHandler';
 export { useLatestCallback } from './useLatestCallback';
 export { useOverlay } from './useOverlay';
+export { useRefreshControl } from './useRefreshControl';
