@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { formatServerUrl } from '../../domain/serverUrl';
+import { useSessionState } from '../../hooks/useSession';
+import { sizes, spacing } from '../../theme';
+import { Icon, Text, Touchable } from '../ui';
+
+/**
+ * The links under a sign-in form, then the server that it is sent to.
+ * @param {{children: import('react').ReactNode}} props
+ */
+export function AuthFooter({ children }) {
+  const { t } = useTranslation('auth');
+  const navigation = useNavigation();
+  const address = formatServerUrl(useSessionState((state) => state.serverUrl));
+
+  return (
+    <View style={styles.footer}>
+      <View style={styles.links}>{children}</View>
+      <Touchable
+        label={t('server.changeFrom', { address })}
+        onPress={() => navigation.navigate('ServerAddress')}
+        style={styles.server}>
+        <Icon name="server" size={13} color="secondaryText" />
+        <Text variant="metadata" color="secondaryText" numberOfLines={1} style={styles.address}>
+          {address} ·
+        </Text>
+        <Text variant="metadata" weight="bold" color="accent">
+          {t('server.change')}
+        </Text>
+      </Touchable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { marginTop: -spacing.sm },
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: spacing.xs,
+  },
+  server: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+  },
+  address: { flexShrink: 1, marginLeft: spacing.xs },
+});

@@ -1,0 +1,93 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+
+import { useConnectionPhase } from '../../hooks/useConnectionPhase';
+import { useUnsavedTexts } from '../../hooks/useSyncState';
+import { radius, sizes, spacing, useTheme } from '../../theme';
+import { UnsavedTextsSheet } from '../Sync/UnsavedTextsSheet';
+import { Icon, Text, Touchable, useOverlay } from '../ui';
+
+const PHASE_STYLES = {
+  offline: { icon: 'cloud-off', tone: 'neutral' },
+  unreachable: { icon: 'server', tone: 'neutral' },
+  syncing: { icon: 'refresh-cw', tone: 'blue' },
+  synced: { icon: 'check-circle', tone: 'green' },
+  reconnected: { icon: 'check-circle', tone: 'green' },
+};
+
+function BannerRow({ icon, tone, message, actionLabel }) {
+  const { tones } = useTheme();
+  return (
+    <View
+      style={[styles.row, actionLabel && styles.actionRow, { backgroundColor: tones[tone].fill }]}>
+      <Icon name={icon} size={16} tone={tone} />
+      <Text variant="control" weight="semibold" tone={tone} style={styles.message}>
+        {message}
+      </Text>
+      {actionLabel && (
+        <Text variant="control" weight="extrabold" tone={tone}>
+          {actionLabel}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+function ConnectionRow() {
+  const { t } = useTranslation('sync');
+  const { phase, pendingCount } = useConnectionPhase();
+  const isFocused = useIsFocused();
+  const message = phase === 'idle' ? null : t(`banner.${phase}`, { count: pendingCount });
+
+  // A change of phase is announced. A change of the count alone would interrupt every edit.
+  const announceMessage = useEffectEvent(() => {
+    if (message && isFocused) AccessibilityInfo.announceForAccessibility(message);
+  });
+  useEffect(() => announceMessage(), [phase]);
+
+  return message && <BannerRow {...PHASE_STYLES[phase]} message={message} />;
+}
+
+function UnsavedTextsRow() {
+  const { t } = useTranslation('sync', { keyPrefix: 'unsaved' });
+  const { openSheet } = useOverlay();
+  const count = useUnsavedTexts().length;
+  if (count === 0) return null;
+
+  const message = t('banner', { count });
+  return (
+    <Touchable
+      label={`${message}. ${t('review')}`}
+      onPress={() => openSheet(<UnsavedTextsSheet />)}>
+      <BannerRow icon="alert-circle" tone="red" message={message} actionLabel={t('review')} />
+    </Touchable>
+  );
+}
+
+/** Reports an outage with its pending changes, and typed text that was not saved. */
+export function ConnectionBanner() {
+  return (
+    <>
+      <ConnectionRow />
+      <UnsavedTextsRow />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: sizes.pill,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginHorizontal: spacing.screen,
+    marginBottom: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.control,
+  },
+  actionRow: { minHeight: sizes.touchTarget },
+  message: { flex: 1 },
+});

@@ -1,0 +1,95 @@
+import { useRoute } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import { usePreference } from '../../hooks/usePreference';
+import { useProjectStatus } from '../../hooks/useProjectData';
+import { createStyles, sizes } from '../../theme';
+import { IconButton, Screen, ScreenHeader, SidePanel } from '../ui';
+import { ActivityPanel } from './ActivityPanel';
+import { ConnectionBanner } from './ConnectionBanner';
+import { ProjectMenu } from './ProjectMenu';
+import { ProjectStatusGate } from './ProjectStatusGate';
+
+/**
+ * The frame of every screen in the left menu. A restart returns to the last one that was shown.
+ * @param {object} props
+ * @param {string} props.title
+ * @param {string} [props.subtitle]
+ * @param {() => void} [props.onTitlePress]
+ * @param {import('react').ReactNode} [props.actions] Icon buttons before the activity button.
+ * @param {{filter: object, subtitle?: string}} [props.activity] Adds the activity panel.
+ * @param {import('react').ReactNode} props.children Mounted only while the project is ready.
+ */
+export function ProjectScreen({ title, subtitle, onTitlePress, actions, activity, children }) {
+  const { t } = useTranslation('navigation');
+  const styles = useStyles();
+  const isReady = useProjectStatus() === 'ready';
+  const isWide = useWindowDimensions().width >= sizes.tabletBreakpoint;
+  const [openPanel, setOpenPanel] = useState(null);
+  const [prefersDocked, setPrefersDocked] = usePreference('isActivityDocked', true);
+
+  const routeName = useRoute().name;
+  const [, setLastBoard] = usePreference('lastBoard', null);
+  useEffect(() => setLastBoard(routeName), [routeName, setLastBoard]);
+
+  const hasActivity = isReady && Boolean(activity);
+  const isActivityDocked = hasActivity && isWide && prefersDocked;
+  const isActivityOpen = hasActivity && openPanel === 'activity';
+  const isMenuOpen = openPanel === 'menu';
+  const closePanel = () => setOpenPanel(null);
+  const showActivity = () => (isWide ? setPrefersDocked(true) : setOpenPanel('activity'));
+
+  return (
+    <>
+      <Screen aria-hidden={isMenuOpen || isActivityOpen} style={styles.screen}>
+        <View style={styles.main}>
+          <ScreenHeader
+            title={title}
+            subtitle={isReady ? subtitle : undefined}
+            onTitlePress={isReady ? onTitlePress : undefined}
+            leading={
+              <IconButton icon="menu" label={t('openMenu')} onPress={() => setOpenPanel('menu')} />
+            }
+            actions={
+              <>
+                {isReady && actions}
+                {hasActivity && !isActivityDocked && (
+                  <IconButton icon="activity" label={t('activity.title')} onPress={showActivity} />
+                )}
+              </>
+            }
+          />
+          <ConnectionBanner />
+          <View style={styles.main}>
+            <ProjectStatusGate>{children}</ProjectStatusGate>
+          </View>
+        </View>
+        {isActivityDocked && (
+          <View style={styles.dock}>
+            <ActivityPanel {...activity} isDocked onClose={() => setPrefersDocked(false)} />
+          </View>
+        )}
+      </Screen>
+      <SidePanel side="left" width={sizes.drawer} isOpen={isMenuOpen} onClose={closePanel}>
+        <ProjectMenu onClose={closePanel} />
+      </SidePanel>
+      {hasActivity && (
+        <SidePanel
+          side="right"
+          width={sizes.activityPanel}
+          isOpen={isActivityOpen}
+          onClose={closePanel}>
+          <ActivityPanel {...activity} onClose={closePanel} />
+        </SidePanel>
+      )}
+    </>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  screen: { flexDirection: 'row' },
+  main: { flex: 1 },
+  dock: { width: sizes.activityPanel, borderLeftWidth: 1, borderLeftColor: colors.border },
+}));

@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+
+import { useOpenBoard } from '../../hooks/useOpenBoard';
+import { usePreference } from '../../hooks/usePreference';
+import { useProjectStatus } from '../../hooks/useProjectData';
+import { useSyncClient } from '../../hooks/useSyncClient';
+import { EmptyState, ErrorState, SkeletonList } from '../ui';
+
+function RemovedProjectState() {
+  const { t } = useTranslation('navigation', { keyPrefix: 'removed' });
+  const openBoard = useOpenBoard();
+  const [, setLastProjectId] = usePreference('lastProjectId', null);
+
+  function handleLeave() {
+    setLastProjectId(null);
+    openBoard('WorkspacePicker');
+  }
+
+  return (
+    <EmptyState
+      icon="slash"
+      title={t('title')}
+      message={t('message')}
+      action={{ label: t('action'), onPress: handleLeave }}
+    />
+  );
+}
+
+/** Mounts `children` once the open project is ready, and otherwise shows why it is not. */
+export function ProjectStatusGate({ children }) {
+  const { t } = useTranslation('navigation');
+  const sync = useSyncClient();
+  const status = useProjectStatus();
+
+  if (status === 'loading') return <SkeletonList />;
+  if (status === 'removed') return <RemovedProjectState />;
+  if (status === 'error') {
+    return <ErrorState message={t('loadError')} onRetry={() => sync.refresh()} />;
+  }
+  return children;
+}

@@ -1,0 +1,14 @@
+/** The left menu. `navigation.json` names each section by `key` and each entry by `route`. */
+export const MENU_SECTIONS = [
+  {
+    key: 'boards',
+    entries: [
+      { route: 'Backlog', icon: 'list' },
+      { route: 'ScrumBoard', icon: 'columns' },
+    ],
+  },
+];
+
+export function isMenuRoute(routeName) {
+  return MENU_SECTIONS.some(({ entries }) => entries.some(({ route }) => route === routeName));
+}

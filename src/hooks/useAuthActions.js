@@ -1,0 +1,42 @@
+import { ApiError } from '../api/ApiError';
+import { createApiClient } from '../api/createApiClient';
+import { useDevice } from './useDevice';
+import { useSessionState } from './useSession';
+
+const UNKNOWN_SERVER = { code: 'unknown_server', field: 'address' };
+
+/** Returns the requests of the signed-out screens. Each rejects with the failure. */
+export function useAuthActions() {
+  const { httpAdapter } = useDevice();
+  const { serverUrl, setServerUrl, startSession } = useSessionState((state) => state);
+
+  const createAuthClient = (baseUrl) =>
+    createApiClient({ baseUrl, getToken: () => null, adapter: httpAdapter }).auth;
+
+  return {
+    async signIn({ email, password }) {
+      const result = await createAuthClient(serverUrl).logIn({ email: email.trim(), password });
+      await startSession({ serverUrl, token: result.token, user: result.user });
+    },
+
+    async signUp({ displayName, email, password }) {
+      const account = { displayName: displayName.trim(), email: email.trim(), password };
+      const result = await createAuthClient(serverUrl).signUp(account);
+      await startSession({ serverUrl, token: result.token, user: result.user });
+    },
+
+    /** Stores `url` as the server if its health check passes. */
+    async connectToServer(url) {
+      const health = await createAuthClient(url)
+        .checkHealth()
+        .catch((error) => {
+          if (error.kind !== 'response' || error.status >= 500) throw error;
+        });
+      if (health?.status !== 'ok') {
+        const message = `GET ${url}/health must answer with status "ok"`;
+        throw new ApiError({ kind: 'response', message, body: UNKNOWN_SERVER });
+      }
+      await setServerUrl(url);
+    },
+  };
+}

@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+
+import { useOverlay } from '../components/ui';
+import { useSession } from './useSession';
+import { useSyncClient, useSyncStore } from './useSyncClient';
+
+/** Returns a function that says what signing out would lose, and signs out if confirmed. */
+export function useConfirmSignOut() {
+  const { t } = useTranslation('auth', { keyPrefix: 'signOut' });
+  const { confirm } = useOverlay();
+  const { signOut } = useSession();
+  const sync = useSyncClient();
+  const unsavedTextCount = useSyncStore((state) => state.unsavedTexts.length);
+
+  return async () => {
+    const count = sync.getPendingCount() + unsavedTextCount;
+    const isConfirmed = await confirm(
+      count === 0
+        ? { title: t('title'), message: t('message'), confirmLabel: t('action') }
+        : {
+            title: t('pendingTitle', { count }),
+            message: t('pendingMessage', { count }),
+            confirmLabel: t('discard'),
+            isDestructive: true,
+          }
+    );
+    if (isConfirmed) await signOut();
+  };
+}

@@ -1,0 +1,46 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo } from 'react';
+
+import { isMenuRoute } from '../components/Project/menuSections';
+import { OverlayProvider } from '../components/ui';
+import { useTheme } from '../theme';
+
+const Stack = createNativeStackNavigator();
+
+const getScreenOptions = ({ route }) => ({
+  headerShown: false,
+  // The menu's screens are siblings, so one replaces another without sliding.
+  ...(isMenuRoute(route.name) && { animation: 'fade', animationDuration: 150 }),
+});
+
+/**
+ * @param {object} props
+ * @param {Record<string, import('react').ComponentType>} props.routes Screens by route name.
+ * @param {string} props.initialRouteName
+ * @param {import('react').ReactNode} [props.children] Mounted beside the screens.
+ */
+export function StackNavigator({ routes, initialRouteName, children }) {
+  const { colors, isDark } = useTheme();
+  const navigationTheme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: isDark,
+      colors: { ...DefaultTheme.colors, background: colors.background },
+    }),
+    [colors, isDark]
+  );
+
+  return (
+    <NavigationContainer theme={navigationTheme}>
+      <OverlayProvider>
+        <Stack.Navigator initialRouteName={initialRouteName} screenOptions={getScreenOptions}>
+          {Object.entries(routes).map(([name, component]) => (
+            <Stack.Screen key={name} name={name} component={component} />
+          ))}
+        </Stack.Navigator>
+        {children}
+      </OverlayProvider>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,58 @@
+import { useNavigationState } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { ConnectionBanner } from '../components/Project/ConnectionBanner';
+import { IconButton, Logo, Screen, ScreenHeader } from '../components/ui';
+import { PickerList } from '../components/Workspaces/PickerList';
+import { TileCard } from '../components/Workspaces/TileCard';
+import { useConfirmSignOut } from '../hooks/useConfirmSignOut';
+import { useSession } from '../hooks/useSession';
+import { useWorkspaces } from '../hooks/useWorkspaces';
+import { sizes } from '../theme';
+
+export function WorkspacePickerScreen({ navigation, route }) {
+  const { t } = useTranslation('workspaces');
+  const { user } = useSession();
+  const confirmSignOut = useConfirmSignOut();
+  const query = useWorkspaces();
+  const isFirstScreen = useNavigationState((state) => state.routes[0].key === route.key);
+
+  const renderWorkspace = ({ id, name, role, projectCount, memberCount }) => (
+    <TileCard
+      tileText={Array.from(name.toUpperCase())[0]}
+      title={name}
+      subtitle={[
+        t('projectCount', { count: projectCount }),
+        t('memberCount', { count: memberCount }),
+      ].join(' · ')}
+      badge={role === 'admin' ? t('common:role.admin') : null}
+      onPress={() => navigation.navigate('ProjectList', { workspaceId: id })}
+    />
+  );
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={t('workspaces.title')}
+        subtitle={user.email}
+        leading={isFirstScreen && <Logo size={sizes.touchTarget} />}
+        onBack={isFirstScreen ? undefined : () => navigation.goBack()}
+        actions={
+          <IconButton icon="log-out" label={t('auth:signOut.action')} onPress={confirmSignOut} />
+        }
+      />
+      <ConnectionBanner />
+      <PickerList
+        query={query}
+        renderRecord={renderWorkspace}
+        emptyState={{
+          icon: 'briefcase',
+          title: t('workspaces.emptyTitle'),
+          message: t('workspaces.emptyMessage'),
+        }}
+        createLabel={t('workspaces.new')}
+        onCreate={() => navigation.navigate('WorkspaceForm')}
+      />
+    </Screen>
+  );
+}
