@@ -10,36 +10,46 @@ import { Touchable } from './Touchable';
 const MESSAGE_DURATION_MS = 4000;
 const ACTION_DURATION_MS = 6000;
 
-/** @param {{message: string, actionLabel?: string, onAction?: () => void}} options */
-export function showToast({ message, actionLabel, onAction }) {
-  AccessibilityInfo.announceForAccessibility(message);
+/** @param {import('./useOverlay').ToastOptions} options */
+export function showToast(options) {
+  AccessibilityInfo.announceForAccessibility(options.message);
   Toast.show({
     type: 'message',
-    visibilityTime: onAction ? ACTION_DURATION_MS : MESSAGE_DURATION_MS,
-    props: { message, actionLabel, onAction },
+    visibilityTime: options.onAction ? ACTION_DURATION_MS : MESSAGE_DURATION_MS,
+    props: options,
   });
 }
 
-function ToastMessage({ message, actionLabel, onAction }) {
+function ToastAction({ label, onPress }) {
   const styles = useStyles();
 
-  function handleAction() {
+  function handlePress() {
     Toast.hide();
-    onAction();
+    onPress();
   }
 
+  return (
+    <Touchable label={label} onPress={handlePress} style={styles.action}>
+      <Text weight="extrabold" color="toastAction">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+function ToastMessage({ message, actionLabel, onAction, secondaryActionLabel, onSecondaryAction }) {
+  const styles = useStyles();
   return (
     <View style={styles.toast}>
       <Text weight="semibold" color="onToast" numberOfLines={4} style={styles.message}>
         {message}
       </Text>
-      {onAction && (
-        <Touchable label={actionLabel} onPress={handleAction} style={styles.action}>
-          <Text weight="extrabold" color="toastAction">
-            {actionLabel}
-          </Text>
-        </Touchable>
-      )}
+      <View style={styles.actions}>
+        {onSecondaryAction && (
+          <ToastAction label={secondaryActionLabel} onPress={onSecondaryAction} />
+        )}
+        {onAction && <ToastAction label={actionLabel} onPress={onAction} />}
+      </View>
     </View>
   );
 }
@@ -67,11 +77,21 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     maxWidth: sizes.contentWidth,
     minHeight: sizes.control,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingHorizontal: spacing.xs,
     borderRadius: radius.control,
     backgroundColor: colors.toast,
     boxShadow: shadows.lifted,
   },
-  message: { flex: 1, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
-  action: { alignSelf: 'stretch', justifyContent: 'center', paddingHorizontal: spacing.lg },
+  message: {
+    flexGrow: 1,
+    flexBasis: 160,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  actions: { flexDirection: 'row' },
+  action: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingHorizontal: spacing.md },
 }));
