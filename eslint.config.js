@@ -8,6 +8,7 @@ const LAYERS = [
   ['navigation'],
   ['screens'],
   ['components', 'hooks'],
+  ['session'],
   ['sync'],
   ['store', 'api'],
   ['domain'],
@@ -19,11 +20,11 @@ const importZones = [
   ...LAYERS.slice(1).map((layer, index) => ({
     target: toSourcePaths(layer),
     from: toSourcePaths(LAYERS.slice(0, index + 1).flat()),
-    message: 'Imports go navigation → screens → components, hooks → sync → store, api → domain.',
+    message: `Imports go one way: ${LAYERS.map((names) => names.join(', ')).join(' → ')}.`,
   })),
   {
     target: toSourcePaths(['theme', 'components/ui']),
-    from: toSourcePaths(['hooks', 'sync', 'store', 'api']),
+    from: toSourcePaths(['hooks', 'session', 'sync', 'store', 'api']),
     message: 'theme/ and components/ui/ must not depend on application state.',
   },
   {

@@ -1,0 +1,48 @@
+const LONG_PRESS_MS = 250;
+
+// Gesture Handler sets `touch-action: none` on every gesture's view, so a list could not be
+// scrolled by a touch that starts on a card.
+const STYLE_RULES = `
+  [style*="touch-action: none"] { touch-action: pan-y !important; }
+  body { -webkit-user-select: none; user-select: none; }
+`;
+
+function isInsideScrollableElement(target) {
+  for (let element = target; element; element = element.parentElement) {
+    const canScroll = ['auto', 'scroll'].includes(getComputedStyle(element).overflowY);
+    if (canScroll && element.scrollHeight > element.clientHeight) return true;
+  }
+  return false;
+}
+
+/**
+ * Divides touches between scrolling and gestures as a phone does. A browser cancels every gesture
+ * once it starts to pan, so it may pan only when a touch moves in a list before a long press.
+ */
+export function installTouchHandling() {
+  const style = document.createElement('style');
+  style.textContent = STYLE_RULES;
+  document.head.append(style);
+
+  let startTime = 0;
+  let isGesture = null;
+
+  function handleTouchStart(event) {
+    startTime = event.timeStamp;
+    isGesture = null;
+  }
+
+  function handleTouchMove(event) {
+    isGesture ??=
+      event.timeStamp - startTime >= LONG_PRESS_MS || !isInsideScrollableElement(event.target);
+    if (isGesture && event.cancelable) event.preventDefault();
+  }
+
+  function handleContextMenu(event) {
+    if (event.pointerType === 'touch') event.preventDefault();
+  }
+
+  document.addEventListener('touchstart', handleTouchStart, { capture: true });
+  document.addEventListener('touchmove', handleTouchMove, { capture: true, passive: false });
+  document.addEventListener('contextmenu', handleContextMenu);
+}

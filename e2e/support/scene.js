@@ -1,0 +1,37 @@
+import path from 'node:path';
+import { ROOT_DIRECTORY } from '../../dev/backend/environment';
+import { loadDemoData } from '../../dev/demo';
+import { test } from '.';
+
+const STABLE_INTERVAL_MS = 300;
+const MAX_CAPTURE_COUNT = 8;
+
+/** Captures until two pictures match, so no sheet is caught halfway. A spinner never settles. */
+async function captureStableScreenshot(page, filePath) {
+  let previousImage;
+  for (let count = 0; count < MAX_CAPTURE_COUNT; count += 1) {
+    const image = await page.screenshot({ path: filePath });
+    if (previousImage?.equals(image)) return;
+    previousImage = image;
+    await page.waitForTimeout(STABLE_INTERVAL_MS);
+  }
+}
+
+/**
+ * Declares a picture: screenshots/<name>-<scheme>-<width>.png, taken after `arrange` resolves.
+ * @param {string} name
+ * @param {(fixtures: object) => Promise<void>} arrange Receives `page`, `touch`, `backend`,
+ *   `openApp`, `demo` (the result of `loadDemoData`) and `openDemo(screen?)`, which opens the demo
+ *   project as its admin.
+ */
+export function defineScene(name, arrange) {
+  test(name, async ({ page, touch, backend, openApp }, testInfo) => {
+    const demo = await loadDemoData(backend.url);
+    const openDemo = (screen) =>
+      openApp({ account: demo.accounts.maya, project: demo.project, screen });
+    await arrange({ page, touch, backend, openApp, demo, openDemo });
+
+    const fileName = `${name}-${testInfo.project.name}.png`;
+    await captureStableScreenshot(page, path.join(ROOT_DIRECTORY, 'screenshots', fileName));
+  });
+}

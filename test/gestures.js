@@ -1,0 +1,114 @@
+import { act, fireEvent } from '@testing-library/react-native';
+import { DeviceEventEmitter, View } from 'react-native';
+import { State } from 'react-native-gesture-handler';
+
+const LIST_ROW_HEIGHT = 60;
+// Reanimated runs derived values, and then their reactions, on successive frames.
+const SETTLE_FRAME_COUNT = 3;
+
+/** Lets Reanimated apply the shared values that have changed. */
+async function waitForFrames() {
+  for (let frame = 0; frame < SETTLE_FRAME_COUNT; frame += 1) {
+    await act(() => new Promise(requestAnimationFrame));
+  }
+}
+
+/** Returns the props of the nearest component around `element` that satisfy `predicate`. */
+function findEnclosingProps(element, predicate) {
+  for (let fiber = element.unstable_fiber; fiber; fiber = fiber.return) {
+    if (fiber.memoizedProps && predicate(fiber.memoizedProps)) return fiber.memoizedProps;
+  }
+  throw new Error(`no component around the element satisfies ${predicate}`);
+}
+
+const getPanGesture = (props) =>
+  props.gesture?.toGestureArray().find(({ handlerName }) => handlerName === 'PanGestureHandler');
+
+/**
+ * Activates the nearest pan gesture around `element`, with the events that the native module sends.
+ * @param {object} element A Testing Library element.
+ * @param {{x: number, y: number}} [start] The finger's position in the window.
+ */
+export async function startPan(element, start = { x: 0, y: 0 }) {
+  const { handlerTag, config } = getPanGesture(findEnclosingProps(element, getPanGesture));
+  let point = start;
+  let state = State.UNDETERMINED;
+
+  async function emitEvent(nextState) {
+    const isStateChange = nextState !== state;
+    const event = {
+      handlerTag,
+      state: nextState,
+      ...(isStateChange && { oldState: state }),
+      numberOfPointers: 1,
+      x: point.x,
+      y: point.y,
+      absoluteX: point.x,
+      absoluteY: point.y,
+      translationX: point.x - start.x,
+      translationY: point.y - start.y,
+      velocityX: 0,
+      velocityY: 0,
+    };
+    state = nextState;
+    if (config.enabled === false) return;
+    const eventName = isStateChange ? 'onGestureHandlerStateChange' : 'onGestureHandlerEvent';
+    await act(() => DeviceEventEmitter.emit(eventName, event));
+    await waitForFrames();
+  }
+
+  await emitEvent(State.BEGAN);
+  await emitEvent(State.ACTIVE);
+
+  return {
+    /** @param {{x: number, y: number}} nextPoint A position in the window. */
+    moveTo(nextPoint) {
+      point = nextPoint;
+      return emitEvent(State.ACTIVE);
+    },
+    release: () => emitEvent(State.END),
+    /** Ends the gesture as the system does, for example when a call comes in. */
+    cancel: () => emitEvent(State.CANCELLED),
+  };
+}
+
+/** Pans `element` horizontally by `offsetX`, which is negative to the left, and releases it. */
+export async function swipe(element, offsetX) {
+  const pan = await startPan(element);
+  await pan.moveTo({ x: offsetX, y: 0 });
+  await pan.release();
+}
+
+const isListCell = (element) => element.props.cellKey !== undefined;
+
+/** Jest has no layout engine, so each cell is told that it is `LIST_ROW_HEIGHT` high. */
+async function layOutCells(cells) {
+  for (const [index, cell] of cells.entries()) {
+    const layout = { x: 0, y: index * LIST_ROW_HEIGHT, width: 390, height: LIST_ROW_HEIGHT };
+    View.prototype.measureLayout.mockImplementation((container, onSuccess) =>
+      onSuccess(layout.x, layout.y, layout.width, layout.height)
+    );
+    await fireEvent(cell, 'layout', { nativeEvent: { layout } });
+  }
+  View.prototype.measureLayout.mockReset();
+}
+
+/**
+ * Long-presses a row of a reorderable list and drops it `rowOffset` rows lower; negative is up.
+ * The list reports the move once its drop animation ends, so wait for the result.
+ * @param {object} element A Testing Library element inside the row's long-press target.
+ */
+export async function dragRow(element, rowOffset) {
+  let cell = element;
+  while (!isListCell(cell)) cell = cell.parent;
+  const cellContainer = cell.parent;
+  await layOutCells(cellContainer.children.filter(isListCell));
+  await fireEvent(element, 'longPress');
+
+  let list = cellContainer;
+  while (list.type !== 'RCTScrollView') list = list.parent;
+  const pan = await startPan(list);
+  // Just short of whole rows, since the list ignores a cell edge that is exactly on a boundary.
+  await pan.moveTo({ x: 0, y: rowOffset * LIST_ROW_HEIGHT - Math.sign(rowOffset) });
+  await pan.release();
+}
