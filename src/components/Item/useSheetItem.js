@@ -1,0 +1,22 @@
+import { useEffect } from 'react';
+
+import { useProjectActions } from '../../hooks/useProjectActions';
+import { useItem } from '../../hooks/useProjectData';
+import { useOverlay } from '../ui';
+
+/**
+ * Reads the item that a sheet edits, and closes the sheet if the item is deleted.
+ * @param {string} itemId
+ * @returns {{item?: object, subtitle?: string}} `subtitle` is the item's key and title.
+ */
+export function useSheetItem(itemId) {
+  const { closeSheet } = useOverlay();
+  const { getItemKey } = useProjectActions();
+  const item = useItem(itemId);
+
+  useEffect(() => {
+    if (!item) closeSheet();
+  }, [item, closeSheet]);
+
+  return item ? { item, subtitle: `${getItemKey(item)} · ${item.title}` } : {};
+}
