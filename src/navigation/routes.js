@@ -1,3 +1,4 @@
+import { ItemDetailScreen } from '../screens/ItemDetailScreen';
 import { ProjectFormScreen } from '../screens/ProjectFormScreen';
 import { ProjectListScreen } from '../screens/ProjectListScreen';
 import { ServerAddressScreen } from '../screens/ServerAddressScreen';
@@ -15,6 +16,7 @@ export const SIGNED_OUT_ROUTES = {
 
 /** A screen that the left menu opens also needs an entry in components/Project/menuSections.js. */
 export const SIGNED_IN_ROUTES = {
+  ItemDetail: ItemDetailScreen,
   ProjectForm: ProjectFormScreen,
   ProjectList: ProjectListScreen,
   SprintForm: SprintFormScreen,

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { formatItemKey } from '../../domain/itemKey';
+import { TEXT_FIELD_RULES } from '../../domain/itemText';
 import { useItem, useProject } from '../../hooks/useProjectData';
 import { useSyncClient } from '../../hooks/useSyncClient';
 import { spacing } from '../../theme';
@@ -9,16 +10,20 @@ import { Button, Card, Text, useOverlay } from '../ui';
 
 /**
  * Text that the server did not store, with Retry and Discard. It can be selected and copied.
- * @param {{unsavedText: import('../../sync/unsavedTexts').UnsavedText}} props
+ * Invalid text cannot be retried; with `onEdit` it can be corrected.
+ * @param {{unsavedText: import('../../sync/unsavedTexts').UnsavedText,
+ *   onEdit?: (unsavedText: object) => void}} props
  */
-export function UnsavedTextCard({ unsavedText }) {
-  const { id, itemId, field, text, reason, updatedBy } = unsavedText;
+export function UnsavedTextCard({ unsavedText, onEdit }) {
+  const { id, itemId, field, text, reason, updatedBy, isCreate, rootId } = unsavedText;
   const { t } = useTranslation('sync');
   const { confirm } = useOverlay();
   const sync = useSyncClient();
   const project = useProject();
   const item = useItem(itemId);
   const itemKey = item && formatItemKey(project.key, item.number);
+  const errorKey = itemId && TEXT_FIELD_RULES[field].validate(text);
+  const isItemDeleted = itemId && !item && !isCreate && !rootId;
 
   async function handleDiscard() {
     const isConfirmed = await confirm({
@@ -39,7 +44,9 @@ export function UnsavedTextCard({ unsavedText }) {
         {text}
       </Text>
       <Text variant="metadata" color="danger">
-        {t(`unsaved.${reason}`, { name: updatedBy ?? t('teammate') })}
+        {errorKey
+          ? t(`common:validation.${errorKey}`)
+          : t(`unsaved.${reason}`, { name: updatedBy ?? t('teammate') })}
       </Text>
       <View style={styles.actions}>
         <Button
@@ -49,12 +56,22 @@ export function UnsavedTextCard({ unsavedText }) {
           onPress={handleDiscard}
           style={styles.action}
         />
-        <Button
-          isCompact
-          label={t('common:retry')}
-          onPress={() => sync.retryUnsavedText(id)}
-          style={styles.action}
-        />
+        {!errorKey && !isItemDeleted && (
+          <Button
+            isCompact
+            label={t('common:retry')}
+            onPress={() => sync.retryUnsavedText(id)}
+            style={styles.action}
+          />
+        )}
+        {errorKey && onEdit && (
+          <Button
+            isCompact
+            label={t('common:edit')}
+            onPress={() => onEdit(unsavedText)}
+            style={styles.action}
+          />
+        )}
       </View>
     </Card>
   );

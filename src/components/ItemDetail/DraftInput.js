@@ -1,0 +1,79 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput } from 'react-native';
+
+import { createStyles, radius, sizes, spacing, typography, useTheme } from '../../theme';
+import { InlineError } from '../ui';
+
+/**
+ * Text that is edited in place and grows with its content.
+ * @param {object} props Also takes the props of TextInput.
+ * @param {string} props.label
+ * @param {ReturnType<typeof import('../../hooks/useTextDraft').useTextDraft>} props.draft
+ * @param {string} props.variant A key of the theme's `typography`.
+ * @param {string} [props.color] A key of the theme's `colors`, used while it is not focused.
+ * @param {(isFocused: boolean) => void} props.onFocusChange
+ */
+export function DraftInput({ label, draft, variant, color = 'text', onFocusChange, ...props }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { colors, isDark } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+
+  function handleFocusChange(hasFocus) {
+    setIsFocused(hasFocus);
+    onFocusChange(hasFocus);
+    if (hasFocus) draft.beginEdit();
+    else draft.endEdit();
+  }
+
+  return (
+    <>
+      <TextInput
+        aria-label={label}
+        value={draft.text}
+        multiline
+        scrollEnabled={false}
+        autoCapitalize="sentences"
+        maxFontSizeMultiplier={2}
+        keyboardAppearance={isDark ? 'dark' : 'light'}
+        placeholderTextColor={colors.secondaryText}
+        selectionColor={colors.primary}
+        onChangeText={draft.changeText}
+        onFocus={() => handleFocusChange(true)}
+        onBlur={() => handleFocusChange(false)}
+        style={[
+          styles.input,
+          typography[variant],
+          { color: colors[isFocused ? 'text' : color] },
+          isFocused && styles.focused,
+          draft.errorKey && styles.invalid,
+        ]}
+        {...props}
+      />
+      <InlineError
+        message={draft.errorKey && t(`validation.${draft.errorKey}`)}
+        style={styles.error}
+      />
+    </>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  input: {
+    minHeight: sizes.touchTarget,
+    marginHorizontal: -spacing.sm,
+    paddingHorizontal: spacing.sm - 1,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.sm,
+    borderWidth: 1,
+    borderColor: colors.transparent,
+    borderRadius: radius.smallCard,
+    textAlignVertical: 'top',
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  focused: { borderColor: colors.accent },
+  invalid: { borderColor: colors.danger },
+  error: { marginVertical: spacing.sm },
+}));
