@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { validateTitle } from '../../domain/validation';
 import { useProjectActions } from '../../hooks/useProjectActions';
 import { useTasks } from '../../hooks/useProjectData';
 import { useSyncClient } from '../../hooks/useSyncClient';
 import { sizes, spacing } from '../../theme';
 import { ReorderableList } from '../Reorder/ReorderableList';
-import { Button, KeyboardBar, QuickAddBar } from '../ui';
+import { Button, KeyboardBar } from '../ui';
+import { AddTaskBar } from './AddTaskBar';
 import { ItemSummary } from './ItemSummary';
 import { ParentStoryCard } from './ParentStoryCard';
 import { TaskListFooter, TaskListGap, TaskListHeader } from './TaskListFrame';
@@ -22,10 +22,10 @@ const renderTaskListGap = () => <TaskListGap />;
  * @param {{item: object, onOpenItem: (itemId: string) => void}} props
  */
 export function ItemDetailBody({ item, onOpenItem }) {
-  const { t } = useTranslation('item');
+  const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const sync = useSyncClient();
-  const { createItem, moveItem } = useProjectActions();
+  const { moveItem } = useProjectActions();
   const tasks = useTasks(item.id);
   const listRef = useRef(null);
   const [isAddingTask, setIsAddingTask] = useState(false);
@@ -67,20 +67,12 @@ export function ItemDetailBody({ item, onOpenItem }) {
           isStory ? <TaskListFooter onAdd={() => setIsAddingTask(true)} /> : null
         }
       />
-      {isAddingTask && (
-        <QuickAddBar
-          label={t('tasks.newTitle')}
-          placeholder={t('tasks.placeholder')}
-          validate={validateTitle}
-          onSubmit={(title) => createItem({ type: 'task', parentId: item.id, title })}
-          onClose={() => setIsAddingTask(false)}
-        />
-      )}
+      {isAddingTask && <AddTaskBar storyId={item.id} onClose={() => setIsAddingTask(false)} />}
       {isEditingText && !isAddingTask && (
         <KeyboardBar>
           <Button
             isCompact
-            label={t('common:done')}
+            label={t('done')}
             onPress={() => Keyboard.dismiss()}
             style={styles.done}
           />

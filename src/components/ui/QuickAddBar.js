@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -18,14 +18,28 @@ import { useOverlay } from './useOverlay';
  * @param {(text: string) => string | null} props.validate Returns a key of `validation`, or null.
  * @param {(text: string) => void} props.onSubmit Receives valid, trimmed text.
  * @param {() => void} props.onClose
+ * @param {(hasText: boolean) => void} [props.onHasTextChange] For a screen that can be left.
  * @param {import('react').ReactNode} [props.children] Drawn above the field.
  */
-export function QuickAddBar({ label, placeholder, validate, onSubmit, onClose, children }) {
+export function QuickAddBar({
+  label,
+  placeholder,
+  validate,
+  onSubmit,
+  onClose,
+  onHasTextChange,
+  children,
+}) {
   const { t } = useTranslation();
   const { confirm } = useOverlay();
   const inputRef = useRef(null);
   const [text, setText] = useState('');
   const [errorKey, setErrorKey] = useState(null);
+  const hasText = text.trim() !== '';
+
+  useEffect(() => {
+    onHasTextChange?.(hasText);
+  }, [hasText, onHasTextChange]);
 
   function handleChangeText(nextText) {
     setText(nextText);
@@ -44,7 +58,7 @@ export function QuickAddBar({ label, placeholder, validate, onSubmit, onClose, c
 
   async function handleClose() {
     const shouldClose =
-      text.trim() === '' ||
+      !hasText ||
       (await confirm({
         title: t('discardText.title'),
         message: t('discardText.message'),
