@@ -2,6 +2,7 @@ import { act, fireEvent } from '@testing-library/react-native';
 import { DeviceEventEmitter, View } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 
+const LIST_WIDTH = 390;
 const LIST_ROW_HEIGHT = 60;
 // Reanimated runs derived values, and then their reactions, on successive frames.
 const SETTLE_FRAME_COUNT = 3;
@@ -80,17 +81,29 @@ export async function swipe(element, offsetX) {
 }
 
 const isListCell = (element) => element.props.cellKey !== undefined;
+const isScrollView = (element) => element.type === 'RCTScrollView';
 
-/** Jest has no layout engine, so each cell is told that it is `LIST_ROW_HEIGHT` high. */
-async function layOutCells(cells) {
+function findAncestor(element, predicate) {
+  return predicate(element) ? element : findAncestor(element.parent, predicate);
+}
+
+/** Jest has no layout engine, so this reports a list that shows all its mounted rows. */
+async function layOutList(list) {
+  const cells = list.queryAll(isListCell);
+  const listLayout = { x: 0, y: 0, width: LIST_WIDTH, height: cells.length * LIST_ROW_HEIGHT };
+  await fireEvent(list.parent, 'layout', { nativeEvent: { layout: listLayout } });
+  await fireEvent(list, 'layout', { nativeEvent: { layout: listLayout } });
+  await fireEvent(list, 'contentSizeChange', listLayout.width, listLayout.height);
+
   for (const [index, cell] of cells.entries()) {
-    const layout = { x: 0, y: index * LIST_ROW_HEIGHT, width: 390, height: LIST_ROW_HEIGHT };
+    const layout = { ...listLayout, y: index * LIST_ROW_HEIGHT, height: LIST_ROW_HEIGHT };
     View.prototype.measureLayout.mockImplementation((container, onSuccess) =>
       onSuccess(layout.x, layout.y, layout.width, layout.height)
     );
     await fireEvent(cell, 'layout', { nativeEvent: { layout } });
   }
   View.prototype.measureLayout.mockReset();
+  await waitForFrames();
 }
 
 /**
@@ -99,14 +112,10 @@ async function layOutCells(cells) {
  * @param {object} element A Testing Library element inside the row's long-press target.
  */
 export async function dragRow(element, rowOffset) {
-  let cell = element;
-  while (!isListCell(cell)) cell = cell.parent;
-  const cellContainer = cell.parent;
-  await layOutCells(cellContainer.children.filter(isListCell));
+  const list = findAncestor(element, isScrollView);
+  await layOutList(list);
   await fireEvent(element, 'longPress');
 
-  let list = cellContainer;
-  while (list.type !== 'RCTScrollView') list = list.parent;
   const pan = await startPan(list);
   // Just short of whole rows, since the list ignores a cell edge that is exactly on a boundary.
   await pan.moveTo({ x: 0, y: rowOffset * LIST_ROW_HEIGHT - Math.sign(rowOffset) });

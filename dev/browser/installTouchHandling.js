@@ -1,10 +1,12 @@
 const LONG_PRESS_MS = 250;
 
 // Gesture Handler sets `touch-action: none` on every gesture's view, so a list could not be
-// scrolled by a touch that starts on a card.
+// scrolled by a touch that starts on a card. On a phone, a long press selects no text and a
+// multiline input grows with its content.
 const STYLE_RULES = `
   [style*="touch-action: none"] { touch-action: pan-y !important; }
   body { -webkit-user-select: none; user-select: none; }
+  textarea { field-sizing: content; }
 `;
 
 function isInsideScrollableElement(target) {
