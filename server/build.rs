@@ -1,0 +1,4 @@
+fn main() {
+    // Without this, a new migration is left out of the binary.
+    println!("cargo:rerun-if-changed=migrations");
+}

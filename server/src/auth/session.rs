@@ -1,0 +1,133 @@
+//! Tokens, and the stored sessions that make them revocable.
+
+use axum::{
+    extract::FromRequestParts,
+    http::{header, request::Parts},
+};
+use chrono::{DateTime, TimeDelta, Utc};
+use jsonwebtoken::{Algorithm, DecodingKey, EncodingKey, Header, Validation};
+use serde::{Deserialize, Serialize};
+use uuid::Uuid;
+
+use crate::{
+    error::{ApiError, ApiResult},
+    state::AppState,
+};
+
+const TOKEN_LIFETIME: TimeDelta = TimeDelta::days(30);
+
+pub struct TokenKeys {
+    encoding: EncodingKey,
+    decoding: DecodingKey,
+    validation: Validation,
+}
+
+impl TokenKeys {
+    pub fn new(secret: &str) -> jsonwebtoken::errors::Result<Self> {
+        let mut validation = Validation::new(Algorithm::HS256);
+        // `Caller::from_token` checks the expiry, against the injected clock.
+        validation.validate_exp = false;
+        Ok(Self {
+            encoding: EncodingKey::from_secret(secret.as_bytes())?,
+            decoding: DecodingKey::from_secret(secret.as_bytes())?,
+            validation,
+        })
+    }
+}
+
+#[derive(Serialize, Deserialize)]
+struct Claims {
+    sub: Uuid,
+    /// The session id.
+    sid: Uuid,
+    iat: i64,
+    exp: i64,
+}
+
+/// The signed-in user. A handler that extracts it answers 401 without a valid bearer token.
+#[derive(Clone, Copy)]
+pub struct Caller {
+    pub user_id: Uuid,
+    pub session_id: Uuid,
+}
+
+impl Caller {
+    pub async fn from_token(state: &AppState, token: &str) -> ApiResult<Self> {
+        let keys = &state.token_keys;
+        let claims = jsonwebtoken::decode::<Claims>(token, &keys.decoding, &keys.validation)
+            .map_err(|_| ApiError::unauthorized())?
+            .claims;
+        let caller = Self { user_id: claims.sub, session_id: claims.sid };
+        if claims.exp > state.clock.now().timestamp() && caller.has_active_session(state).await? {
+            Ok(caller)
+        } else {
+            Err(ApiError::unauthorized())
+        }
+    }
+
+    pub async fn has_active_session(&self, state: &AppState) -> sqlx::Result<bool> {
+        sqlx::query_scalar!(
+            r#"SELECT EXISTS (SELECT FROM sessions WHERE id = $1 AND user_id = $2 AND expires_at > $3) AS "exists!""#,
+            self.session_id,
+            self.user_id,
+            state.clock.now(),
+        )
+        .fetch_one(&state.pool)
+        .await
+    }
+}
+
+impl FromRequestParts<AppState> for Caller {
+    type Rejection = ApiError;
+
+    async fn from_request_parts(parts: &mut Parts, state: &AppState) -> ApiResult<Self> {
+        let authorization = parts.headers.get(header::AUTHORIZATION);
+        match authorization.and_then(|value| value.to_str().ok()?.split_once(' ')) {
+            Some((scheme, token)) if scheme.eq_ignore_ascii_case("bearer") => {
+                Self::from_token(state, token).await
+            }
+            _ => Err(ApiError::unauthorized()),
+        }
+    }
+}
+
+/// Stores a new session, deletes the user's expired ones, and returns the token.
+pub async fn create_session(state: &AppState, user_id: Uuid) -> ApiResult<String> {
+    let now = state.clock.now();
+    let caller = Caller { user_id, session_id: Uuid::new_v4() };
+    sqlx::query!(
+        "WITH expired AS (DELETE FROM sessions WHERE user_id = $2 AND expires_at <= $3)
+         INSERT INTO sessions (id, user_id, expires_at) VALUES ($1, $2, $4)",
+        caller.session_id,
+        user_id,
+        now,
+        now + TOKEN_LIFETIME,
+    )
+    .execute(&state.pool)
+    .await?;
+    sign_token(state, caller, now)
+}
+
+/// Extends the caller's session and returns a new token for it.
+pub async fn extend_session(state: &AppState, caller: Caller) -> ApiResult<String> {
+    let now = state.clock.now();
+    sqlx::query!(
+        "UPDATE sessions SET expires_at = $2 WHERE id = $1",
+        caller.session_id,
+        now + TOKEN_LIFETIME,
+    )
+    .execute(&state.pool)
+    .await?;
+    sign_token(state, caller, now)
+}
+
+fn sign_token(state: &AppState, caller: Caller, now: DateTime<Utc>) -> ApiResult<String> {
+    let claims = Claims {
+        sub: caller.user_id,
+        sid: caller.session_id,
+        iat: now.timestamp(),
+        exp: (now + TOKEN_LIFETIME).timestamp(),
+    };
+    jsonwebtoken::encode(&Header::default(), &claims, &state.token_keys.encoding)
+        .map_err(ApiError::internal)
+}

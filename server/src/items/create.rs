@@ -1,0 +1,123 @@
+use axum::http::StatusCode;
+use serde::Deserialize;
+use utoipa::ToSchema;
+use uuid::Uuid;
+
+use super::{Item, ItemType, Severity, Status, queries, ranking, references};
+use crate::{
+    activity::{ActivityKind, NewActivity},
+    error::ApiResult,
+    extract::Json,
+    project_transaction::{self, ClientHeaders, ProjectTransaction, Target, WriteResponse, Writer},
+    realtime::Event,
+    tombstones::{self, RecordType},
+};
+
+#[derive(Deserialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct CreateItemRequest {
+    id: Option<Uuid>,
+    project_id: Uuid,
+    #[serde(rename = "type")]
+    item_type: ItemType,
+    title: String,
+    description: Option<String>,
+    status: Option<Status>,
+    /// Defaults to the bottom of the project.
+    rank: Option<String>,
+    assignee_id: Option<Uuid>,
+    points: Option<i32>,
+    severity: Option<Severity>,
+    /// The story of a task.
+    parent_id: Option<Uuid>,
+    /// With a closed sprint, the item is stored unplanned.
+    sprint_id: Option<Uuid>,
+    release_id: Option<Uuid>,
+}
+
+/// Creates a story, task or issue.
+#[utoipa::path(post, path = "/items", params(ClientHeaders), responses(
+    (status = CREATED, body = Item),
+    (status = OK, body = Item, description = "The id exists; nothing was stored"),
+))]
+pub async fn create_item(
+    writer: Writer,
+    Json(request): Json<CreateItemRequest>,
+) -> ApiResult<WriteResponse> {
+    project_transaction::run(
+        writer,
+        Target::project(request.project_id),
+        |mut transaction| async move {
+            if let Some(id) = request.id {
+                if let Some(item) = queries::find_project_item(&mut transaction, id).await? {
+                    return transaction.commit(StatusCode::OK, &item).await;
+                }
+                tombstones::require_not_deleted(transaction.connection(), RecordType::Item, id)
+                    .await?;
+            }
+            let mut item = build_item(&mut transaction, request).await?;
+            item.validate()?;
+            resolve_references(&mut transaction, &mut item).await?;
+
+            queries::insert_item(&mut transaction, &item).await?;
+            transaction.record_change(Event::ItemCreated);
+            transaction.record_activity(NewActivity::new(
+                ActivityKind::Created,
+                item.id,
+                item.scope_ids(),
+            ));
+            transaction.snapshot_deltas.add_item(&item);
+            transaction.commit(StatusCode::CREATED, &item).await
+        },
+    )
+    .await
+}
+
+async fn build_item(
+    transaction: &mut ProjectTransaction,
+    request: CreateItemRequest,
+) -> ApiResult<Item> {
+    let id = request.id.unwrap_or_else(Uuid::new_v4);
+    let rank = match request.rank {
+        Some(rank) => ranking::resolve_rank(transaction, id, &rank).await?,
+        None => ranking::generate_last_rank(transaction).await?,
+    };
+    let status = request.status.unwrap_or(request.item_type.allowed_statuses()[0]);
+    let default_severity = (request.item_type == ItemType::Issue).then_some(Severity::Medium);
+    Ok(Item {
+        id,
+        project_id: request.project_id,
+        item_type: request.item_type,
+        number: transaction.take_item_number(),
+        title: request.title.trim().to_owned(),
+        description: request.description.unwrap_or_default(),
+        status,
+        rank,
+        assignee_id: request.assignee_id,
+        points: request.points,
+        severity: request.severity.or(default_severity),
+        parent_id: request.parent_id,
+        sprint_id: request.sprint_id,
+        release_id: request.release_id,
+        created_by: transaction.writer.user_id,
+        created_at: transaction.now,
+        updated_at: transaction.now,
+        done_at: status.resolve_done_at(None, transaction.now),
+        comment_count: 0,
+    })
+}
+
+async fn resolve_references(
+    transaction: &mut ProjectTransaction,
+    item: &mut Item,
+) -> ApiResult<()> {
+    references::validate_assignee(transaction, item.assignee_id).await?;
+    references::resolve_release(transaction, item.release_id).await?;
+    if item.item_type == ItemType::Task {
+        references::inherit_sprint(transaction, item, item.sprint_id.is_some()).await?;
+    } else if references::is_sprint_closed(transaction, item.sprint_id).await? {
+        // The create may have waited in an offline queue while the sprint closed.
+        item.sprint_id = None;
+    }
+    Ok(())
+}

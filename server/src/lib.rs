@@ -1,0 +1,37 @@
+//! The Furlong API server.
+
+// Resources: each holds its routes, queries and types.
+mod activity;
+mod analytics;
+mod auth;
+mod changes;
+mod health;
+mod invites;
+pub mod items;
+mod members;
+mod projects;
+mod releases;
+mod sprints;
+mod users;
+mod workspaces;
+
+// Shared by the resources.
+mod authorization;
+pub mod clock;
+mod codes;
+pub mod config;
+mod database;
+mod error;
+mod extract;
+pub mod openapi;
+mod pagination;
+mod project_transaction;
+pub mod rank;
+mod realtime;
+mod router;
+pub mod server;
+pub mod snapshots;
+mod state;
+mod tombstones;
+mod validation;
+mod workspace_transaction;
