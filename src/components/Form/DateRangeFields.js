@@ -7,8 +7,6 @@ import { useDevice } from '../../hooks/useDevice';
 import { spacing } from '../../theme';
 import { InlineError, Text } from '../ui';
 
-const MIN_FIELD_WIDTH = 160;
-
 /**
  * Two date pickers, with the range's length or its error under them.
  * @param {object} props
@@ -23,22 +21,18 @@ export function DateRangeFields({ range, onChange, maxDayCount, endLabel }) {
   const error = validateDateRange(range, maxDayCount);
   return (
     <View style={styles.container}>
-      <View style={styles.row}>
-        <View style={styles.field}>
+      <View style={styles.pickers}>
           <DatePicker
             label={t('dates.start')}
             value={range.startDate}
             onChange={(startDate) => onChange(moveRangeStart(range, startDate))}
           />
-        </View>
-        <View style={styles.field}>
           <DatePicker
             label={endLabel}
             value={range.endDate}
             minimumDate={addCalendarDays(range.startDate, 1)}
             onChange={(endDate) => onChange({ startDate: range.startDate, endDate })}
           />
-        </View>
       </View>
       {error ? (
         <InlineError message={t(`dates.${error}`, { count: maxDayCount })} />
@@ -53,6 +47,6 @@ export function DateRangeFields({ range, onChange, maxDayCount, endLabel }) {
 
 const styles = StyleSheet.create({
   container: { gap: spacing.sm },
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  field: { flexGrow: 1, flexBasis: MIN_FIELD_WIDTH },
+  // Stacked, because the iOS calendar opens inline and needs the whole width.
+  pickers: { gap: spacing.lg },
 });
