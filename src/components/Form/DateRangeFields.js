@@ -22,17 +22,17 @@ export function DateRangeFields({ range, onChange, maxDayCount, endLabel }) {
   return (
     <View style={styles.container}>
       <View style={styles.pickers}>
-          <DatePicker
-            label={t('dates.start')}
-            value={range.startDate}
-            onChange={(startDate) => onChange(moveRangeStart(range, startDate))}
-          />
-          <DatePicker
-            label={endLabel}
-            value={range.endDate}
-            minimumDate={addCalendarDays(range.startDate, 1)}
-            onChange={(endDate) => onChange({ startDate: range.startDate, endDate })}
-          />
+        <DatePicker
+          label={t('dates.start')}
+          value={range.startDate}
+          onChange={(startDate) => onChange(moveRangeStart(range, startDate))}
+        />
+        <DatePicker
+          label={endLabel}
+          value={range.endDate}
+          minimumDate={addCalendarDays(range.startDate, 1)}
+          onChange={(endDate) => onChange({ startDate: range.startDate, endDate })}
+        />
       </View>
       {error ? (
         <InlineError message={t(`dates.${error}`, { count: maxDayCount })} />
