@@ -1,0 +1,57 @@
+import { useContext, useId, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, {
+  useAnimatedRef,
+  useAnimatedScrollHandler,
+  useSharedValue,
+} from 'react-native-reanimated';
+
+import { DragControllerContext, ListIdContext } from './dragContexts';
+import { useRegistration } from './useRegistration';
+
+/**
+ * A virtualized list in a DragBoard that scrolls when a card is dragged near its edges. It takes
+ * FlatList's props, except a header and top padding: the content must start at offset 0.
+ *
+ * @param {object} props
+ * @param {(offset: number) => void} [props.onScrollOffset] A worklet.
+ */
+export function DragList({ listRef, onScrollOffset, ...listProps }) {
+  const { lists } = useContext(DragControllerContext);
+  const id = useId();
+  const viewportRef = useAnimatedRef();
+  const contentOriginRef = useAnimatedRef();
+  const ownScrollRef = useAnimatedRef();
+  const scrollRef = listRef ?? ownScrollRef;
+  const scrollOffset = useSharedValue(0);
+  useRegistration(
+    lists,
+    useMemo(
+      () => ({ id, viewportRef, contentOriginRef, scrollRef, scrollOffset }),
+      [id, viewportRef, contentOriginRef, scrollRef, scrollOffset],
+    ),
+  );
+
+  const handleScroll = useAnimatedScrollHandler(({ contentOffset }) => {
+    scrollOffset.set(contentOffset.y);
+    onScrollOffset?.(contentOffset.y);
+  });
+
+  return (
+    <ListIdContext value={id}>
+      <Animated.View ref={viewportRef} collapsable={false} style={styles.viewport}>
+        <Animated.FlatList
+          windowSize={5}
+          {...listProps}
+          ref={scrollRef}
+          onScroll={handleScroll}
+          // Android would detach rows by their layout, which ignores the shifts of a drag.
+          removeClippedSubviews={false}
+          ListHeaderComponent={<Animated.View ref={contentOriginRef} collapsable={false} />}
+        />
+      </Animated.View>
+    </ListIdContext>
+  );
+}
+
+const styles = StyleSheet.create({ viewport: { flex: 1 } });
