@@ -78,7 +78,7 @@ export function findDropTarget(controller, board, point, drag) {
   if (!zone) return null;
   const { entry, rect } = zone;
   const firstSlotY = rect.y + CARD_SPACING;
-  const target = { zoneId: entry.id, data: entry.data, x: rect.x + CARD_SPACING };
+  const target = { zoneId: entry.id, x: rect.x + CARD_SPACING };
   if (!entry.isSortable) {
     const y = clampValue(drag.rect.y, firstSlotY, rect.y + rect.height - drag.height);
     return { ...target, y, index: 0, placement: {} };

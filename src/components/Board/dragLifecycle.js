@@ -102,5 +102,5 @@ export function releaseCard(controller, isCanceled, onSettled) {
   controller.elevation.set(withSpring(0, spring, onSettled));
 
   if (!target || (target.zoneId === drag.zoneId && target.index === drag.index)) return null;
-  return { itemId: drag.itemId, zone: target.data, placement: target.placement };
+  return { itemId: drag.itemId, zoneId: target.zoneId, placement: target.placement };
 }
