@@ -1,0 +1,107 @@
+import { useContext } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useItemKey } from '../../hooks/useProjectData';
+import { sizes, spacing } from '../../theme';
+import { CARD_ACCESSORY_SIZE } from '../Board/BoardCard';
+import { Draggable } from '../Board/Draggable';
+import { useItemLabel } from '../Board/useItemLabel';
+import { AssigneeButton } from '../Item/AssigneeButton';
+import { ItemSyncMark } from '../Item/ItemSyncMark';
+import { PointsChip } from '../Item/PointsChip';
+import { StatusBadge } from '../Item/StatusBadge';
+import { TypeIcon } from '../Item/TypeIcon';
+import { Icon, IconButton, Text, Touchable } from '../ui';
+import { BoardActionsContext } from './BoardActionsContext';
+import { COLUMN_GROUP } from './boardZones';
+import { LaneMenuButton } from './LaneMenuButton';
+import { useCardProps } from './useCardProps';
+
+function CollapseButton({ laneId, title, isCollapsed }) {
+  const { t } = useTranslation('board');
+  const { setLaneCollapsed } = useContext(BoardActionsContext);
+  return (
+    <IconButton
+      variant="plain"
+      color="secondaryText"
+      icon={isCollapsed ? 'chevron-right' : 'chevron-down'}
+      label={t(isCollapsed ? 'expand' : 'collapse', { title })}
+      aria-expanded={!isCollapsed}
+      onPress={() => setLaneCollapsed(laneId, !isCollapsed)}
+      style={styles.collapseButton}
+    />
+  );
+}
+
+function DoneCount({ lane: { doneCount, totalCount } }) {
+  const { t } = useTranslation('board');
+  return (
+    <View
+      accessible
+      aria-label={t('doneOfTotal', { done: doneCount, total: totalCount })}
+      style={styles.doneCount}>
+      <Icon name="check-square" size={12} color="secondaryText" />
+      <Text variant="metadata" color="secondaryText">{`${doneCount}/${totalCount}`}</Text>
+    </View>
+  );
+}
+
+/** A story's row above its tasks. Dropping it on a column changes the story's status. */
+export function StoryLaneHeader({ lane, isCollapsed }) {
+  const { story } = lane;
+  const itemKey = useItemKey(story);
+  const label = useItemLabel(story);
+  const cardProps = useCardProps(story);
+  return (
+    <Draggable itemId={story.id} group={COLUMN_GROUP}>
+      <View style={styles.header}>
+        <CollapseButton laneId={lane.id} title={story.title} isCollapsed={isCollapsed} />
+        <View style={styles.texts}>
+          <Touchable label={label} hitSlop={TITLE_HIT_SLOP} {...cardProps}>
+            <Text variant="cardTitle" numberOfLines={2}>
+              {story.title}
+            </Text>
+          </Touchable>
+          <View style={styles.metadata}>
+            <Text variant="metadata" color="secondaryText">
+              {itemKey}
+            </Text>
+            <StatusBadge item={story} isEditable />
+            {isCollapsed && <DoneCount lane={lane} />}
+            {!isCollapsed && <AssigneeButton item={story} size={CARD_ACCESSORY_SIZE} />}
+            <ItemSyncMark itemId={story.id} />
+          </View>
+        </View>
+        <PointsChip item={story} />
+        <LaneMenuButton story={story} />
+      </View>
+    </Draggable>
+  );
+}
+
+export function IssuesLaneHeader({ lane, isCollapsed }) {
+  const { t } = useTranslation('board');
+  return (
+    <View style={[styles.header, styles.issuesHeader]}>
+      <CollapseButton laneId={lane.id} title={t('issues')} isCollapsed={isCollapsed} />
+      <TypeIcon type="issue" />
+      <Text role="heading" variant="cardTitle" style={styles.issuesTitle}>
+        {t('issues')}
+      </Text>
+      <DoneCount lane={lane} />
+    </View>
+  );
+}
+
+const TITLE_HIT_SLOP = { top: spacing.md, bottom: spacing.md };
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center' },
+  collapseButton: { marginLeft: -spacing.xs, marginRight: -spacing.xs },
+  texts: { flex: 1, gap: 2, paddingVertical: spacing.sm, paddingRight: spacing.sm },
+  metadata: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm, rowGap: 2 },
+  doneCount: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  issuesHeader: { minHeight: sizes.touchTarget, paddingRight: spacing.lg },
+  issuesTitle: { flex: 1, marginLeft: spacing.sm },
+});
