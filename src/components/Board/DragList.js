@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 import Animated, {
   useAnimatedRef,
   useAnimatedScrollHandler,
-  useSharedValue,
 } from 'react-native-reanimated';
 
 import { DragControllerContext, ListIdContext } from './dragContexts';
@@ -14,16 +13,14 @@ import { useRegistration } from './useRegistration';
  * FlatList's props, except a header and top padding: the content must start at offset 0.
  *
  * @param {object} props
- * @param {(offset: number) => void} [props.onScrollOffset] A worklet.
+ * @param {object} props.scrollRef An animated ref.
+ * @param {object} props.scrollOffset A shared value that the list keeps current.
  */
-export function DragList({ listRef, onScrollOffset, ...listProps }) {
+export function DragList({ scrollRef, scrollOffset, ...listProps }) {
   const { lists } = useContext(DragControllerContext);
   const id = useId();
   const viewportRef = useAnimatedRef();
   const contentOriginRef = useAnimatedRef();
-  const ownScrollRef = useAnimatedRef();
-  const scrollRef = listRef ?? ownScrollRef;
-  const scrollOffset = useSharedValue(0);
   useRegistration(
     lists,
     useMemo(
@@ -34,7 +31,6 @@ export function DragList({ listRef, onScrollOffset, ...listProps }) {
 
   const handleScroll = useAnimatedScrollHandler(({ contentOffset }) => {
     scrollOffset.set(contentOffset.y);
-    onScrollOffset?.(contentOffset.y);
   });
 
   return (

@@ -6,7 +6,7 @@ import { useAnimatedRef } from 'react-native-reanimated';
  * touches the list. Spread `listProps` on the DragList of `lanes`.
  */
 export function useLaneReveal(lanes) {
-  const listRef = useAnimatedRef();
+  const scrollRef = useAnimatedRef();
   const revealedLaneId = useRef(null);
   const revealLane = useCallback((laneId) => {
     revealedLaneId.current = laneId;
@@ -14,15 +14,15 @@ export function useLaneReveal(lanes) {
 
   function scrollToRevealedLane() {
     const index = lanes.findIndex((lane) => lane.id === revealedLaneId.current);
-    if (index !== -1) listRef.current.scrollToIndex({ index, viewPosition: 1, animated: false });
+    if (index !== -1) scrollRef.current.scrollToIndex({ index, viewPosition: 1, animated: false });
   }
 
   const listProps = {
-    listRef,
+    scrollRef,
     onLayout: scrollToRevealedLane,
     onContentSizeChange: scrollToRevealedLane,
     // The lane is not measured yet. Scrolling mounts more lanes, which changes the content size.
-    onScrollToIndexFailed: () => listRef.current.scrollToEnd({ animated: false }),
+    onScrollToIndexFailed: () => scrollRef.current.scrollToEnd({ animated: false }),
     onTouchStart: () => revealLane(null),
   };
   return { revealLane, listProps };

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
 import { getBoardColumn, getStatusForColumn } from '../../domain/status';
+import { useChangeStatus } from '../../hooks/useChangeStatus';
 import { useProjectActions } from '../../hooks/useProjectActions';
-import { useChangeStatus } from '../Item/useChangeStatus';
-import { useLatestCallback, useOverlay } from '../ui';
+import { useLatestCallback } from '../ui';
 
 /**
  * Returns the stable function behind every drag, menu option and accessibility action of the
@@ -14,9 +14,8 @@ import { useLatestCallback, useOverlay } from '../ui';
  */
 export function useMoveCard() {
   const { t } = useTranslation('board');
-  const { getItem, moveItem, updateItem } = useProjectActions();
+  const { getItem, moveItem } = useProjectActions();
   const changeStatus = useChangeStatus();
-  const { showToast } = useOverlay();
 
   function announcePlacement(item, { afterId, beforeId }) {
     const neighbor = getItem(afterId ?? beforeId)?.title;
@@ -24,24 +23,16 @@ export function useMoveCard() {
     AccessibilityInfo.announceForAccessibility(t(key, { title: item.title, neighbor }));
   }
 
-  function showStoryToast({ id, parentId, rank }, storyId) {
-    showToast({
-      message: t('moved.toStory', { story: getItem(storyId)?.title }),
-      actionLabel: t('common:undo'),
-      onAction: () => updateItem(id, { parentId, rank }),
-    });
-  }
-
-  return useLatestCallback((item, { column, storyId, placement = {} }) => {
-    const isNewStory = storyId !== undefined && storyId !== item.parentId;
-    const move = isNewStory ? { ...placement, parentId: storyId } : placement;
+  return useLatestCallback((item, destination) => {
+    const { column = getBoardColumn(item), storyId = item.parentId, placement = {} } = destination;
     const options = { baseUpdatedAt: item.updatedAt };
-    if (column && column !== getBoardColumn(item)) {
+    const isNewStory = storyId !== item.parentId;
+    if (isNewStory || column !== getBoardColumn(item)) {
+      const move = isNewStory ? { ...placement, parentId: storyId } : placement;
       changeStatus(item.id, getStatusForColumn(item.type, column), move, options);
-    } else if (Object.keys(move).length > 0) {
-      moveItem(item.id, move, options);
-      if (isNewStory) showStoryToast(item, storyId);
-      else announcePlacement(item, placement);
+    } else if (placement.afterId || placement.beforeId) {
+      moveItem(item.id, placement, options);
+      announcePlacement(item, placement);
     }
   });
 }

@@ -1,0 +1,73 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { groupByColumn } from '../../domain/sprintLanes';
+import { sizes, spacing } from '../../theme';
+import { ColumnHeadings } from '../Board/ColumnHeadings';
+import { AssigneeFilterSheet } from '../Item/AssigneeFilterSheet';
+import { SmallControl } from '../Item/SmallControl';
+import { Icon, Pill, useOverlay } from '../ui';
+import { CELL_GAP, COLUMN_INSET } from './laneMetrics';
+import { useAssigneeFilterName } from './useAssigneeFilterName';
+
+const FILTER_ICON_SIZE = 16;
+
+/** The column headings with their card counts, and the assignee filter. */
+export function BoardHeadings({ lanes, assigneeFilter, onChangeFilter }) {
+  const { t } = useTranslation('board');
+  const { openSheet } = useOverlay();
+  const name = useAssigneeFilterName(assigneeFilter);
+  const openFilter = () =>
+    openSheet(<AssigneeFilterSheet value={assigneeFilter} onChange={onChangeFilter} />);
+
+  return (
+    <>
+      {assigneeFilter !== null && (
+        <View style={styles.filters}>
+          <Pill
+            isSelected
+            hasChevron
+            icon="filter"
+            label={name}
+            accessibilityLabel={t('filter.change', { name })}
+            onPress={openFilter}
+            style={styles.filterPill}
+          />
+          <Pill icon="x" label={t('filter.clear')} onPress={() => onChangeFilter(null)} />
+        </View>
+      )}
+      {lanes.length > 0 && (
+        <View style={headingStyles.row}>
+          <ColumnHeadings
+            cardsByColumn={groupByColumn(lanes.flatMap((lane) => lane.cards))}
+            style={headingStyles.columns}
+          />
+          {assigneeFilter === null && (
+            <View style={styles.filterButton}>
+              <SmallControl size={FILTER_ICON_SIZE} label={t('filter.open')} onPress={openFilter}>
+                <Icon name="filter" size={FILTER_ICON_SIZE} color="secondaryText" />
+              </SmallControl>
+            </View>
+          )}
+        </View>
+      )}
+    </>
+  );
+}
+
+export const headingStyles = StyleSheet.create({
+  // Above the list, which would otherwise take the touches on the lower part of the filter button.
+  row: { zIndex: 1, minHeight: sizes.pill, justifyContent: 'center' },
+  columns: { gap: CELL_GAP, paddingHorizontal: COLUMN_INSET },
+});
+
+const styles = StyleSheet.create({
+  filters: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.screen,
+    paddingTop: spacing.sm,
+  },
+  filterPill: { flexShrink: 1 },
+  filterButton: { position: 'absolute', right: COLUMN_INSET },
+});

@@ -1,0 +1,84 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSharedValue } from 'react-native-reanimated';
+
+import { buildSprintLanes } from '../../domain/sprintLanes';
+import { useItems } from '../../hooks/useProjectData';
+import { BoardCard } from '../Board/BoardCard';
+import { DragBoard } from '../Board/DragBoard';
+import { Fab } from '../ui';
+import { BoardActionsContext } from './BoardActionsContext';
+import { BoardEmptyState } from './BoardEmptyState';
+import { BoardHeadings } from './BoardHeadings';
+import { BoardQuickAdd } from './BoardQuickAdd';
+import { parseZoneId } from './boardZones';
+import { CardAccessory } from './CardAccessory';
+import { CollapsingBanner } from './CollapsingBanner';
+import { LaneList } from './LaneList';
+import { useBoardActions } from './useBoardActions';
+import { useCollapsedLanes } from './useCollapsedLanes';
+import { useLaneReveal } from './useLaneReveal';
+
+function renderPreview(item) {
+  return <BoardCard isLifted item={item} accessory={<CardAccessory item={item} />} />;
+}
+
+/** The board of a planned or active sprint. */
+export function SprintBoard({ sprint }) {
+  const { t } = useTranslation('board');
+  const items = useItems();
+  const [assigneeFilter, setAssigneeFilter] = useState(null);
+  const [quickAdd, setQuickAdd] = useState(null);
+  const scrollOffset = useSharedValue(0);
+  const lanes = useMemo(
+    () => buildSprintLanes(items, sprint.id, assigneeFilter),
+    [items, sprint.id, assigneeFilter]
+  );
+  const { isLaneCollapsed, setLaneCollapsed } = useCollapsedLanes();
+  const { revealLane, listProps } = useLaneReveal(lanes);
+
+  function openQuickAdd(story) {
+    // A filter or a collapsed lane would hide the new item.
+    setAssigneeFilter(null);
+    if (story) setLaneCollapsed(story.id, false);
+    revealLane(story?.id ?? null);
+    setQuickAdd({ story });
+  }
+
+  function closeQuickAdd() {
+    revealLane(null);
+    setQuickAdd(null);
+  }
+
+  const actions = useBoardActions({ lanes, setLaneCollapsed, onAddTask: openQuickAdd });
+
+  function handleDrop({ item, zoneId, placement }) {
+    actions.moveCard(item, { ...parseZoneId(zoneId), placement });
+  }
+
+  return (
+    <BoardActionsContext value={actions}>
+      <DragBoard renderPreview={renderPreview} onDrop={handleDrop}>
+        <CollapsingBanner sprintId={sprint.id} scrollOffset={scrollOffset} isCollapsed={quickAdd !== null} />
+        <BoardHeadings lanes={lanes} assigneeFilter={assigneeFilter} onChangeFilter={setAssigneeFilter} />
+        <LaneList
+          lanes={lanes}
+          isLaneCollapsed={isLaneCollapsed}
+          hasFab={quickAdd === null && lanes.length > 0}
+          scrollOffset={scrollOffset}
+          ListEmptyComponent={
+            quickAdd ? null : (
+              <BoardEmptyState assigneeFilter={assigneeFilter} onClearFilter={() => setAssigneeFilter(null)} />
+            )
+          }
+          {...listProps}
+        />
+      </DragBoard>
+      {quickAdd ? (
+        <BoardQuickAdd sprint={sprint} story={quickAdd.story} onAdded={revealLane} onClose={closeQuickAdd} />
+      ) : (
+        <Fab label={t('addStory')} onPress={() => openQuickAdd(null)} />
+      )}
+    </BoardActionsContext>
+  );
+}

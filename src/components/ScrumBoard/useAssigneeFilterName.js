@@ -1,0 +1,6 @@
+import { useAssigneeName } from '../Item/useAssigneeName';
+
+/** Names the value of an assignee filter that is on. */
+export function useAssigneeFilterName(assigneeFilter) {
+  return useAssigneeName({ assigneeId: assigneeFilter === 'unassigned' ? null : assigneeFilter });
+}

@@ -1,0 +1,47 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ProjectScreen } from '../components/Project/ProjectScreen';
+import { ClosedSprintBoard } from '../components/ScrumBoard/ClosedSprintBoard';
+import { SprintBoard } from '../components/ScrumBoard/SprintBoard';
+import { NoSprintState } from '../components/Sprint/NoSprintState';
+import { SprintMenuSheet } from '../components/Sprint/SprintMenuSheet';
+import { SprintSwitcherSheet } from '../components/Sprint/SprintSwitcherSheet';
+import { IconButton, useOverlay } from '../components/ui';
+import { useSelectedSprint } from '../hooks/useSelectedSprint';
+import { useSprintSubtitle } from '../hooks/useSprintSubtitle';
+
+export function ScrumBoardScreen({ route }) {
+  const { t } = useTranslation('board');
+  const { openSheet } = useOverlay();
+  const { sprint, selectSprint } = useSelectedSprint(route.params?.sprintId);
+  const subtitle = useSprintSubtitle(sprint);
+  const sprintId = sprint?.id;
+  const activityFilter = useMemo(() => ({ sprintId }), [sprintId]);
+
+  if (!sprint) {
+    return (
+      <ProjectScreen title={t('title')}>
+        <NoSprintState />
+      </ProjectScreen>
+    );
+  }
+
+  const Board = sprint.state === 'closed' ? ClosedSprintBoard : SprintBoard;
+  return (
+    <ProjectScreen
+      title={sprint.name}
+      subtitle={subtitle}
+      onTitlePress={() => openSheet(<SprintSwitcherSheet selectedId={sprint.id} onSelect={selectSprint} />)}
+      actions={
+        <IconButton
+          icon="more-horizontal"
+          label={t('sprintMenu')}
+          onPress={() => openSheet(<SprintMenuSheet sprintId={sprint.id} />)}
+        />
+      }
+      activity={{ filter: activityFilter, subtitle: sprint.name }}>
+      <Board key={sprint.id} sprint={sprint} />
+    </ProjectScreen>
+  );
+}
