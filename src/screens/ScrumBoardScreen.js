@@ -8,8 +8,8 @@ import { NoSprintState } from '../components/Sprint/NoSprintState';
 import { SprintMenuSheet } from '../components/Sprint/SprintMenuSheet';
 import { SprintSwitcherSheet } from '../components/Sprint/SprintSwitcherSheet';
 import { IconButton, useOverlay } from '../components/ui';
-import { useSelectedSprint } from '../hooks/useSelectedSprint';
-import { useSprintSubtitle } from '../hooks/useSprintSubtitle';
+import { useSelectedSprint } from '../components/Sprint/useSelectedSprint';
+import { useSprintSubtitle } from '../components/Sprint/useSprintSubtitle';
 
 export function ScrumBoardScreen({ route }) {
   const { t } = useTranslation('board');

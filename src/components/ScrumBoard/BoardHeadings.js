@@ -2,19 +2,21 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { groupByColumn } from '../../domain/sprintLanes';
-import { sizes, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { ColumnHeadings } from '../Board/ColumnHeadings';
 import { AssigneeFilterSheet } from '../Item/AssigneeFilterSheet';
 import { SmallControl } from '../Item/SmallControl';
 import { Icon, Pill, useOverlay } from '../ui';
-import { CELL_GAP, COLUMN_INSET } from './laneMetrics';
+import { COLUMN_INSET } from './laneMetrics';
 import { useAssigneeFilterName } from './useAssigneeFilterName';
+import { useLaneStyles } from './useLaneStyles';
 
 const FILTER_ICON_SIZE = 16;
 
 /** The column headings with their card counts, and the assignee filter. */
 export function BoardHeadings({ lanes, assigneeFilter, onChangeFilter }) {
   const { t } = useTranslation('board');
+  const laneStyles = useLaneStyles();
   const { openSheet } = useOverlay();
   const name = useAssigneeFilterName(assigneeFilter);
   const openFilter = () =>
@@ -37,10 +39,10 @@ export function BoardHeadings({ lanes, assigneeFilter, onChangeFilter }) {
         </View>
       )}
       {lanes.length > 0 && (
-        <View style={headingStyles.row}>
+        <View style={[laneStyles.headingRow, styles.aboveList]}>
           <ColumnHeadings
             cardsByColumn={groupByColumn(lanes.flatMap((lane) => lane.cards))}
-            style={headingStyles.columns}
+            style={laneStyles.headings}
           />
           {assigneeFilter === null && (
             <View style={styles.filterButton}>
@@ -55,12 +57,6 @@ export function BoardHeadings({ lanes, assigneeFilter, onChangeFilter }) {
   );
 }
 
-export const headingStyles = StyleSheet.create({
-  // Above the list, which would otherwise take the touches on the lower part of the filter button.
-  row: { zIndex: 1, minHeight: sizes.pill, justifyContent: 'center' },
-  columns: { gap: CELL_GAP, paddingHorizontal: COLUMN_INSET },
-});
-
 const styles = StyleSheet.create({
   filters: {
     flexDirection: 'row',
@@ -68,6 +64,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.screen,
     paddingTop: spacing.sm,
   },
+  // The filter button's touch target overlaps the list.
+  aboveList: { zIndex: 1 },
   filterPill: { flexShrink: 1 },
   filterButton: { position: 'absolute', right: COLUMN_INSET },
 });

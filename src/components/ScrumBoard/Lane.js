@@ -3,12 +3,13 @@ import { StyleSheet } from 'react-native';
 
 import { areLanesEqual } from '../../domain/sprintLanes';
 import { isFinished } from '../../domain/status';
-import { sizes, spacing } from '../../theme';
+import { sizes } from '../../theme';
 import { Card } from '../ui';
 import { LaneCells } from './LaneCells';
 import { IssuesLaneHeader, StoryLaneHeader } from './LaneHeader';
 import { LaneMenuButton } from './LaneMenuButton';
 import { LANE_PADDING } from './laneMetrics';
+import { useLaneStyles } from './useLaneStyles';
 import { ZoneOverlay } from './ZoneOverlay';
 
 function arePropsEqual(previous, next) {
@@ -17,12 +18,13 @@ function arePropsEqual(previous, next) {
 
 /** @param {{lane: import('../../domain/sprintLanes').Lane, isCollapsed: boolean}} props */
 export const Lane = memo(function Lane({ lane, isCollapsed }) {
+  const laneStyles = useLaneStyles();
   const { story } = lane;
   if (story && lane.totalCount === 0) {
     // The story is its own card, so the menu goes in the outer cell that the card leaves empty.
     const menuSide = isFinished(story.status) ? styles.menuLeft : styles.menuRight;
     return (
-      <Card testID={`lane-${lane.id}`} style={styles.lane}>
+      <Card testID={`lane-${lane.id}`} style={laneStyles.lane}>
         <LaneCells lane={lane} />
         <LaneMenuButton story={story} style={[styles.menu, menuSide]} />
       </Card>
@@ -31,17 +33,15 @@ export const Lane = memo(function Lane({ lane, isCollapsed }) {
 
   const Header = story ? StoryLaneHeader : IssuesLaneHeader;
   return (
-    <Card testID={`lane-${lane.id}`} style={styles.lane}>
+    <Card testID={`lane-${lane.id}`} style={laneStyles.lane}>
       <Header lane={lane} isCollapsed={isCollapsed} />
-      {!isCollapsed && <LaneCells lane={lane} style={styles.cellsUnderHeader} />}
+      {!isCollapsed && <LaneCells lane={lane} />}
       {isCollapsed && story && <ZoneOverlay storyId={story.id} style={styles.collapsedZones} />}
     </Card>
   );
 }, arePropsEqual);
 
 const styles = StyleSheet.create({
-  lane: { marginBottom: spacing.sm, padding: 0 },
-  cellsUnderHeader: { paddingTop: 0 },
   collapsedZones: { padding: LANE_PADDING },
   menu: { position: 'absolute', top: '50%', marginTop: -sizes.touchTarget / 2 },
   menuLeft: { left: 0 },

@@ -1,20 +1,18 @@
 import { View } from 'react-native';
 
 import { groupByColumn } from '../../domain/sprintLanes';
-import { createStyles, radius, sizes } from '../../theme';
 import { BOARD_COLUMNS } from '../Board/boardColumns';
-import { CARD_SPACING } from '../Board/dragGeometry';
 import { DropZone } from '../Board/DropZone';
 import { CELL_GROUP, formatZoneId } from './boardZones';
 import { LaneCard } from './LaneCard';
-import { CELL_GAP, LANE_PADDING } from './laneMetrics';
+import { useLaneStyles } from './useLaneStyles';
 
 /** The three cells of a lane. A story's cells accept tasks; the issues lane's do not. */
-export function LaneCells({ lane, style }) {
-  const styles = useCellStyles();
+export function LaneCells({ lane }) {
+  const styles = useLaneStyles();
   const cardsByColumn = groupByColumn(lane.cards);
   return (
-    <View style={[styles.row, style]}>
+    <View style={[styles.cells, lane.totalCount > 0 && styles.cellsUnderHeader]}>
       {BOARD_COLUMNS.map((column) => {
         const cards = cardsByColumn[column].map((item, index, items) => (
           <LaneCard
@@ -43,15 +41,3 @@ export function LaneCells({ lane, style }) {
     </View>
   );
 }
-
-export const useCellStyles = createStyles(({ colors }) => ({
-  row: { flexDirection: 'row', gap: CELL_GAP, padding: LANE_PADDING },
-  cell: {
-    flex: 1,
-    minHeight: sizes.touchTarget,
-    paddingTop: CARD_SPACING,
-    paddingHorizontal: CARD_SPACING,
-    borderRadius: radius.control,
-    backgroundColor: colors.surface,
-  },
-}));

@@ -17,6 +17,7 @@ import { BoardActionsContext } from './BoardActionsContext';
 import { COLUMN_GROUP } from './boardZones';
 import { LaneMenuButton } from './LaneMenuButton';
 import { useCardProps } from './useCardProps';
+import { useLaneStyles } from './useLaneStyles';
 
 function CollapseButton({ laneId, title, isCollapsed }) {
   const { t } = useTranslation('board');
@@ -49,21 +50,22 @@ function DoneCount({ lane: { doneCount, totalCount } }) {
 
 /** A story's row above its tasks. Dropping it on a column changes the story's status. */
 export function StoryLaneHeader({ lane, isCollapsed }) {
+  const laneStyles = useLaneStyles();
   const { story } = lane;
   const itemKey = useItemKey(story);
   const label = useItemLabel(story);
   const cardProps = useCardProps(story);
   return (
     <Draggable itemId={story.id} group={COLUMN_GROUP}>
-      <View style={styles.header}>
+      <View style={laneStyles.header}>
         <CollapseButton laneId={lane.id} title={story.title} isCollapsed={isCollapsed} />
-        <View style={styles.texts}>
+        <View style={laneStyles.headerTexts}>
           <Touchable label={label} hitSlop={TITLE_HIT_SLOP} {...cardProps}>
             <Text variant="cardTitle" numberOfLines={2}>
               {story.title}
             </Text>
           </Touchable>
-          <View style={styles.metadata}>
+          <View style={laneStyles.metadata}>
             <Text variant="metadata" color="secondaryText">
               {itemKey}
             </Text>
@@ -82,8 +84,9 @@ export function StoryLaneHeader({ lane, isCollapsed }) {
 
 export function IssuesLaneHeader({ lane, isCollapsed }) {
   const { t } = useTranslation('board');
+  const laneStyles = useLaneStyles();
   return (
-    <View style={[styles.header, styles.issuesHeader]}>
+    <View style={[laneStyles.header, styles.issuesHeader]}>
       <CollapseButton laneId={lane.id} title={t('issues')} isCollapsed={isCollapsed} />
       <TypeIcon type="issue" />
       <Text role="heading" variant="cardTitle" style={styles.issuesTitle}>
@@ -97,10 +100,7 @@ export function IssuesLaneHeader({ lane, isCollapsed }) {
 const TITLE_HIT_SLOP = { top: spacing.md, bottom: spacing.md };
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center' },
   collapseButton: { marginLeft: -spacing.xs, marginRight: -spacing.xs },
-  texts: { flex: 1, gap: 2, paddingVertical: spacing.sm, paddingRight: spacing.sm },
-  metadata: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm, rowGap: 2 },
   doneCount: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   issuesHeader: { minHeight: sizes.touchTarget, paddingRight: spacing.lg },
   issuesTitle: { flex: 1, marginLeft: spacing.sm },

@@ -9,6 +9,7 @@ import { useFrozenDuringDrag } from '../Board/useFrozenDuringDrag';
 import { useRefreshControl } from '../ui';
 import { Lane } from './Lane';
 import { COLUMN_INSET } from './laneMetrics';
+import { useLaneStyles } from './useLaneStyles';
 import { ZoneOverlay } from './ZoneOverlay';
 
 const INITIAL_LANE_COUNT = 6;
@@ -22,6 +23,7 @@ const INITIAL_LANE_COUNT = 6;
  * @param {boolean} props.hasFab
  */
 export function LaneList({ lanes, isLaneCollapsed, hasFab, ...listProps }) {
+  const laneStyles = useLaneStyles();
   const sync = useSyncClient();
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(sync.refresh);
@@ -41,7 +43,7 @@ export function LaneList({ lanes, isLaneCollapsed, hasFab, ...listProps }) {
         maxToRenderPerBatch={INITIAL_LANE_COUNT}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
-        contentContainerStyle={[styles.content, { paddingBottom }]}
+        contentContainerStyle={[laneStyles.listContent, { paddingBottom }]}
         {...listProps}
       />
       <ZoneOverlay style={styles.columnZones} />
@@ -51,6 +53,5 @@ export function LaneList({ lanes, isLaneCollapsed, hasFab, ...listProps }) {
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
-  content: { flexGrow: 1, paddingHorizontal: spacing.screen },
   columnZones: { paddingHorizontal: COLUMN_INSET, paddingBottom: spacing.xs },
 });
