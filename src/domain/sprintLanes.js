@@ -21,17 +21,15 @@ function createLane(id, story, children, cards) {
  * Returns one lane for each story of a sprint, then one for its issues. A story's lane passes the
  * assignee filter when the story or one of its tasks does.
  *
- * @param {object[]} items The project's items in rank order.
- * @param {string} sprintId
+ * @param {object[]} items The sprint's items in rank order.
  * @param {string | null} assigneeFilter
  * @returns {Lane[]}
  */
-export function buildSprintLanes(items, sprintId, assigneeFilter) {
+export function buildSprintLanes(items, assigneeFilter) {
   const isVisible = (item) => matchesAssignee(item, assigneeFilter);
-  const selectPlanned = (type) =>
-    items.filter((item) => item.type === type && item.sprintId === sprintId);
+  const selectByType = (type) => items.filter((item) => item.type === type);
 
-  const stories = selectPlanned('story');
+  const stories = selectByType('story');
   const tasksByStoryId = new Map(stories.map((story) => [story.id, []]));
   for (const item of items) tasksByStoryId.get(item.parentId)?.push(item);
 
@@ -40,7 +38,7 @@ export function buildSprintLanes(items, sprintId, assigneeFilter) {
     const cards = tasks.length > 0 ? tasks : [story];
     return createLane(story.id, story, tasks, cards.filter(isVisible));
   });
-  const issues = selectPlanned('issue');
+  const issues = selectByType('issue');
   lanes.push(createLane(ISSUES_LANE_ID, null, issues, issues.filter(isVisible)));
 
   return lanes.filter(({ story, cards }) => cards.length > 0 || (story && isVisible(story)));

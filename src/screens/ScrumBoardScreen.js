@@ -32,7 +32,9 @@ export function ScrumBoardScreen({ route }) {
     <ProjectScreen
       title={sprint.name}
       subtitle={subtitle}
-      onTitlePress={() => openSheet(<SprintSwitcherSheet selectedId={sprint.id} onSelect={selectSprint} />)}
+      onTitlePress={() =>
+        openSheet(<SprintSwitcherSheet selectedId={sprint.id} onSelect={selectSprint} />)
+      }
       actions={
         <IconButton
           icon="more-horizontal"

@@ -23,10 +23,17 @@ export function ColumnHeadings({ cardsByColumn, style }) {
             aria-label={t('columnHeading', { column: name, count })}
             style={styles.heading}>
             <View style={[styles.dot, { backgroundColor: dotColors[column] }]} />
-            <Text variant="label" color="secondaryText" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.name}>
+            <Text
+              variant="label"
+              color="secondaryText"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.3}
+              style={styles.name}>
               {name}
             </Text>
-            <Text variant="label" maxFontSizeMultiplier={1.3}>{count}</Text>
+            <Text variant="label" maxFontSizeMultiplier={1.3}>
+              {count}
+            </Text>
           </View>
         );
       })}
@@ -36,7 +43,13 @@ export function ColumnHeadings({ cardsByColumn, style }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
-  heading: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingLeft: spacing.xs },
+  heading: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingLeft: spacing.xs,
+  },
   dot: { width: 8, height: 8, borderRadius: radius.round },
   name: { flexShrink: 1, letterSpacing: 0.2 },
 });

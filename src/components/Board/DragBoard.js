@@ -62,7 +62,11 @@ export function DragBoard({ renderPreview, onDrop, children }) {
     <DragControllerContext value={controller}>
       <GestureDetector gesture={gesture}>
         <View style={styles.board}>
-          <Animated.View ref={controller.boardRef} collapsable={false} testID="drag-board" style={styles.board}>
+          <Animated.View
+            ref={controller.boardRef}
+            collapsable={false}
+            testID="drag-board"
+            style={styles.board}>
             <IsDraggingContext value={lifted.isDragging}>{children}</IsDraggingContext>
             {lifted.item && (
               <DragPreview width={lifted.width}>{renderPreview(lifted.item)}</DragPreview>

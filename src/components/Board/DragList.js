@@ -1,9 +1,6 @@
 import { useContext, useId, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, {
-  useAnimatedRef,
-  useAnimatedScrollHandler,
-} from 'react-native-reanimated';
+import Animated, { useAnimatedRef, useAnimatedScrollHandler } from 'react-native-reanimated';
 
 import { DragControllerContext, ListIdContext } from './dragContexts';
 import { useRegistration } from './useRegistration';
@@ -25,8 +22,8 @@ export function DragList({ scrollRef, scrollOffset, ...listProps }) {
     lists,
     useMemo(
       () => ({ id, viewportRef, contentOriginRef, scrollRef, scrollOffset }),
-      [id, viewportRef, contentOriginRef, scrollRef, scrollOffset],
-    ),
+      [id, viewportRef, contentOriginRef, scrollRef, scrollOffset]
+    )
   );
 
   const handleScroll = useAnimatedScrollHandler(({ contentOffset }) => {

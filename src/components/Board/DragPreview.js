@@ -38,7 +38,10 @@ export function DragPreview({ width, children }) {
   });
 
   return (
-    <Animated.View aria-hidden testID="drag-preview" style={[styles.preview, { width }, motionStyle]}>
+    <Animated.View
+      aria-hidden
+      testID="drag-preview"
+      style={[styles.preview, { width }, motionStyle]}>
       {children}
     </Animated.View>
   );

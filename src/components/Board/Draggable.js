@@ -30,8 +30,8 @@ export function Draggable({ itemId, group, index = 0, children }) {
     cards,
     useMemo(
       () => ({ ref, itemId, group, index, listId, zoneId }),
-      [ref, itemId, group, index, listId, zoneId],
-    ),
+      [ref, itemId, group, index, listId, zoneId]
+    )
   );
 
   // Null outside a drag: the shift must end without animation when the new order is laid out.

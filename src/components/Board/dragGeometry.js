@@ -23,7 +23,7 @@ export function getDistanceToRect(point, rect) {
   'worklet';
   return Math.hypot(
     point.x - clampValue(point.x, rect.x, rect.x + rect.width),
-    point.y - clampValue(point.y, rect.y, rect.y + rect.height),
+    point.y - clampValue(point.y, rect.y, rect.y + rect.height)
   );
 }
 

@@ -67,7 +67,7 @@ export function findZoneAt(controller, board, point, group) {
   const acceptsGroup = (zone) => zone.group === group;
   return findNearestZone(
     measureReachableEntries(board, controller.zones, point, acceptsGroup),
-    point,
+    point
   );
 }
 

@@ -43,6 +43,6 @@ export function useDragGesture(controller, { onLift, onRelease, onSettle }) {
           });
           scheduleOnRN(onRelease, move);
         }),
-    [controller, onLift, onRelease, onSettle],
+    [controller, onLift, onRelease, onSettle]
   );
 }

@@ -14,7 +14,9 @@ export function BoardEmptyState({ assigneeFilter, onClearFilter }) {
       <EmptyState
         icon="filter"
         title={t('noMatch.title')}
-        message={t(assigneeFilter === 'unassigned' ? 'noMatch.unassigned' : 'noMatch.assigned', { name })}
+        message={t(assigneeFilter === 'unassigned' ? 'noMatch.unassigned' : 'noMatch.assigned', {
+          name,
+        })}
         action={{ label: t('filter.clear'), icon: 'x', onPress: onClearFilter }}
       />
     );

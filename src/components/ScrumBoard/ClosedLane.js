@@ -18,7 +18,10 @@ function StoryHeader({ story, onOpenItem }) {
   const itemKey = useItemKey(story);
   const label = useItemLabel(story);
   return (
-    <Touchable label={label} onPress={() => onOpenItem(story.id)} style={[laneStyles.header, styles.header]}>
+    <Touchable
+      label={label}
+      onPress={() => onOpenItem(story.id)}
+      style={[laneStyles.header, styles.header]}>
       <View style={laneStyles.headerTexts}>
         <Text variant="cardTitle" numberOfLines={2}>
           {story.title}

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useSharedValue } from 'react-native-reanimated';
 
 import { buildSprintLanes } from '../../domain/sprintLanes';
-import { useItems } from '../../hooks/useProjectData';
 import { BoardCard } from '../Board/BoardCard';
 import { DragBoard } from '../Board/DragBoard';
+import { useSprintItems } from '../Sprint/useSprintProgress';
 import { Fab } from '../ui';
 import { BoardActionsContext } from './BoardActionsContext';
 import { BoardEmptyState } from './BoardEmptyState';
@@ -26,14 +26,11 @@ function renderPreview(item) {
 /** The board of a planned or active sprint. */
 export function SprintBoard({ sprint }) {
   const { t } = useTranslation('board');
-  const items = useItems();
+  const items = useSprintItems(sprint.id);
   const [assigneeFilter, setAssigneeFilter] = useState(null);
   const [quickAdd, setQuickAdd] = useState(null);
   const scrollOffset = useSharedValue(0);
-  const lanes = useMemo(
-    () => buildSprintLanes(items, sprint.id, assigneeFilter),
-    [items, sprint.id, assigneeFilter]
-  );
+  const lanes = useMemo(() => buildSprintLanes(items, assigneeFilter), [items, assigneeFilter]);
   const { isLaneCollapsed, setLaneCollapsed } = useCollapsedLanes();
   const { revealLane, listProps } = useLaneReveal(lanes);
 
@@ -59,8 +56,16 @@ export function SprintBoard({ sprint }) {
   return (
     <BoardActionsContext value={actions}>
       <DragBoard renderPreview={renderPreview} onDrop={handleDrop}>
-        <CollapsingBanner sprintId={sprint.id} scrollOffset={scrollOffset} isCollapsed={quickAdd !== null} />
-        <BoardHeadings lanes={lanes} assigneeFilter={assigneeFilter} onChangeFilter={setAssigneeFilter} />
+        <CollapsingBanner
+          sprintId={sprint.id}
+          scrollOffset={scrollOffset}
+          isCollapsed={quickAdd !== null}
+        />
+        <BoardHeadings
+          lanes={lanes}
+          assigneeFilter={assigneeFilter}
+          onChangeFilter={setAssigneeFilter}
+        />
         <LaneList
           lanes={lanes}
           isLaneCollapsed={isLaneCollapsed}
@@ -68,14 +73,22 @@ export function SprintBoard({ sprint }) {
           scrollOffset={scrollOffset}
           ListEmptyComponent={
             quickAdd ? null : (
-              <BoardEmptyState assigneeFilter={assigneeFilter} onClearFilter={() => setAssigneeFilter(null)} />
+              <BoardEmptyState
+                assigneeFilter={assigneeFilter}
+                onClearFilter={() => setAssigneeFilter(null)}
+              />
             )
           }
           {...listProps}
         />
       </DragBoard>
       {quickAdd ? (
-        <BoardQuickAdd sprint={sprint} story={quickAdd.story} onAdded={revealLane} onClose={closeQuickAdd} />
+        <BoardQuickAdd
+          sprint={sprint}
+          story={quickAdd.story}
+          onAdded={revealLane}
+          onClose={closeQuickAdd}
+        />
       ) : (
         <Fab label={t('addStory')} onPress={() => openQuickAdd(null)} />
       )}

@@ -1,10 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MenuSheet, useLatestCallback, useOverlay } from '../ui';
 import { LaneMenuSheet } from './LaneMenuSheet';
 import { useMoveCard } from './useMoveCard';
+import { useOpenItem } from './useOpenItem';
 
 /**
  * Builds the value of BoardActionsContext.
@@ -16,12 +16,10 @@ import { useMoveCard } from './useMoveCard';
  */
 export function useBoardActions({ lanes, setLaneCollapsed, onAddTask }) {
   const { t } = useTranslation('board');
-  const navigation = useNavigation();
+  const openItem = useOpenItem();
   const { openSheet } = useOverlay();
   const moveCard = useMoveCard();
   const stories = lanes.flatMap((lane) => lane.story ?? []);
-
-  const openItem = useLatestCallback((itemId) => navigation.navigate('ItemDetail', { itemId }));
 
   const openLaneMenu = useLatestCallback((story) =>
     openSheet(

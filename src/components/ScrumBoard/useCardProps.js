@@ -16,7 +16,10 @@ import { BoardActionsContext } from './BoardActionsContext';
 export function useCardProps(item, { previousId, nextId } = {}) {
   const { t } = useTranslation('board');
   const { moveCard, openItem, openStoryPicker } = useContext(BoardActionsContext);
-  const createMove = (label, destination) => ({ label, onPress: () => moveCard(item, destination) });
+  const createMove = (label, destination) => ({
+    label,
+    onPress: () => moveCard(item, destination),
+  });
   return {
     onPress: () => openItem(item.id),
     ...createActionProps([
