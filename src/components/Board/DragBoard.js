@@ -1,7 +1,7 @@
 import { useCallback, useLayoutEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated from 'react-native-reanimated';
+import Animated, { useAnimatedRef } from 'react-native-reanimated';
 
 import { useDevice } from '../../hooks/useDevice';
 import { useProjectActions } from '../../hooks/useProjectActions';
@@ -29,7 +29,8 @@ import { useDragGesture } from './useDragGesture';
 export function DragBoard({ renderPreview, onDrop, children }) {
   const { haptics } = useDevice();
   const { getItem } = useProjectActions();
-  const controller = useDragController();
+  const boardRef = useAnimatedRef();
+  const controller = useDragController(boardRef);
   const [lifted, setLifted] = useState({ isDragging: false });
 
   const handleLift = useLatestCallback(({ itemId, width }) => {
@@ -63,9 +64,8 @@ export function DragBoard({ renderPreview, onDrop, children }) {
       <GestureDetector gesture={gesture}>
         <View style={styles.board}>
           <Animated.View
-            ref={controller.boardRef}
+            ref={boardRef}
             collapsable={false}
-            testID="drag-board"
             style={styles.board}>
             <IsDraggingContext value={lifted.isDragging}>{children}</IsDraggingContext>
             {lifted.item && (

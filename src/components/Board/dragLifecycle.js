@@ -17,7 +17,6 @@ const MAX_FRAME_DURATION_MS = 50;
 
 export function findLiftableCard(controller, point) {
   'worklet';
-  if (controller.drag.get()) return null;
   const board = measureBoard(controller);
   const card = board && findCardAt(controller, board, point);
   return card ? { ...card, board } : null;
@@ -26,7 +25,8 @@ export function findLiftableCard(controller, point) {
 /** Lifts the card at `point` and returns its drag, or returns null when there is no card. */
 export function liftCard(controller, point) {
   'worklet';
-  const card = findLiftableCard(controller, point);
+  const isSettling = controller.drag.get() !== null;
+  const card = isSettling ? null : findLiftableCard(controller, point);
   if (!card) return null;
   const { itemId, group, zoneId, index } = card.entry;
   const zone = findZoneAt(controller, card.board, point, group);

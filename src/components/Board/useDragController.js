@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { useAnimatedRef, useSharedValue } from 'react-native-reanimated';
+import { useSharedValue } from 'react-native-reanimated';
 
 /** Creates the UI-thread state that a DragBoard shares with its lists, zones and cards. */
-export function useDragController() {
+export function useDragController(boardRef) {
   const [controller] = useState({
-    boardRef: useAnimatedRef(),
+    boardRef,
     lists: useSharedValue({}),
     zones: useSharedValue({}),
     cards: useSharedValue({}),
