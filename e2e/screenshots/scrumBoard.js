@@ -1,0 +1,104 @@
+import { getCard, getColumnPoint } from '../support/board';
+import { defineScene } from '../support/scene';
+
+const LONG_TITLE = 'Internationalization of the subscription renewal reminder '.repeat(4).slice(0, 200);
+
+const tapButton = (page, name) => page.getByRole('button', { name }).first().tap();
+
+function defineBoardScene(name, arrange) {
+  defineScene(`scrum-board${name}`, async (fixtures) => {
+    await fixtures.openDemo('ScrumBoard');
+    await getCard(fixtures.page, 'Order email').waitFor();
+    await arrange?.(fixtures);
+  });
+}
+
+defineBoardScene('');
+
+defineBoardScene('-task-drag', async ({ page, touch }) => {
+  const { x, y } = await getColumnPoint(page, 'done', getCard(page, 'Cart API'));
+  await touch.hold(getCard(page, 'Error states for the form'));
+  await touch.moveTo({ x: x - 24, y: y + 8 });
+});
+
+defineBoardScene('-story-drag', async ({ page, touch }) => {
+  const header = getCard(page, 'Apply a discount code');
+  const { x, y } = await getColumnPoint(page, 'done', header);
+  await touch.hold(header);
+  await touch.moveTo({ x: x - 16, y: y + 24 });
+});
+
+defineBoardScene('-scrolled', async ({ page, touch }) => {
+  await tapButton(page, 'Expand Keep the basket between visits');
+  await touch.scroll(getCard(page, 'Totals row'), 240);
+});
+
+defineBoardScene('-lane-menu', async ({ page }) => {
+  await tapButton(page, 'Options for Order history');
+  await page.getByText('Move to top').waitFor();
+});
+
+defineBoardScene('-add-task', async ({ page }) => {
+  await tapButton(page, 'Options for Apply a discount code');
+  await tapButton(page, 'Add a task');
+  await page.getByLabel('Task title').fill('Expired code message');
+});
+
+defineBoardScene('-filtered', async ({ page }) => {
+  await tapButton(page, 'Filter by assignee');
+  await tapButton(page, /^Sam/);
+  await page.getByText('Clear filter').waitFor();
+});
+
+async function openPlannedSprint({ page }) {
+  await tapButton(page, /Sprint 7/);
+  await tapButton(page, /^Sprint 8/);
+  await getCard(page, 'Arrival estimate').waitFor();
+}
+
+defineBoardScene('-planned', openPlannedSprint);
+
+defineBoardScene('-no-match', async ({ page }) => {
+  await openPlannedSprint({ page });
+  await tapButton(page, 'Filter by assignee');
+  await tapButton(page, /^Maya/);
+  await page.getByText('No cards match').waitFor();
+});
+
+defineBoardScene('-closed', async ({ page, demo: { accounts, sprints } }) => {
+  await accounts.maya.request('POST', `/sprints/${sprints.active.id}/close`, { targetSprintId: null });
+  await getCard(page, 'Arrival estimate').or(page.getByText(/^Closed\./)).waitFor();
+  await tapButton(page, /Sprint \d/);
+  await tapButton(page, /^Sprint 7.*Closed/);
+  await page.getByText('Slots API').waitFor();
+});
+
+async function createSprintInNewProject({ accounts: { maya }, workspace, sprints }) {
+  const project = await maya.request('POST', '/projects', {
+    workspaceId: workspace.id,
+    name: 'Extreme',
+    key: 'ABCDEF',
+  });
+  const { startDate, endDate } = sprints.active;
+  const fields = { projectId: project.id, name: 'Sprint 1', startDate, endDate };
+  return { account: maya, project, sprint: await maya.request('POST', '/sprints', fields) };
+}
+
+defineScene('scrum-board-empty', async ({ page, demo, openApp }) => {
+  const { account, project } = await createSprintInNewProject(demo);
+  await openApp({ account, project, screen: 'ScrumBoard' });
+  await page.getByText('No stories in this sprint').waitFor();
+});
+
+defineScene('scrum-board-extreme', async ({ page, demo, openApp }) => {
+  const { account, project, sprint } = await createSprintInNewProject(demo);
+  const createItem = (fields) =>
+    account.request('POST', '/items', { projectId: project.id, title: LONG_TITLE, ...fields });
+  const story = await createItem({ type: 'story', sprintId: sprint.id, points: 21, status: 'in_progress' });
+  await createItem({ type: 'task', parentId: story.id, assigneeId: account.user.id });
+  await createItem({ type: 'task', parentId: story.id, title: 'W'.repeat(200), status: 'done' });
+  await createItem({ type: 'story', sprintId: sprint.id, points: 13, status: 'done' });
+  await createItem({ type: 'issue', sprintId: sprint.id, title: 'Logo is blurry' });
+  await openApp({ account, project, screen: 'ScrumBoard' });
+  await page.getByText('Logo is blurry').waitFor();
+});
