@@ -43,8 +43,16 @@ const waitForDrop = (page) => expect(page.getByTestId('drag-preview')).toHaveCou
 
 const STORY_WITH_TASKS = { title: 'A', points: 5, tasks: ['A1', 'A2', 'A3'] };
 
-test('updates the points and the burndown when a story is dragged to Done', async ({ page, touch, project, openApp }) => {
-  await startSprint(project, [{ title: 'A', points: 5 }, { title: 'B', points: 3 }]);
+test('updates the points and the burndown when a story is dragged to Done', async ({
+  page,
+  touch,
+  project,
+  openApp,
+}) => {
+  await startSprint(project, [
+    { title: 'A', points: 5 },
+    { title: 'B', points: 3 },
+  ]);
   await openApp({ project, screen: 'ScrumBoard' });
   await expect(page.getByText('0/8')).toBeVisible();
 
@@ -55,7 +63,12 @@ test('updates the points and the burndown when a story is dragged to Done', asyn
   await expectStoredItem(project, 'A').toMatchObject({ status: 'done' });
 });
 
-test('keeps a dragged task in its column after a restart', async ({ page, touch, project, openApp }) => {
+test('keeps a dragged task in its column after a restart', async ({
+  page,
+  touch,
+  project,
+  openApp,
+}) => {
   const { A } = await startSprint(project, [STORY_WITH_TASKS]);
   await openApp({ project, screen: 'ScrumBoard' });
 
@@ -86,7 +99,12 @@ test('moves a task to another lane with one PATCH', async ({ page, touch, projec
   expect(patches).toHaveLength(1);
 });
 
-test('counts points when the story is done, not when its tasks are', async ({ page, touch, project, openApp }) => {
+test('counts points when the story is done, not when its tasks are', async ({
+  page,
+  touch,
+  project,
+  openApp,
+}) => {
   const { A } = await startSprint(project, [
     { title: 'A', points: 5, tasks: ['A1'] },
     { title: 'B', points: 3 },
@@ -101,7 +119,12 @@ test('counts points when the story is done, not when its tasks are', async ({ pa
   await expect(page.getByText('5/8')).toBeVisible();
 });
 
-test('scrolls without a write when the finger starts on a card', async ({ page, touch, project, openApp }) => {
+test('scrolls without a write when the finger starts on a card', async ({
+  page,
+  touch,
+  project,
+  openApp,
+}) => {
   await startSprint(project, buildStories(12));
   await openApp({ project, screen: 'ScrumBoard' });
   const patches = recordPatches(page);
@@ -113,7 +136,12 @@ test('scrolls without a write when the finger starts on a card', async ({ page, 
   expect(patches).toEqual([]);
 });
 
-test('returns a card that is dropped outside the lanes', async ({ page, touch, project, openApp }) => {
+test('returns a card that is dropped outside the lanes', async ({
+  page,
+  touch,
+  project,
+  openApp,
+}) => {
   const { A } = await startSprint(project, [STORY_WITH_TASKS]);
   await openApp({ project, screen: 'ScrumBoard' });
   const patches = recordPatches(page);
@@ -166,7 +194,12 @@ test('finds the target after rotating', async ({ page, touch, project, openApp }
   await expectStoredItem(project, 'A1').toMatchObject({ status: 'in_progress' });
 });
 
-test('scrolls at the edge until a distant lane takes the card', async ({ page, touch, project, openApp }) => {
+test('scrolls at the edge until a distant lane takes the card', async ({
+  page,
+  touch,
+  project,
+  openApp,
+}) => {
   const { S30 } = await startSprint(project, buildStories(30));
   await openApp({ project, screen: 'ScrumBoard' });
   const list = page.getByTestId('lane-list');
@@ -181,8 +214,16 @@ test('scrolls at the edge until a distant lane takes the card', async ({ page, t
   await expectStoredItem(project, 'T1').toMatchObject({ parentId: S30.id, status: 'done' });
 });
 
-test("holds the board still when a teammate's change arrives during a drag", async ({ page, touch, project, openApp }) => {
-  const { A, B } = await startSprint(project, [STORY_WITH_TASKS, { title: 'B', points: 3, tasks: ['B1'] }]);
+test("holds the board still when a teammate's change arrives during a drag", async ({
+  page,
+  touch,
+  project,
+  openApp,
+}) => {
+  const { A, B } = await startSprint(project, [
+    STORY_WITH_TASKS,
+    { title: 'B', points: 3, tasks: ['B1'] },
+  ]);
   const teammate = await project.addMember('Sam Lindgren');
   await openApp({ project, screen: 'ScrumBoard' });
   const destination = await getCenter(getCell(page, B, 'in_progress'));
@@ -208,7 +249,12 @@ test('scrolls to a story that is added to a long sprint', async ({ page, project
   await expect(getCard(page, 'Newest')).toBeInViewport({ ratio: 1 });
 });
 
-test('shows what a closed sprint held, after its story has moved on', async ({ page, account, project, openApp }) => {
+test('shows what a closed sprint held, after its story has moved on', async ({
+  page,
+  account,
+  project,
+  openApp,
+}) => {
   const { A } = await startSprint(project, [STORY_WITH_TASKS]);
   await account.request('POST', `/sprints/${A.sprintId}/close`, { targetSprintId: null });
   await account.updateItem(A.id, { title: 'Renamed', status: 'done' });

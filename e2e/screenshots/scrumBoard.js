@@ -1,7 +1,9 @@
 import { getCard, getColumnPoint } from '../support/board';
 import { defineScene } from '../support/scene';
 
-const LONG_TITLE = 'Internationalization of the subscription renewal reminder '.repeat(4).slice(0, 200);
+const LONG_TITLE = 'Internationalization of the subscription renewal reminder '
+  .repeat(4)
+  .slice(0, 200);
 
 const tapButton = (page, name) => page.getByRole('button', { name }).first().tap();
 
@@ -66,8 +68,12 @@ defineBoardScene('-no-match', async ({ page }) => {
 });
 
 defineBoardScene('-closed', async ({ page, demo: { accounts, sprints } }) => {
-  await accounts.maya.request('POST', `/sprints/${sprints.active.id}/close`, { targetSprintId: null });
-  await getCard(page, 'Arrival estimate').or(page.getByText(/^Closed\./)).waitFor();
+  await accounts.maya.request('POST', `/sprints/${sprints.active.id}/close`, {
+    targetSprintId: null,
+  });
+  await getCard(page, 'Arrival estimate')
+    .or(page.getByText(/^Closed\./))
+    .waitFor();
   await tapButton(page, /Sprint \d/);
   await tapButton(page, /^Sprint 7.*Closed/);
   await page.getByText('Slots API').waitFor();
@@ -94,7 +100,12 @@ defineScene('scrum-board-extreme', async ({ page, demo, openApp }) => {
   const { account, project, sprint } = await createSprintInNewProject(demo);
   const createItem = (fields) =>
     account.request('POST', '/items', { projectId: project.id, title: LONG_TITLE, ...fields });
-  const story = await createItem({ type: 'story', sprintId: sprint.id, points: 21, status: 'in_progress' });
+  const story = await createItem({
+    type: 'story',
+    sprintId: sprint.id,
+    points: 21,
+    status: 'in_progress',
+  });
   await createItem({ type: 'task', parentId: story.id, assigneeId: account.user.id });
   await createItem({ type: 'task', parentId: story.id, title: 'W'.repeat(200), status: 'done' });
   await createItem({ type: 'story', sprintId: sprint.id, points: 13, status: 'done' });

@@ -1,6 +1,7 @@
 import { ItemDetailScreen } from '../screens/ItemDetailScreen';
 import { ProjectFormScreen } from '../screens/ProjectFormScreen';
 import { ProjectListScreen } from '../screens/ProjectListScreen';
+import { ScrumBoardScreen } from '../screens/ScrumBoardScreen';
 import { ServerAddressScreen } from '../screens/ServerAddressScreen';
 import { SignInScreen } from '../screens/SignInScreen';
 import { SignUpScreen } from '../screens/SignUpScreen';
@@ -19,6 +20,7 @@ export const SIGNED_IN_ROUTES = {
   ItemDetail: ItemDetailScreen,
   ProjectForm: ProjectFormScreen,
   ProjectList: ProjectListScreen,
+  ScrumBoard: ScrumBoardScreen,
   SprintForm: SprintFormScreen,
   WorkspaceForm: WorkspaceFormScreen,
   WorkspacePicker: WorkspacePickerScreen,

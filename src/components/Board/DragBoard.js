@@ -63,10 +63,7 @@ export function DragBoard({ renderPreview, onDrop, children }) {
     <DragControllerContext value={controller}>
       <GestureDetector gesture={gesture}>
         <View style={styles.board}>
-          <Animated.View
-            ref={boardRef}
-            collapsable={false}
-            style={styles.board}>
+          <Animated.View ref={boardRef} collapsable={false} style={styles.board}>
             <IsDraggingContext value={lifted.isDragging}>{children}</IsDraggingContext>
             {lifted.item && (
               <DragPreview width={lifted.width}>{renderPreview(lifted.item)}</DragPreview>
