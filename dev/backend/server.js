@@ -46,8 +46,10 @@ function createDatabase(binaryPath, databaseUrl) {
  * @returns {Promise<{port: number, exited: Promise<unknown>, stop: () => Promise<void>}>}
  */
 async function startServer(binaryPath, { environment, onLog }) {
+  // The port is read from an info line, which a RUST_LOG such as `warn` would hide.
+  const logFilter = process.env.RUST_LOG && `furlong_server=info,${process.env.RUST_LOG}`;
   const child = spawn(binaryPath, {
-    env: { ...process.env, ...environment },
+    env: { ...process.env, RUST_LOG: logFilter, ...environment },
     stdio: ['ignore', 'pipe', 'pipe'],
   });
   const stopChild = () => child.kill();

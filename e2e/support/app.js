@@ -1,17 +1,13 @@
+import { createMemoryStorage } from '../../test/memoryStorage';
 import { storeSession } from '../../test/storeSession';
 
 // The status bar and home indicator of a 390 × 844 iPhone.
 const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
 
 async function getStorageEntries(options) {
-  const entries = new Map();
-  const storage = {
-    getItem: async (key) => entries.get(key) ?? null,
-    setItem: async (key, value) => entries.set(key, value),
-    removeItem: async (key) => entries.delete(key),
-  };
+  const storage = createMemoryStorage();
   await storeSession({ storage, secureStorage: storage }, options);
-  return [...entries];
+  return [...storage.entries];
 }
 
 /**
