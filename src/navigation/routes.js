@@ -1,3 +1,4 @@
+import { BacklogScreen } from '../screens/BacklogScreen';
 import { ItemDetailScreen } from '../screens/ItemDetailScreen';
 import { ProjectFormScreen } from '../screens/ProjectFormScreen';
 import { ProjectListScreen } from '../screens/ProjectListScreen';
@@ -17,6 +18,7 @@ export const SIGNED_OUT_ROUTES = {
 
 /** A screen that the left menu opens also needs an entry in components/Project/menuSections.js. */
 export const SIGNED_IN_ROUTES = {
+  Backlog: BacklogScreen,
   ItemDetail: ItemDetailScreen,
   ProjectForm: ProjectFormScreen,
   ProjectList: ProjectListScreen,

@@ -1,0 +1,108 @@
+import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { isOpenStory } from '../../domain/backlog';
+import { useProjectActions } from '../../hooks/useProjectActions';
+import { useSyncClient } from '../../hooks/useSyncClient';
+import { sizes, spacing } from '../../theme';
+import { ReorderableList } from '../Reorder/ReorderableList';
+import { BacklogEmptyState } from './BacklogEmptyState';
+import { DoneGroupHeader } from './DoneGroupHeader';
+import { createRowLayout } from './rowLayout';
+import { SprintDivider } from './SprintDivider';
+import { StoryRow } from './StoryRow';
+import { useStoryActions } from './useStoryActions';
+
+/**
+ * @param {object} props
+ * @param {object} props.backlog From `useBacklog`.
+ * @param {object} props.selection From `useStorySelection`.
+ * @param {boolean} props.isAdding Keeps the last open story in view.
+ * @param {string | null} props.lastAddedId The list scrolls when it changes.
+ * @param {() => void} props.onAddPress
+ */
+export function BacklogList({ backlog, selection, isAdding, lastAddedId, onAddPress }) {
+  const { rows, openStories, setIsDoneExpanded } = backlog;
+  const { isSelecting, selectedIds, toggleStory } = selection;
+  const sync = useSyncClient();
+  const { moveItem } = useProjectActions();
+  const actions = useStoryActions(openStories);
+  const insets = useSafeAreaInsets();
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const listRef = useRef(null);
+  const [width, setWidth] = useState(windowWidth);
+  const [swipedId, setSwipedId] = useState(null);
+  const { getRowSize, getItemLayout } = useMemo(
+    () => createRowLayout({ width, fontScale }),
+    [width, fontScale]
+  );
+
+  function scrollToLastOpenStory(animated) {
+    const item = openStories.at(-1);
+    if (item) listRef.current.scrollToItem({ item, viewPosition: 1, animated });
+  }
+
+  const revealAddedStory = useEffectEvent(() => scrollToLastOpenStory(true));
+  useEffect(() => {
+    if (lastAddedId) revealAddedStory();
+  }, [lastAddedId]);
+
+  function handleLayout({ nativeEvent }) {
+    setWidth(nativeEvent.layout.width);
+    if (isAdding) scrollToLastOpenStory(false);
+  }
+
+  const renderItem = useCallback(
+    ({ item: row, startDrag, isDragging }) => {
+      const { height, lineCount } = getRowSize(row);
+      if (row.type === 'sprintDivider') {
+        return <SprintDivider capacity={row.capacity} height={height} />;
+      }
+      if (row.type === 'doneHeader') {
+        return <DoneGroupHeader group={row} height={height} onToggle={setIsDoneExpanded} />;
+      }
+      return (
+        <StoryRow
+          story={row}
+          height={height}
+          lineCount={lineCount}
+          actions={actions}
+          isDragging={isDragging}
+          isSwiped={swipedId === row.id}
+          isSelecting={isSelecting}
+          isSelected={isSelecting && selectedIds.has(row.id)}
+          onDragStart={startDrag}
+          onSwipeChange={setSwipedId}
+          onToggle={toggleStory}
+        />
+      );
+    },
+    [getRowSize, actions, swipedId, isSelecting, selectedIds, toggleStory, setIsDoneExpanded]
+  );
+
+  const hasFab = !isAdding && !isSelecting;
+  return (
+    <ReorderableList
+      ref={listRef}
+      testID="backlog-list"
+      data={rows}
+      renderItem={renderItem}
+      canDrag={isOpenStory}
+      getItemLayout={getItemLayout}
+      initialNumToRender={12}
+      keyboardShouldPersistTaps="always"
+      contentContainerStyle={{
+        flexGrow: 1,
+        paddingBottom: hasFab ? insets.bottom + sizes.fabClearance : spacing.sm,
+      }}
+      ListEmptyComponent={
+        isAdding ? null : <BacklogEmptyState backlog={backlog} onAddPress={onAddPress} />
+      }
+      onMove={moveItem}
+      onRefresh={sync.refresh}
+      onLayout={handleLayout}
+      onScrollBeginDrag={() => setSwipedId(null)}
+    />
+  );
+}

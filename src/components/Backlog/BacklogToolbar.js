@@ -1,0 +1,86 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { BACKLOG_VIEWS, hasActiveFilter, NO_FILTERS } from '../../domain/backlog';
+import { spacing } from '../../theme';
+import { Button, IconButton, Pill, useOverlay } from '../ui';
+import { BacklogFilterSheet } from './BacklogFilterSheet';
+import { useFilterNames } from './useFilterNames';
+
+/**
+ * @param {object} props
+ * @param {object} props.backlog From `useBacklog`.
+ * @param {object} props.selection From `useStorySelection`.
+ */
+export function BacklogToolbar({ backlog, selection }) {
+  const { view, selectView, storyCounts, filters, setFilters, openStories } = backlog;
+  const { isSelecting, startSelecting, stopSelecting } = selection;
+  const { t } = useTranslation('backlog');
+  const { openSheet } = useOverlay();
+  const isFiltered = hasActiveFilter(filters);
+
+  return (
+    <View>
+      <View style={styles.row}>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.views}>
+          {BACKLOG_VIEWS.map((name) => (
+            <Pill
+              key={name}
+              label={`${t(`view.${name}`)} ${storyCounts[name]}`}
+              isSelected={name === view}
+              onPress={() => selectView(name)}
+            />
+          ))}
+        </ScrollView>
+        <IconButton
+          variant="plain"
+          icon="filter"
+          color={isFiltered ? 'accent' : 'text'}
+          label={t(isFiltered ? 'filter.active' : 'filter.title')}
+          onPress={() => openSheet(<BacklogFilterSheet filters={filters} onChange={setFilters} />)}
+        />
+        <Button
+          variant="link"
+          label={t(isSelecting ? 'common:cancel' : 'selection.start')}
+          isDisabled={!isSelecting && openStories.length === 0}
+          onPress={isSelecting ? stopSelecting : startSelecting}
+        />
+      </View>
+      {isFiltered && <ActiveFilters filters={filters} onChange={setFilters} />}
+    </View>
+  );
+}
+
+function ActiveFilters({ filters, onChange }) {
+  const { t } = useTranslation('backlog');
+  const activeFilters = Object.entries(useFilterNames(filters)).filter(([, name]) => name);
+  return (
+    <View style={styles.filters}>
+      {activeFilters.map(([field, name]) => (
+        <Pill
+          key={field}
+          tone="neutral"
+          icon="x"
+          label={name}
+          accessibilityLabel={t('filter.remove', { name })}
+          onPress={() => onChange({ ...filters, [field]: NO_FILTERS[field] })}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.screen },
+  views: { gap: spacing.sm, paddingLeft: spacing.screen, paddingVertical: spacing.xs },
+  filters: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.screen,
+    paddingVertical: spacing.xs,
+  },
+});

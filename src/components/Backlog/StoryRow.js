@@ -1,0 +1,92 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { isOpenStory, MOVE_DIRECTIONS } from '../../domain/backlog';
+import { spacing } from '../../theme';
+import { ROW_GAP } from './rowLayout';
+import { StoryCard } from './StoryCard';
+import { SwipeableRow } from './SwipeableRow';
+import { SWIPE_ACTIONS_WIDTH, SwipeActions } from './SwipeActions';
+
+const LONG_PRESS_MS = 250;
+
+/**
+ * Binds a story's card to its tap, drag, swipe and accessibility actions.
+ * Every prop is a primitive or keeps its identity, so a change to another story skips this row.
+ */
+export const StoryRow = memo(function StoryRow({
+  story,
+  height,
+  lineCount,
+  actions,
+  isDragging,
+  isSwiped,
+  isSelecting,
+  isSelected,
+  onDragStart,
+  onSwipeChange,
+  onToggle,
+}) {
+  const { t } = useTranslation('backlog');
+  const isSelectable = isSelecting && isOpenStory(story);
+  const isMovable = !isSelecting && isOpenStory(story);
+  const closeSwipe = () => onSwipeChange(null);
+
+  function runAction(actionName) {
+    closeSwipe();
+    if (actionName === 'plan') actions.planStory(story.id);
+    else if (actionName === 'more') actions.openMenu(story.id);
+    else actions.moveStory(story.id, actionName);
+  }
+
+  function handlePress() {
+    closeSwipe();
+    if (isSelectable) onToggle(story.id);
+    else if (!isSwiped) actions.openStory(story.id);
+  }
+
+  function handleLongPress() {
+    closeSwipe();
+    onDragStart();
+  }
+
+  const moveProps = isMovable && {
+    delayLongPress: LONG_PRESS_MS,
+    onLongPress: handleLongPress,
+    accessibilityActions: [
+      ...MOVE_DIRECTIONS.map((name) => ({ name, label: t(`move.${name}`) })),
+      { name: 'plan', label: t('plan:title') },
+      { name: 'more', label: t('common:more') },
+    ],
+    onAccessibilityAction: ({ nativeEvent }) => runAction(nativeEvent.actionName),
+  };
+
+  return (
+    <View style={[styles.row, { height }]}>
+      <SwipeableRow
+        gestureTestId={`swipe-${story.id}`}
+        isEnabled={isMovable && !isDragging}
+        isOpen={isMovable && isSwiped}
+        onOpenChange={(isOpen) => onSwipeChange(isOpen ? story.id : null)}
+        actionsWidth={SWIPE_ACTIONS_WIDTH}
+        actions={
+          <SwipeActions onMore={() => runAction('more')} onPlan={() => runAction('plan')} />
+        }>
+        <StoryCard
+          story={story}
+          lineCount={lineCount}
+          isDragging={isDragging}
+          isSelectable={isSelectable}
+          isSelected={isSelected}
+          onPress={handlePress}
+          {...moveProps}
+        />
+      </SwipeableRow>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: spacing.screen, paddingVertical: ROW_GAP / 2 },
+});

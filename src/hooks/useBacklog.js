@@ -1,0 +1,71 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
+
+import {
+  buildBacklogRows,
+  filterStories,
+  hasActiveFilter,
+  NO_FILTERS,
+  selectBacklogStories,
+} from '../domain/backlog';
+import { calculateSprintCapacity } from '../domain/planning';
+import { usePreference } from './usePreference';
+import { useItems, useSprints } from './useProjectData';
+
+/** The route's `view` parameter wins until the user picks a view, which is then remembered. */
+function useBacklogView() {
+  const navigation = useNavigation();
+  const { params } = useRoute();
+  const [storedView, setStoredView] = usePreference('backlogView', 'unplanned');
+
+  function selectView(view) {
+    setStoredView(view);
+    navigation.setParams({ view: undefined });
+  }
+
+  return [params?.view ?? storedView, selectView];
+}
+
+/** Returns the backlog's rows, and the view, filters and done group that determine them. */
+export function useBacklog() {
+  const items = useItems();
+  const sprints = useSprints();
+  const [view, selectView] = useBacklogView();
+  const [filters, setFilters] = useState(NO_FILTERS);
+  const [isDoneExpanded, setIsDoneExpanded] = useState(false);
+
+  const storiesByView = useMemo(
+    () => ({
+      unplanned: selectBacklogStories(items, 'unplanned'),
+      noSprint: selectBacklogStories(items, 'noSprint'),
+    }),
+    [items]
+  );
+
+  const { openStories, rows } = useMemo(() => {
+    const stories = storiesByView[view];
+    const backlog = {
+      openStories: filterStories(stories.openStories, filters),
+      doneStories: filterStories(stories.doneStories, filters),
+      // Under a filter the divider would ignore the hidden stories' points.
+      capacity: hasActiveFilter(filters) ? null : calculateSprintCapacity(sprints),
+      isDoneExpanded,
+    };
+    return { openStories: backlog.openStories, rows: buildBacklogRows(backlog) };
+  }, [storiesByView, view, filters, sprints, isDoneExpanded]);
+
+  return {
+    rows,
+    openStories,
+    hasStories: items.some((item) => item.type === 'story'),
+    storyCounts: {
+      unplanned: storiesByView.unplanned.openStories.length,
+      noSprint: storiesByView.noSprint.openStories.length,
+    },
+    view,
+    selectView,
+    filters,
+    setFilters,
+    setIsDoneExpanded,
+  };
+}

@@ -1,0 +1,79 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
+
+import { BacklogList } from '../components/Backlog/BacklogList';
+import { BacklogToolbar } from '../components/Backlog/BacklogToolbar';
+import { SelectionBar } from '../components/Backlog/SelectionBar';
+import { ProjectScreen } from '../components/Project/ProjectScreen';
+import { Fab, QuickAddBar } from '../components/ui';
+import { NO_FILTERS } from '../domain/backlog';
+import { sumPoints } from '../domain/points';
+import { validateTitle } from '../domain/validation';
+import { useBacklog } from '../hooks/useBacklog';
+import { useProjectActions } from '../hooks/useProjectActions';
+import { useProject } from '../hooks/useProjectData';
+import { useStorySelection } from '../hooks/useStorySelection';
+
+const ACTIVITY_FILTER = { board: 'backlog' };
+
+export function BacklogScreen() {
+  const { t } = useTranslation('backlog');
+  const project = useProject();
+  const { createItem } = useProjectActions();
+  const backlog = useBacklog();
+  const selection = useStorySelection(backlog.openStories);
+  const [isAdding, setIsAdding] = useState(false);
+  const [lastAddedId, setLastAddedId] = useState(null);
+
+  function startAdding() {
+    // A filter could hide the new story.
+    backlog.setFilters(NO_FILTERS);
+    selection.stopSelecting();
+    setIsAdding(true);
+  }
+
+  function addStory(title) {
+    setLastAddedId(createItem({ type: 'story', title }));
+    AccessibilityInfo.announceForAccessibility(t('added', { title }));
+  }
+
+  const subtitle =
+    project &&
+    [
+      project.name,
+      t('common:stories', { count: backlog.openStories.length }),
+      t('common:pointsShort', { count: sumPoints(backlog.openStories) }),
+    ].join(' · ');
+
+  return (
+    <ProjectScreen
+      title={t('title')}
+      subtitle={subtitle}
+      activity={{ filter: ACTIVITY_FILTER, subtitle: t('title') }}>
+      {!isAdding && backlog.hasStories && (
+        <BacklogToolbar backlog={backlog} selection={selection} />
+      )}
+      <BacklogList
+        backlog={backlog}
+        selection={selection}
+        isAdding={isAdding}
+        lastAddedId={lastAddedId}
+        onAddPress={startAdding}
+      />
+      {selection.isSelecting && (
+        <SelectionBar stories={selection.selectedStories} onClose={selection.stopSelecting} />
+      )}
+      {isAdding && (
+        <QuickAddBar
+          label={t('add.label')}
+          placeholder={t('add.placeholder')}
+          validate={validateTitle}
+          onSubmit={addStory}
+          onClose={() => setIsAdding(false)}
+        />
+      )}
+      {!isAdding && !selection.isSelecting && <Fab label={t('add.button')} onPress={startAdding} />}
+    </ProjectScreen>
+  );
+}
