@@ -44,6 +44,8 @@ export function createProjectActions({ api, store, createId, enqueue, runOnlineW
   return {
     getItem,
     getTasks: (storyId) => selectTasks(store.getState(), storyId),
+    getSprint: (id) => selectRecord(store.getState(), 'sprints', id),
+    getRelease: (id) => selectRecord(store.getState(), 'releases', id),
     getItemKey: (item) => selectItemKey(store.getState(), item),
     updateItem,
 
@@ -54,9 +56,9 @@ export function createProjectActions({ api, store, createId, enqueue, runOnlineW
     },
 
     /** Ranks an item directly after or before another, in the same write as `changes`. */
-    moveItem(id, { afterId, beforeId, ...changes }) {
+    moveItem(id, { afterId, beforeId, ...changes }, options) {
       const [moved, ...displaced] = calculateMoveRanks(getItems(), id, { afterId, beforeId });
-      updateItem(id, moved ? { ...changes, rank: moved.rank } : changes);
+      updateItem(id, moved ? { ...changes, rank: moved.rank } : changes, options);
       displaced.forEach((item) => updateItem(item.id, { rank: item.rank }));
     },
 

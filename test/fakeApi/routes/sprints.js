@@ -1,0 +1,82 @@
+import { getDaysBetween } from '../../../src/domain/dates';
+import { calculateSprintProgress } from '../../../src/domain/progress';
+import { isFinished } from '../../../src/domain/status';
+import { LIMITS, validateName } from '../../../src/domain/validation';
+import { buildSprint } from '../../builders';
+import { listItems, listRecords, requireAdmin } from '../database';
+import { HttpError, requireValid } from '../HttpError';
+import { defineCreate, defineRecordWrite } from '../projectWrite';
+import { saveItemChanges } from './itemRules';
+
+export function listSprintItems(db, sprint) {
+  return listItems(db, sprint.projectId).filter((item) => item.sprintId === sprint.id);
+}
+
+function requireNotClosed(sprint) {
+  if (sprint.state === 'closed') throw new HttpError(422, 'sprint_closed');
+}
+
+function saveSprint(transaction, sprint) {
+  requireValid('name', !validateName(sprint.name));
+  const dayCount = getDaysBetween(sprint.startDate, sprint.endDate);
+  if (dayCount < (sprint.state === 'planned' ? 0 : 1) || dayCount > LIMITS.sprintDays) {
+    throw new HttpError(422, 'invalid_dates', { field: 'endDate' });
+  }
+  return transaction.save('sprint', sprint);
+}
+
+/** Tasks follow their stories. */
+function moveItems(request, transaction, items, sprintId) {
+  items
+    .filter((item) => item.type !== 'task')
+    .forEach((item) => saveItemChanges(request, transaction, item, { sprintId }));
+}
+
+function startSprint({ db }, transaction, project, sprint) {
+  requireNotClosed(sprint);
+  if (sprint.state === 'active') return { body: sprint };
+  const isActive = ({ projectId, state }) => projectId === project.id && state === 'active';
+  if (listRecords(db.sprints, isActive).length > 0) {
+    throw new HttpError(409, 'sprint_already_active');
+  }
+  const committedPoints = calculateSprintProgress(listSprintItems(db, sprint)).totalPoints;
+  const changes = { state: 'active', startedAt: db.getInstant(), committedPoints };
+  return { body: saveSprint(transaction, { ...sprint, ...changes }) };
+}
+
+function closeSprint(request, transaction, project, sprint) {
+  const { db, body } = request;
+  const { targetSprintId = null } = body;
+  requireNotClosed(sprint);
+  requireValid('state', sprint.state === 'active');
+  const isValidTarget = db.sprints.get(targetSprintId)?.state === 'planned';
+  requireValid('targetSprintId', targetSprintId === null || isValidTarget);
+
+  const items = listSprintItems(db, sprint);
+  const { totalPoints, donePoints } = calculateSprintProgress(items);
+  const changes = { state: 'closed', closedAt: db.getInstant(), totalPoints, donePoints };
+  db.sprintResults.set(sprint.id, items);
+  const unfinishedItems = items.filter((item) => !isFinished(item.status));
+  moveItems(request, transaction, unfinishedItems, targetSprintId);
+  return { body: transaction.save('sprint', { ...sprint, ...changes }) };
+}
+
+function deleteSprint(request, transaction, project, sprint) {
+  requireAdmin(request, project.workspaceId);
+  moveItems(request, transaction, listSprintItems(request.db, sprint), null);
+  transaction.remove('sprint', sprint.id);
+  return { status: 204 };
+}
+
+export const sprintRoutes = {
+  'POST /sprints': defineCreate('sprints', ({ body }, transaction) => ({
+    status: 201,
+    body: saveSprint(transaction, buildSprint(body)),
+  })),
+  'PATCH /sprints/{id}': defineRecordWrite('sprints', ({ body }, transaction, _, sprint) => ({
+    body: saveSprint(transaction, { ...sprint, ...body }),
+  })),
+  'POST /sprints/{id}/start': defineRecordWrite('sprints', startSprint),
+  'POST /sprints/{id}/close': defineRecordWrite('sprints', closeSprint),
+  'DELETE /sprints/{id}': defineRecordWrite('sprints', deleteSprint),
+};

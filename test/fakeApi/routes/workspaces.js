@@ -1,0 +1,38 @@
+import { validateName } from '../../../src/domain/validation';
+import { createId } from '../../builders';
+import { findMembership, listMembers, listRecords } from '../database';
+import { requireValid } from '../HttpError';
+import { respondWithList } from '../pagination';
+
+function describeWorkspace({ db, user }, workspace) {
+  return {
+    ...workspace,
+    role: findMembership(db, workspace.id, user.id).role,
+    memberCount: listMembers(db, workspace.id).length,
+    projectCount: listRecords(db.projects, ({ workspaceId }) => workspaceId === workspace.id)
+      .length,
+  };
+}
+
+export const workspaceRoutes = {
+  'GET /workspaces'(request) {
+    const { db, user } = request;
+    const workspaces = listRecords(db.workspaces, ({ id }) => findMembership(db, id, user.id));
+    return respondWithList(workspaces.map((workspace) => describeWorkspace(request, workspace)));
+  },
+
+  'POST /workspaces'(request) {
+    const { db, user, body } = request;
+    requireValid('name', !validateName(body.name));
+    const id = body.id ?? createId();
+    const workspace = {
+      id,
+      name: body.name.trim(),
+      createdBy: user.id,
+      createdAt: db.getInstant(),
+    };
+    db.workspaces.set(id, workspace);
+    db.memberships.push({ workspaceId: id, userId: user.id, role: 'admin' });
+    return { status: 201, body: describeWorkspace(request, workspace) };
+  },
+};

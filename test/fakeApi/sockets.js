@@ -1,0 +1,60 @@
+import { findMembership, getVersion } from './database';
+import { findSession } from './tokens';
+
+const SESSION_ENDED_CLOSE_CODE = 4401;
+const ABNORMAL_CLOSE_CODE = 1006;
+
+/** In-memory sockets with the WebSocket interface. Callbacks run asynchronously, in order. */
+export function createSocketHub({ db, clock, isOffline }) {
+  const tokensBySocket = new Map();
+  const schedule = (callback) => Promise.resolve().then(callback);
+  const isMember = (user, project) => findMembership(db, project.workspaceId, user.id);
+
+  function close(socket, code) {
+    tokensBySocket.delete(socket);
+    schedule(() => socket.onclose?.({ code }));
+  }
+
+  /** Sends `buildMessage(user)` unless it is falsy, after checking the session again. */
+  function deliver(socket, buildMessage) {
+    const session = findSession({ db, clock }, tokensBySocket.get(socket));
+    if (!session) return close(socket, SESSION_ENDED_CLOSE_CODE);
+    const message = buildMessage(session.user);
+    const data = JSON.stringify(message);
+    if (message) schedule(() => socket.onmessage?.({ data }));
+  }
+
+  function broadcast(buildMessage) {
+    Array.from(tokensBySocket.keys()).forEach((socket) => deliver(socket, buildMessage));
+  }
+
+  function buildHeartbeat(user) {
+    const projects = Array.from(db.projects.values()).filter((project) => isMember(user, project));
+    const versions = Object.fromEntries(projects.map(({ id }) => [id, getVersion(db, id)]));
+    return { type: 'heartbeat', projectId: null, version: null, data: { versions } };
+  }
+
+  return {
+    createSocket(url) {
+      const token = decodeURIComponent(url.split('token=')[1]);
+      const socket = {
+        send: () => tokensBySocket.has(socket) && deliver(socket, buildHeartbeat),
+        close: () => tokensBySocket.delete(socket),
+      };
+      if (isOffline() || !findSession({ db, clock }, token)) {
+        close(socket, ABNORMAL_CLOSE_CODE);
+      } else {
+        tokensBySocket.set(socket, token);
+        schedule(() => socket.onopen?.());
+        deliver(socket, buildHeartbeat);
+      }
+      return socket;
+    },
+    /** Sends `event` to the members of its project. */
+    publish: (event) =>
+      broadcast((user) => isMember(user, db.projects.get(event.projectId)) && event),
+    sendToUser: (userId, event) => broadcast((user) => user.id === userId && event),
+    sendHeartbeats: () => broadcast(buildHeartbeat),
+    dropAll: () => tokensBySocket.forEach((_, socket) => close(socket, ABNORMAL_CLOSE_CODE)),
+  };
+}
