@@ -5,11 +5,19 @@ import { addDays, differenceInCalendarDays, format, parseISO } from 'date-fns';
 
 const formattersByZone = new Map();
 
-function getZoneFormatter(timeZone) {
-  if (!formattersByZone.has(timeZone)) {
-    const options = { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' };
-    formattersByZone.set(timeZone, new Intl.DateTimeFormat('en-US', options));
+function createZoneFormatter(timeZone) {
+  const options = { year: 'numeric', month: '2-digit', day: '2-digit' };
+  try {
+    return new Intl.DateTimeFormat('en-US', { ...options, timeZone });
+  } catch {
+    // An old phone lacks recently named zones. Its own zone is the closest that it knows.
+    return new Intl.DateTimeFormat('en-US', options);
   }
+}
+
+function getZoneFormatter(timeZone) {
+  if (!formattersByZone.has(timeZone))
+    formattersByZone.set(timeZone, createZoneFormatter(timeZone));
   return formattersByZone.get(timeZone);
 }
 

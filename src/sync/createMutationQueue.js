@@ -5,6 +5,7 @@ import { findDependentMutations, MUTATION_KINDS } from './mutationKinds';
 import {
   collectUnsavedTexts,
   extractUnsavedTexts,
+  isSuperseded,
   mergeUnsavedTexts,
   planRetry,
 } from './unsavedTexts';
@@ -120,12 +121,15 @@ export function createMutationQueue({ store, storage, cache, clock, createId, us
     const updatedBy = body.updatedBy?.displayName ?? null;
     const dependents = findDependentMutations(mutation, mutations);
     const reason = isConflict ? 'conflict' : 'refused';
-    const texts = collectUnsavedTexts(mutation, dependents, { reason, updatedBy });
     const removed = new Set([mutation, ...dependents]);
+    const remaining = mutations.filter((other) => !removed.has(other));
+    const texts = collectUnsavedTexts(mutation, dependents, { reason, updatedBy }).filter(
+      (text) => text.isCreate || !isSuperseded(text, remaining.filter(isUnacknowledged))
+    );
     const conflict = { updatedBy, expiresAt: clock.now() + CONFLICT_MARK_DURATION_MS };
 
     update({
-      mutations: mutations.filter((other) => !removed.has(other)),
+      mutations: remaining,
       unsavedTexts: mergeUnsavedTexts(unsavedTexts, texts),
       conflicts: isConflict ? { ...conflicts, [targetId]: conflict } : conflicts,
     });

@@ -11,6 +11,16 @@ import { createSocketConnection } from './createSocketConnection';
 import { isTransientFailure } from './failures';
 import { createScopedStorage } from './scopedStorage';
 
+/** Each sign-in reloads from the server, so another user's cache would only take up space. */
+async function removeAllCaches(storage) {
+  const caches = createScopedStorage(storage, 'cache:');
+  // The cache is left uninitialized, so keys that fail to be removed are not read.
+  await caches
+    .listKeys()
+    .then(caches.remove)
+    .catch(() => {});
+}
+
 /**
  * Creates the sync client of one user on one server. docs/sync.md describes the protocol.
  *
@@ -118,7 +128,8 @@ export function createSyncClient(options) {
   }
 
   async function load(shouldReload) {
-    await (shouldReload ? cache.clear() : cache.initialize());
+    if (shouldReload) await removeAllCaches(storage);
+    else await cache.initialize();
     await queue.load({ shouldReload });
     queue.removeExpiredConflicts();
     resolveLoaded();
@@ -140,12 +151,14 @@ export function createSyncClient(options) {
     const queueError = await sender.sendNow();
     if (queueError) throw queueError;
     try {
-      return (await request()).data;
+      const { data } = await request();
+      reportOutcome(null);
+      return data;
     } catch (error) {
       reportOutcome(error);
       throw error;
     } finally {
-      // Also after a failure: a refusal means that the view is stale, and a timeout may have stored.
+      // Also after a failure: a refusal suggests a stale view, and a timed-out write may be stored.
       const pulling = replicator.pull();
       if (store.getState().isServerReachable) await pulling;
       if (isRunning) queries.invalidateProject(store.getState().projectId);

@@ -16,6 +16,8 @@ import { MUTATION_KINDS } from './mutationKinds';
  * @property {string|null} rootId The refused create whose retry includes this text.
  */
 
+const getTextId = (targetId, field) => `${targetId}:${field}`;
+
 function convertToDraft({ kind, projectId, targetId, fields }) {
   return { kind, projectId, targetId, fields };
 }
@@ -27,7 +29,7 @@ export function extractUnsavedTexts(mutation, { reason, updatedBy = null }) {
   return textFields
     .filter((field) => fields[field])
     .map((field) => ({
-      id: `${targetId}:${field}`,
+      id: getTextId(targetId, field),
       projectId,
       itemId: collection === 'items' ? targetId : null,
       field,
@@ -40,6 +42,13 @@ export function extractUnsavedTexts(mutation, { reason, updatedBy = null }) {
       ],
       rootId: null,
     }));
+}
+
+/** Whether one of `laterMutations` holds a newer text for the same field. */
+export function isSuperseded({ id, field }, laterMutations) {
+  return laterMutations.some(
+    ({ targetId, fields }) => field in fields && getTextId(targetId, field) === id
+  );
 }
 
 /** Returns `unsavedTexts` plus `added`; the later of two texts for one field is kept. */
