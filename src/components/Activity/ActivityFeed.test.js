@@ -1,0 +1,82 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { buildItem, buildSprint } from '../../../test/builders';
+import { renderApp } from '../../../test/renderApp';
+import { pressButton } from '../../../test/renderItemDetail';
+
+const ACTIVITY_ROUTE = 'GET /projects/{id}/activity';
+
+async function renderBacklog({ title = 'Checkout' } = {}) {
+  const story = buildItem({ title });
+  const sprint = buildSprint();
+  const { fakeApi, workspace } = await renderApp({ items: [story], sprints: [sprint] });
+  const teammate = fakeApi.connectAs(fakeApi.addMember(workspace.id, { displayName: 'Sam Lee' }));
+  await screen.findByText(title);
+  const updateStory = (changes) => act(() => teammate.updateItem(story.id, changes));
+  return { fakeApi, sprint, updateStory };
+}
+
+const findRow = (name) => screen.findByRole('button', { name });
+
+it("replaces the empty state with a teammate's change as it happens", async () => {
+  const { updateStory } = await renderBacklog();
+  await pressButton('Activity');
+  await screen.findByText('No activity yet');
+
+  await updateStory({ points: 5 });
+
+  expect(await findRow('Sam Lee estimated Checkout, from ? to 5, Now')).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen();
+});
+
+it('names the backlog and the sprint of a planned story', async () => {
+  const { sprint, updateStory } = await renderBacklog();
+  await updateStory({ sprintId: sprint.id });
+
+  await pressButton('Activity');
+
+  expect(await findRow(/planned Checkout, from Backlog to Sprint 1/)).toBeOnTheScreen();
+});
+
+it('shows markup in a title as text', async () => {
+  const { updateStory } = await renderBacklog({ title: '<b>{{time}}</b>' });
+  await updateStory({ points: 5 });
+
+  await pressButton('Activity');
+
+  expect(await findRow('Sam Lee estimated <b>{{time}}</b>, from ? to 5, Now')).toBeOnTheScreen();
+});
+
+it("opens a row's item", async () => {
+  const { updateStory } = await renderBacklog();
+  await updateStory({ status: 'in_progress' });
+  await pressButton('Activity');
+
+  await pressButton(/moved Checkout, from To Do to In Progress/);
+
+  expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Checkout');
+});
+
+it('requests the next page at the end of the list', async () => {
+  const { fakeApi, updateStory } = await renderBacklog();
+  for (let index = 0; index < 31; index += 1) await updateStory({ points: index % 2 });
+  await pressButton('Activity');
+  await screen.findByText('Today');
+
+  await fireEvent(screen.getByLabelText('Recent activity'), 'endReached');
+
+  const { response } = fakeApi.listRequests(ACTIVITY_ROUTE).find(({ query }) => query.cursor);
+  expect(response.body.data).toMatchObject([{ from: null, to: '0' }]);
+});
+
+it('loads after Retry when the first request failed', async () => {
+  const { fakeApi } = await renderBacklog();
+  await act(() => fakeApi.setOffline(true));
+  await pressButton('Activity');
+  await screen.findByText("That didn't load");
+  fakeApi.setOffline(false);
+
+  await pressButton('Retry');
+
+  expect(await screen.findByText('No activity yet')).toBeOnTheScreen();
+});
