@@ -1,0 +1,42 @@
+import { tapButtons } from '../support/buttons';
+import { defineScene } from '../support/scene';
+
+const SWITCH_TO_PLANNED = [/^Sprint 7, Active/, /^Sprint 8, Planned/];
+
+/** Declares a picture of the demo's Scrum Board after `buttons` are tapped and `text` appears. */
+function defineBoardScene(name, buttons, text) {
+  defineScene(name, async ({ page, openDemo }) => {
+    await openDemo('ScrumBoard');
+    await tapButtons(page, ...buttons);
+    await page.getByText(text).first().waitFor();
+  });
+}
+
+defineBoardScene('sprint-switcher', [/^Sprint 7, Active/], 'Sprints');
+defineBoardScene('sprint-menu', ['Sprint actions'], 'Edit sprint');
+defineBoardScene('sprint-close', ['Sprint actions', /^Close sprint,/], 'Close Sprint 7');
+defineBoardScene('sprint-start-refused', [...SWITCH_TO_PLANNED, 'Start'], /is still active/);
+defineBoardScene('sprint-form', ['Sprint actions', 'New sprint'], 'Create sprint');
+defineBoardScene('sprint-delete', ['Sprint actions', /^Delete sprint/], 'Delete Sprint 7?');
+defineBoardScene(
+  'sprint-closed',
+  ['Sprint actions', /^Close sprint,/, 'Close sprint', /^Sprint 8, Planned/, /^Sprint 7, Closed/],
+  'Guest checkout'
+);
+
+defineScene('sprint-form-errors', async ({ page, openDemo }) => {
+  await openDemo('ScrumBoard');
+  await tapButtons(page, 'Sprint actions', /^Edit sprint/);
+  await page.getByLabel('Name', { exact: true }).fill('');
+  await page.getByLabel('End date').fill('2020-01-01');
+  await tapButtons(page, 'Save');
+  await page.getByText('Fill this in to continue.').waitFor();
+});
+
+defineScene('sprint-planned-offline', async ({ page, openDemo }) => {
+  await openDemo('ScrumBoard');
+  await tapButtons(page, ...SWITCH_TO_PLANNED);
+  await page.context().setOffline(true);
+  await tapButtons(page, 'Sprint actions');
+  await page.getByText('Deleting a sprint needs a connection.').waitFor();
+});
