@@ -48,7 +48,7 @@ it("moves today's point with a change made offline", async () => {
   await findChart(/3 points left/);
   await setOffline(true);
 
-  await pressButtons(/^3 points/, /^8/);
+  await pressButtons('Points for B: 3 points', '8 points');
 
   expect(await findChart('Burndown: 8 points left, 4 behind the ideal line')).toBeOnTheScreen();
 });
