@@ -3,8 +3,8 @@ import { calculateSprintProgress } from '../../../src/domain/progress';
 import { isFinished } from '../../../src/domain/status';
 import { LIMITS, validateName } from '../../../src/domain/validation';
 import { buildSprint } from '../../builders';
-import { listItems, listRecords, requireAdmin } from '../database';
-import { HttpError, requireValid } from '../HttpError';
+import { listItems, listRecords, requireAdmin, requireProject } from '../database';
+import { HttpError, requireFound, requireValid } from '../HttpError';
 import { defineCreate, defineRecordWrite } from '../projectWrite';
 import { saveItemChanges } from './itemRules';
 
@@ -19,7 +19,7 @@ function requireNotClosed(sprint) {
 function saveSprint(transaction, sprint) {
   requireValid('name', !validateName(sprint.name));
   const dayCount = getDaysBetween(sprint.startDate, sprint.endDate);
-  if (dayCount < (sprint.state === 'planned' ? 0 : 1) || dayCount > LIMITS.sprintDays) {
+  if (dayCount < 1 || dayCount > LIMITS.sprintDays) {
     throw new HttpError(422, 'invalid_dates', { field: 'endDate' });
   }
   return transaction.save('sprint', sprint);
@@ -68,7 +68,34 @@ function deleteSprint(request, transaction, project, sprint) {
   return { status: 204 };
 }
 
+const RESULT_ITEM_FIELDS = [
+  'id',
+  'type',
+  'number',
+  'title',
+  'status',
+  'points',
+  'severity',
+  'assigneeId',
+  'parentId',
+  'rank',
+];
+
+function getSprintResult(request) {
+  const { db, params } = request;
+  const sprint = requireFound(db.sprints.get(params.id));
+  requireProject(request, sprint.projectId);
+  requireFound(sprint.closedAt);
+  const { committedPoints, totalPoints, donePoints } = sprint;
+  // A sprint that was seeded as closed has no stored result.
+  const items = (db.sprintResults.get(sprint.id) ?? listSprintItems(db, sprint)).map((item) =>
+    Object.fromEntries(RESULT_ITEM_FIELDS.map((field) => [field, item[field]]))
+  );
+  return { body: { sprintId: sprint.id, committedPoints, totalPoints, donePoints, items } };
+}
+
 export const sprintRoutes = {
+  'GET /sprints/{id}/result': getSprintResult,
   'POST /sprints': defineCreate('sprints', ({ body }, transaction) => ({
     status: 201,
     body: saveSprint(transaction, buildSprint(body)),
