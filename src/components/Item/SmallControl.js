@@ -5,11 +5,16 @@ import { Touchable } from '../ui';
 
 /**
  * A control that occupies `size` in the layout, inside a full-size touch target.
- * @param {{size: number}} props Also takes the props of Touchable.
+ * @param {object} props Also takes the props of Touchable.
+ * @param {number} props.size
+ * @param {boolean} [props.isUnderTitle] Extends the target downward only, clear of the title.
  */
-export function SmallControl({ size, ...props }) {
+export function SmallControl({ size, isUnderTitle = false, ...props }) {
   const padding = Math.max(0, (sizes.touchTarget - size) / 2);
-  return <Touchable style={[styles.control, { padding, margin: -padding }]} {...props} />;
+  const style = isUnderTitle
+    ? { paddingBottom: 2 * padding, marginBottom: -2 * padding }
+    : { padding, margin: -padding };
+  return <Touchable style={[styles.control, style]} {...props} />;
 }
 
 const styles = StyleSheet.create({ control: { flexDirection: 'row', alignItems: 'center' } });

@@ -26,6 +26,7 @@ export function StatusBadge({ item, isEditable = false }) {
   return (
     <SmallControl
       size={BADGE_HEIGHT}
+      isUnderTitle
       label={t('status.ofItem', { title: item.title, value })}
       onPress={() => openSheet(<StatusPickerSheet itemId={item.id} />)}>
       {badge}
