@@ -3,7 +3,7 @@ import { getAllowedStatuses, isFinished } from '../src/domain/status';
 
 // Each builder returns a valid record in the server's shape, with `fields` overriding defaults.
 
-const CREATED_AT = '2027-01-04T09:00:00Z';
+const CREATED_AT = '2027-01-04T09:00:00.000Z';
 const PROJECT_ID = '00000000-0000-4000-8000-ffffffffffff';
 let idCount = 0;
 let itemCount = 0;

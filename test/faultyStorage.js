@@ -1,10 +1,14 @@
+import { createMemoryStorage } from './memoryStorage';
+
 /** An in-memory AsyncStorage that counts what is written, and can be full or cut off. */
-export function createFaultyStorage(initialEntries) {
-  const entries = new Map(initialEntries);
+export function createFaultyStorage(initialEntries = new Map()) {
+  const memory = createMemoryStorage();
+  const { entries } = memory;
+  initialEntries.forEach((value, key) => entries.set(key, value));
   const countCharacters = () => Array.from(entries.values()).join('').length;
 
   const storage = {
-    entries,
+    ...memory,
     countCharacters,
     /** Writes that would store more characters than this are rejected. */
     capacity: Infinity,
@@ -13,8 +17,6 @@ export function createFaultyStorage(initialEntries) {
     writtenCharacterCount: 0,
     listKeys: (text) => Array.from(entries.keys()).filter((key) => key.includes(text)),
 
-    getAllKeys: async () => Array.from(entries.keys()),
-    multiGet: async (keys) => keys.map((key) => [key, entries.get(key) ?? null]),
     async setItem(key, value) {
       await waitIfCutOff();
       const growth = value.length - (entries.get(key)?.length ?? 0);

@@ -32,6 +32,20 @@ export function applyChanges(replica, changes) {
   return next;
 }
 
+/** Returns the ids whose record was added, replaced or removed between two Maps of a replica. */
+export function findChangedIds(previous, next) {
+  const ids = [];
+  if (previous === next) return ids;
+  let retainedCount = 0;
+  next.forEach((record, id) => {
+    const previousRecord = previous.get(id);
+    if (previousRecord) retainedCount += 1;
+    if (previousRecord !== record) ids.push(id);
+  });
+  if (retainedCount < previous.size) previous.forEach((_, id) => next.has(id) || ids.push(id));
+  return ids;
+}
+
 /** Returns the changes that a socket event stands for, or null if it carries no synced record. */
 export function convertEventToChanges({ type, version, data }) {
   if (type === 'project.updated') return { version, project: data };

@@ -1,4 +1,5 @@
 import { formatItemKey } from '../domain/itemKey';
+import { getRecord } from './sortedCollection';
 
 const NO_TASKS = [];
 const pendingSummaries = new WeakMap();
@@ -42,7 +43,7 @@ export function selectConnectionStatus({ isDeviceOnline, isServerReachable }) {
 
 /** @param {'members'|'items'|'sprints'|'releases'} collectionName */
 export function selectRecord(state, collectionName, id) {
-  return state.view[collectionName].byId.get(id) ?? null;
+  return getRecord(state.view[collectionName], id) ?? null;
 }
 
 export function selectTasks(state, storyId) {

@@ -1,12 +1,24 @@
 import { shallow } from 'zustand/vanilla/shallow';
+import { findChangedIds } from './replica';
 
 // Above this many changed records, one sort is cheaper than a splice for each.
 const MAX_SPLICE_COUNT = 64;
 
-/** @typedef {{byId: Map<string, object>, list: object[]}} SortedCollection */
+/**
+ * Confirmed records with overrides on top, so that an edit copies no Map of the whole project.
+ *
+ * @typedef {object} SortedCollection
+ * @property {Map<string, object>} confirmed
+ * @property {Map<string, object|undefined>} overrides Undefined hides the confirmed record.
+ * @property {object[]} list The resulting records, sorted.
+ */
 
 /** @type {SortedCollection} */
-export const EMPTY_COLLECTION = { byId: new Map(), list: [] };
+export const EMPTY_COLLECTION = { confirmed: new Map(), overrides: new Map(), list: [] };
+
+export function getRecord({ confirmed, overrides }, id) {
+  return overrides.has(id) ? overrides.get(id) : confirmed.get(id);
+}
 
 function findSortedIndex(list, record, compare) {
   let low = 0;
@@ -32,36 +44,31 @@ export function updateSortedList(list, { removed, added }, compare) {
 }
 
 /**
- * Builds the collection of `records`, reusing each equal record of `previous`, and `previous`
- * itself when nothing changed, so that selectors can compare by identity.
+ * Builds the collection of `confirmed` and `overrides`. An override that equals the previous record
+ * is replaced by it, and an unchanged list is reused, so that selectors can compare by identity.
  *
  * @param {SortedCollection} previous
- * @param {Map<string, object>} records Becomes the collection's `byId`; pass a copy.
  * @param {(first: object, second: object) => number} compare A total order.
  */
-export function reconcileCollection(previous, records, compare) {
-  const removed = [];
-  const added = [];
-  let retainedIdCount = 0;
-  records.forEach((record, id) => {
-    const previousRecord = previous.byId.get(id);
-    if (previousRecord) retainedIdCount += 1;
-    if (previousRecord === record) return;
-    if (shallow(previousRecord, record)) {
-      records.set(id, previousRecord);
-      return;
+export function reconcileCollection(previous, { confirmed, overrides }, compare) {
+  const candidateIds = new Set([
+    ...findChangedIds(previous.confirmed, confirmed),
+    ...previous.overrides.keys(),
+    ...overrides.keys(),
+  ]);
+  const difference = { removed: [], added: [] };
+  candidateIds.forEach((id) => {
+    const previousRecord = getRecord(previous, id);
+    const record = getRecord({ confirmed, overrides }, id);
+    if (overrides.has(id) && shallow(previousRecord, record)) {
+      overrides.set(id, previousRecord);
+    } else if (previousRecord !== record) {
+      if (previousRecord) difference.removed.push(previousRecord);
+      if (record) difference.added.push(record);
     }
-    if (previousRecord) removed.push(previousRecord);
-    added.push(record);
   });
-  if (retainedIdCount < previous.byId.size) {
-    previous.byId.forEach((record, id) => {
-      if (!records.has(id)) removed.push(record);
-    });
-  }
 
-  const difference = { removed, added };
-  if (removed.length + added.length === 0) return { collection: previous, difference };
-  const list = updateSortedList(previous.list, difference, compare);
-  return { collection: { byId: records, list }, difference };
+  const isUnchanged = difference.removed.length + difference.added.length === 0;
+  const list = isUnchanged ? previous.list : updateSortedList(previous.list, difference, compare);
+  return { collection: { confirmed, overrides, list }, difference };
 }

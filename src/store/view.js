@@ -63,7 +63,7 @@ function updateTaskIndex(tasksByStoryId, difference) {
 
 /**
  * @param {View} previous
- * @param {object} records The project, and a Map for each collection, which the view takes over.
+ * @param {object} records The project, and `{confirmed, overrides}` for each collection.
  * @returns {View}
  */
 export function buildView(previous, { project, members, items, sprints, releases }) {

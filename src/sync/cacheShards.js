@@ -1,4 +1,4 @@
-import { applyChanges } from '../store/replica';
+import { applyChanges, findChangedIds } from '../store/replica';
 
 // 32 items with descriptions at the length limit stay under Android's 2 MB for one value.
 const ITEMS_PER_SHARD = 32;
@@ -15,12 +15,9 @@ export function findChangedShards(previous, replica) {
   if (previous?.items === replica.items) return shards;
 
   const itemsByIndex = new Map();
-  replica.items.forEach((item, id) => {
-    if (previous?.items.get(id) !== item) itemsByIndex.set(getItemShardIndex(item), []);
-  });
-  previous?.items.forEach((item, id) => {
-    if (replica.items.get(id) !== item) itemsByIndex.set(getItemShardIndex(item), []);
-  });
+  for (const id of findChangedIds(previous?.items ?? new Map(), replica.items)) {
+    itemsByIndex.set(getItemShardIndex(replica.items.get(id) ?? previous.items.get(id)), []);
+  }
   replica.items.forEach((item) => itemsByIndex.get(getItemShardIndex(item))?.push(item));
   itemsByIndex.forEach((items, index) => shards.set(`items-${index}`, items));
   return shards;

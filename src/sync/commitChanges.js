@@ -1,38 +1,52 @@
-import { shallow } from 'zustand/vanilla/shallow';
 import { selectOverlayingMutations } from '../store/selectors';
+import { getRecord } from '../store/sortedCollection';
 import { buildView, EMPTY_VIEW } from '../store/view';
 import { applyPendingMutations } from './mutationKinds';
 
 /** A task is in its story's sprint, and is deleted with it. */
 function alignTasksWithStories(items) {
-  items.forEach((item, id) => {
-    if (item.type !== 'task') return;
-    const story = items.get(item.parentId);
-    if (!story) items.delete(id);
-    else if (story.sprintId !== item.sprintId) items.set(id, { ...item, sprintId: story.sprintId });
+  const { confirmed, overrides } = items;
+  const taskIds = [];
+  const movedStoryIds = new Set();
+  overrides.forEach((item, id) => {
+    const confirmedItem = confirmed.get(id);
+    if (item?.type === 'task') taskIds.push(id);
+    else if (confirmedItem?.type === 'story' && item?.sprintId !== confirmedItem.sprintId) {
+      movedStoryIds.add(id);
+    }
   });
+  if (movedStoryIds.size > 0) {
+    confirmed.forEach((item, id) => {
+      if (movedStoryIds.has(item.parentId) && !overrides.has(id)) taskIds.push(id);
+    });
+  }
+  for (const id of taskIds) {
+    const task = getRecord(items, id);
+    const story = getRecord(items, task.parentId);
+    overrides.set(id, story && { ...task, sprintId: story.sprintId });
+  }
 }
 
-function deriveView(previous, next) {
-  const { replica } = next;
+function deriveView(previousView, state) {
+  const { replica } = state;
   if (!replica) return EMPTY_VIEW;
-  const mutations = selectOverlayingMutations(next);
-  if (replica === previous.replica && shallow(mutations, selectOverlayingMutations(previous))) {
-    return previous.view;
-  }
-  const sprints = applyPendingMutations('sprints', replica.sprints, mutations);
-  const items = applyPendingMutations('items', replica.items, mutations, { sprints });
-  if (mutations.length > 0) alignTasksWithStories(items);
-  return buildView(previous.view, {
+  const mutations = selectOverlayingMutations(state);
+  const overlay = (name) => applyPendingMutations(name, replica[name], mutations, replica);
+  const items = overlay('items');
+  alignTasksWithStories(items);
+  return buildView(previousView, {
     project: replica.project,
-    members: new Map(replica.members),
+    members: overlay('members'),
     items,
-    sprints,
-    releases: applyPendingMutations('releases', replica.releases, mutations),
+    sprints: overlay('sprints'),
+    releases: overlay('releases'),
   });
 }
 
 /** Updates the store and its view in one step, so no subscriber sees them disagree. */
 export function commitChanges(store, changes) {
-  store.setState((state) => ({ ...changes, view: deriveView(state, { ...state, ...changes }) }));
+  store.setState((state) => ({
+    ...changes,
+    view: deriveView(state.view, { ...state, ...changes }),
+  }));
 }

@@ -37,11 +37,11 @@ function applyItemUpdate(item, { fields, createdAt }, sprints) {
   return next;
 }
 
-// `updatedAt` has microseconds, which Date drops. Without the "Z", UTC instants order as text
-// whatever their number of fraction digits. Null stands for the creation time.
+// `updatedAt` has a fixed width, so it orders as text; Date would drop its microseconds.
+// Null stands for the creation time.
 function pickOlderInstant(first, second) {
   if (first === null || second === null) return null;
-  return first.replace('Z', '') <= second.replace('Z', '') ? first : second;
+  return first <= second ? first : second;
 }
 
 function prepareItemUpdate(draft, state) {
@@ -55,7 +55,7 @@ function prepareItemUpdate(draft, state) {
   const isFinishingStory = item?.type === 'story' && isFinished(draft.fields.status);
   return {
     baseUpdatedAt: earlierBases.reduce(pickOlderInstant, baseUpdatedAt),
-    finishedInSprintId: isFinishingStory ? { ...item, ...draft.fields }.sprintId : null,
+    finishedInSprintId: isFinishingStory && !('sprintId' in draft.fields) ? item.sprintId : null,
   };
 }
 

@@ -1,3 +1,4 @@
+import { getRecord } from '../store/sortedCollection';
 import { ITEM_MUTATION_KINDS } from './itemMutationKinds';
 
 /**
@@ -69,24 +70,24 @@ export const MUTATION_KINDS = {
 };
 
 /**
- * Overlays mutations on records from the replica or from the query cache.
+ * Overlays mutations on records from the replica or from the query cache. Read the result with
+ * `getRecord`, or sort it with `reconcileCollection`.
  *
  * @param {string} collection
- * @param {Map<string, object>} records By id.
+ * @param {Map<string, object>} confirmed Records by id.
  * @param {Mutation[]} mutations
  * @param {object} [context] Passed to each kind's `overlay`.
- * @returns {Map<string, object>} A new Map.
+ * @returns {{confirmed: Map<string, object>, overrides: Map<string, object|undefined>}}
  */
-export function applyPendingMutations(collection, records, mutations, context) {
-  const result = new Map(records);
+export function applyPendingMutations(collection, confirmed, mutations, context) {
+  const records = { confirmed, overrides: new Map() };
   for (const mutation of mutations) {
     const kind = MUTATION_KINDS[mutation.kind];
     if (kind.collection !== collection) continue;
-    const record = kind.overlay(result.get(mutation.targetId), mutation, context);
-    if (record) result.set(mutation.targetId, record);
-    else result.delete(mutation.targetId);
+    const record = kind.overlay(getRecord(records, mutation.targetId), mutation, context);
+    records.overrides.set(mutation.targetId, record);
   }
-  return result;
+  return records;
 }
 
 /** Returns the mutations that cannot succeed without `failed`, directly or through another. */

@@ -1,6 +1,6 @@
 import { createId } from '../builders';
 import { getVersion, requireProject } from './database';
-import { requireFound } from './HttpError';
+import { HttpError, requireFound } from './HttpError';
 
 function createTransaction({ db, user }, projectId) {
   const changes = [];
@@ -71,6 +71,10 @@ export function defineCreate(tableName, create) {
   return (request) =>
     writeProject(request, request.body.projectId, (transaction, project) => {
       const existing = request.db[tableName].get(request.body.id);
+      const isLogged = request.db.changeLogs
+        .get(project.id)
+        .some(({ id }) => id === request.body.id);
+      if (!existing && isLogged) throw new HttpError(404, 'not_found');
       return existing ? { body: existing } : create(request, transaction, project);
     });
 }

@@ -1,0 +1,94 @@
+import addFormats from 'ajv-formats';
+import Ajv from 'ajv/dist/2020';
+import openApi from '../../server/openapi.json';
+import { createApiClient } from '../../src/api/createApiClient';
+import { buildItem, buildRelease, buildSprint } from '../builders';
+import { createFakeApi, PASSWORD } from '.';
+
+const ajv = addFormats(new Ajv({ strict: false })).addSchema(openApi, 'openapi');
+const SPRINT_FIELDS = { name: 'Sprint 3', startDate: '2027-03-08', endDate: '2027-03-19' };
+
+function listViolations(content, value) {
+  const reference = content?.['application/json'].schema.$ref;
+  if (!reference) return value === undefined ? [] : ['a body that is not documented'];
+  const validate = ajv.getSchema(`openapi${reference}`);
+  return validate(value) ? [] : validate.errors;
+}
+
+function setUpClient() {
+  const fakeApi = createFakeApi();
+  const [active, planned] = [buildSprint({ state: 'active' }), buildSprint()];
+  const story = buildItem({ points: 3, sprintId: active.id });
+  const items = [story, buildItem({ type: 'task', parentId: story.id })];
+  const seed = fakeApi.seedProject({
+    items,
+    sprints: [active, planned],
+    releases: [buildRelease()],
+  });
+  const { baseUrl, httpAdapter: adapter } = fakeApi;
+  const api = createApiClient({ baseUrl, adapter, getToken: () => seed.token });
+  return { ...seed, fakeApi, api, story, active, planned, projectId: seed.project.id };
+}
+
+const SCENARIOS = {
+  async accounts({ api, user }) {
+    await api.auth.checkHealth();
+    await api.auth.signUp({ email: 'new@example.com', password: PASSWORD, displayName: 'New' });
+    await api.auth.logIn({ email: user.email, password: PASSWORD });
+    await api.auth.refresh();
+    await api.auth.logOut();
+  },
+  async 'workspaces and projects'({ api }) {
+    const { id: workspaceId } = await api.workspaces.create({ name: 'Labs' });
+    await api.workspaces.list();
+    await api.projects.create({ workspaceId, name: 'App', key: 'APP', timeZone: 'UTC' });
+    await api.projects.list(workspaceId);
+  },
+  async 'items and their changes'({ api, projectId, story }) {
+    await api.projects.fetchChanges(projectId, 0);
+    await api.items.create({ projectId, type: 'issue', title: 'Crash' });
+    await api.items.update(story.id, {
+      status: 'done',
+      points: 5,
+      sprintId: null,
+      updatedAt: null,
+    });
+    await api.activity.list(projectId, { limit: 2 });
+    await api.items.delete(story.id);
+    await api.projects.fetchChanges(projectId, 1);
+  },
+  async sprints({ api, projectId, active, planned }) {
+    await api.sprints.create({ projectId, ...SPRINT_FIELDS });
+    await api.sprints.update(planned.id, { goal: 'Ship' });
+    await api.analytics.fetchSprint(planned.id);
+    await api.sprints.close(active.id, planned.id);
+    await api.sprints.start(planned.id);
+    await api.analytics.fetchSprint(active.id);
+    await api.sprints.delete(planned.id);
+  },
+  async errors({ api, story, planned }) {
+    await api.items.update(story.id, { points: 5, updatedAt: null });
+    await Promise.allSettled([
+      api.items.update(story.id, { points: 8, updatedAt: null }),
+      api.items.update(story.id, { points: 4, updatedAt: null }),
+      api.sprints.start(planned.id),
+    ]);
+  },
+};
+
+it.each(Object.keys(SCENARIOS))('exchanges what the server documents for %s', async (name) => {
+  const setup = setUpClient();
+
+  await SCENARIOS[name](setup);
+
+  for (const { route, body, response } of setup.fakeApi.requests) {
+    const [method, path] = route.split(' ');
+    const { requestBody, responses } = openApi.paths[path][method.toLowerCase()];
+    const { content } = responses[response.status < 300 ? response.status : 'default'];
+    const violations = [
+      ...listViolations(requestBody?.content, body),
+      ...listViolations(content, response.body),
+    ];
+    expect({ route, violations }).toEqual({ route, violations: [] });
+  }
+});
