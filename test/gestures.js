@@ -107,17 +107,31 @@ async function layOutList(list) {
 }
 
 /**
- * Long-presses a row of a reorderable list and drops it `rowOffset` rows lower; negative is up.
- * The list reports the move once its drop animation ends, so wait for the result.
+ * Long-presses a row of a reorderable list and keeps the finger down.
  * @param {object} element A Testing Library element inside the row's long-press target.
  */
-export async function dragRow(element, rowOffset) {
+export async function liftRow(element) {
   const list = findAncestor(element, isScrollView);
   await layOutList(list);
   await fireEvent(element, 'longPress');
 
   const pan = await startPan(list);
-  // Just short of whole rows, since the list ignores a cell edge that is exactly on a boundary.
-  await pan.moveTo({ x: 0, y: rowOffset * LIST_ROW_HEIGHT - Math.sign(rowOffset) });
-  await pan.release();
+  return {
+    /** Moves the row to `rowOffset` rows below its original position; negative is up. */
+    moveBy(rowOffset) {
+      // Just short of whole rows, since the list ignores a cell edge that is exactly on a boundary.
+      return pan.moveTo({ x: 0, y: rowOffset * LIST_ROW_HEIGHT - Math.sign(rowOffset) });
+    },
+    release: pan.release,
+  };
+}
+
+/**
+ * Lifts a row and drops it `rowOffset` rows lower.
+ * The list reports the move once its drop animation ends, so wait for the result.
+ */
+export async function dragRow(element, rowOffset) {
+  const drag = await liftRow(element);
+  await drag.moveBy(rowOffset);
+  await drag.release();
 }

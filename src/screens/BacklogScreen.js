@@ -5,23 +5,22 @@ import { AccessibilityInfo } from 'react-native';
 import { BacklogList } from '../components/Backlog/BacklogList';
 import { BacklogToolbar } from '../components/Backlog/BacklogToolbar';
 import { SelectionBar } from '../components/Backlog/SelectionBar';
+import { useBacklogSubtitle } from '../components/Backlog/useBacklogSubtitle';
 import { ProjectScreen } from '../components/Project/ProjectScreen';
 import { Fab, QuickAddBar } from '../components/ui';
 import { NO_FILTERS } from '../domain/backlog';
-import { sumPoints } from '../domain/points';
 import { validateTitle } from '../domain/validation';
 import { useBacklog } from '../hooks/useBacklog';
 import { useProjectActions } from '../hooks/useProjectActions';
-import { useProject } from '../hooks/useProjectData';
 import { useStorySelection } from '../hooks/useStorySelection';
 
 const ACTIVITY_FILTER = { board: 'backlog' };
 
 export function BacklogScreen() {
   const { t } = useTranslation('backlog');
-  const project = useProject();
   const { createItem } = useProjectActions();
   const backlog = useBacklog();
+  const subtitle = useBacklogSubtitle(backlog);
   const selection = useStorySelection(backlog.openStories);
   const [isAdding, setIsAdding] = useState(false);
   const [lastAddedId, setLastAddedId] = useState(null);
@@ -37,14 +36,6 @@ export function BacklogScreen() {
     setLastAddedId(createItem({ type: 'story', title }));
     AccessibilityInfo.announceForAccessibility(t('added', { title }));
   }
-
-  const subtitle =
-    project &&
-    [
-      project.name,
-      t('common:stories', { count: backlog.openStories.length }),
-      t('common:pointsShort', { count: sumPoints(backlog.openStories) }),
-    ].join(' · ');
 
   return (
     <ProjectScreen

@@ -27,7 +27,7 @@ export function BacklogFilterSheet({ filters, onChange }) {
   const options = [
     {
       title: t('filter.assignee'),
-      subtitle: filterNames.assignee ?? t('filter.anyone'),
+      subtitle: filterNames.assignee ?? t('item:assignee.anyone'),
       icon: 'user',
       trailing: <Icon name="chevron-right" color="secondaryText" />,
       onPress: openAssigneeFilter,

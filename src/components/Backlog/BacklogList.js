@@ -40,7 +40,8 @@ export function BacklogList({ backlog, selection, isAdding, lastAddedId, onAddPr
 
   function scrollToLastOpenStory(animated) {
     const item = openStories.at(-1);
-    if (item) listRef.current.scrollToItem({ item, viewPosition: 1, animated });
+    if (item)
+      listRef.current.scrollToItem({ item, viewPosition: 1, viewOffset: -spacing.sm, animated });
   }
 
   const revealAddedStory = useEffectEvent(() => scrollToLastOpenStory(true));

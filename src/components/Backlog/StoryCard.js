@@ -47,6 +47,7 @@ export function StoryCard({ story, lineCount, isDragging, isSelectable, isSelect
         label={label}
         role={isSelectable ? 'checkbox' : 'button'}
         aria-checked={isSelectable ? isSelected : undefined}
+        hasPressedLook={!isDragging}
         style={styles.summary}
         {...props}>
         <Text

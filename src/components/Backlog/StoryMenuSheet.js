@@ -31,7 +31,7 @@ export function StoryMenuSheet({ story, directions, onMove, onPlan }) {
     })),
     { title: t('plan:title'), icon: 'calendar', onPress: () => onPlan(story.id) },
     canDeleteItem(story) && {
-      title: t('deleteStory'),
+      title: t('item:delete.story'),
       icon: 'trash-2',
       isDestructive: true,
       onPress: () => confirmDeleteItem(story),

@@ -50,7 +50,7 @@ export function SwipeableRow({
   const pan = Gesture.Pan()
     .withTestId(gestureTestId)
     .enabled(isEnabled)
-    .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .activeOffsetX(isOpen ? ACTIVATION_DISTANCE : -ACTIVATION_DISTANCE)
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .onStart(() => scheduleOnRN(setIsSwiping, true))
     .onUpdate((event) => translateX.set(clamp(restingX + event.translationX, -actionsWidth, 0)))

@@ -10,7 +10,9 @@ import { useMember } from '../../hooks/useProjectData';
 export function useFilterNames({ assignee, isUnestimated }) {
   const { t } = useTranslation('backlog');
   const member = useMember(assignee);
-  const fallbackName = t(assignee === 'unassigned' ? 'common:unassigned' : 'filter.formerMember');
+  const fallbackName = t(
+    assignee === 'unassigned' ? 'common:unassigned' : 'item:assignee.formerMember'
+  );
   return {
     assignee: assignee === null ? null : (member?.displayName ?? fallbackName),
     isUnestimated: isUnestimated ? t('filter.unestimated') : null,

@@ -6,14 +6,26 @@ import { Pressable, StyleSheet } from 'react-native';
  * @param {string} props.label The accessibility label.
  * @param {string} [props.role]
  * @param {boolean} [props.isDisabled]
+ * @param {boolean} [props.hasPressedLook] Pass false while a long press has lifted the control.
  */
-export function Touchable({ label, role = 'button', isDisabled = false, style, ...props }) {
+export function Touchable({
+  label,
+  role = 'button',
+  isDisabled = false,
+  hasPressedLook = true,
+  style,
+  ...props
+}) {
   return (
     <Pressable
       role={role}
       aria-label={label}
       disabled={isDisabled}
-      style={({ pressed }) => [style, pressed && styles.pressed, isDisabled && styles.disabled]}
+      style={({ pressed }) => [
+        style,
+        pressed && hasPressedLook && styles.pressed,
+        isDisabled && styles.disabled,
+      ]}
       {...props}
     />
   );
