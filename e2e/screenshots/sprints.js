@@ -38,5 +38,23 @@ defineScene('sprint-planned-offline', async ({ page, openDemo }) => {
   await tapButtons(page, ...SWITCH_TO_PLANNED);
   await page.context().setOffline(true);
   await tapButtons(page, 'Sprint actions');
-  await page.getByText('Deleting a sprint needs a connection.').waitFor();
+  await page.getByText(/deleting a sprint needs a connection/).waitFor();
+});
+
+defineScene('sprint-banner-long-goal', async ({ page, demo, openDemo }) => {
+  const goal = 'Let every shopper pay in under a minute, on any phone. '.repeat(3).trim();
+  await demo.accounts.maya.request('PATCH', `/sprints/${demo.sprints.active.id}`, { goal });
+  await openDemo('ScrumBoard');
+  await page
+    .getByText(/4 days left · Let every/)
+    .first()
+    .waitFor();
+});
+
+defineScene('sprint-empty', async ({ page, demo, openDemo }) => {
+  for (const { id } of Object.values(demo.sprints)) {
+    await demo.accounts.maya.request('DELETE', `/sprints/${id}`);
+  }
+  await openDemo('ScrumBoard');
+  await page.getByText('No sprint yet — create one').waitFor();
 });

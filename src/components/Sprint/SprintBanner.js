@@ -5,7 +5,7 @@ import { formatCalendarDate, getTodayInZone } from '../../domain/dates';
 import { getSprintCountdown } from '../../domain/sprints';
 import { useProject, useSprint, useToday } from '../../hooks/useProjectData';
 import { useIsOnline } from '../../hooks/useSyncState';
-import { createStyles, radius, sizes, spacing } from '../../theme';
+import { createStyles, radius, sizes, spacing, typography, useTheme } from '../../theme';
 import { Button, Gradient, Text, useOverlay } from '../ui';
 import { MiniBurndown } from './MiniBurndown';
 import { StartSprintSheet } from './StartSprintSheet';
@@ -34,9 +34,24 @@ function BannerText(props) {
   );
 }
 
+function PointsFigure({ progress, variant }) {
+  const { t } = useTranslation('sprint');
+  // On Android a nested text's smaller line height would clip the whole line.
+  const unitStyle = { lineHeight: typography[variant].lineHeight, letterSpacing: 0 };
+  return (
+    <BannerText variant={variant} weight="extrabold">
+      {t('pointsRatio', { done: progress.donePoints, total: progress.totalPoints })}{' '}
+      <BannerText variant="control" weight="semibold" style={unitStyle}>
+        {t('pointsUnit')}
+      </BannerText>
+    </BannerText>
+  );
+}
+
 function BannerContent({ sprint, isCollapsed }) {
   const { t } = useTranslation('sprint');
   const styles = useStyles();
+  const { isDark } = useTheme();
   const { openSheet } = useOverlay();
   const { width } = useWindowDimensions();
   const isOnline = useIsOnline();
@@ -60,12 +75,7 @@ function BannerContent({ sprint, isCollapsed }) {
         role="summary"
         aria-label={summary.join(', ')}
         style={[styles.texts, isCollapsed && styles.collapsedTexts]}>
-        <BannerText variant={isCollapsed ? 'smallCard' : 'control'} weight="semibold">
-          <BannerText variant={isCollapsed ? 'section' : 'figure'} weight="extrabold">
-            {t('pointsRatio', { done: donePoints, total: totalPoints })}
-          </BannerText>{' '}
-          {t('pointsUnit')}
-        </BannerText>
+        <PointsFigure progress={progress} variant={isCollapsed ? 'section' : 'figure'} />
         <BannerText weight="bold" numberOfLines={isCollapsed ? 1 : 2} style={styles.details}>
           {details.join(' · ')}
         </BannerText>
@@ -75,7 +85,7 @@ function BannerContent({ sprint, isCollapsed }) {
       {isPlanned && !isCollapsed && (
         <Button
           isCompact
-          variant="secondary"
+          variant={isDark ? 'primary' : 'secondary'}
           icon="play"
           label={t('start.short')}
           isDisabled={!isOnline}
