@@ -82,7 +82,7 @@ describe('creating a sprint', () => {
     const story = buildItem({ title: 'Checkout' });
     const { fakeApi } = await renderApp({ screen: 'Backlog', items: [story] });
 
-    await fireEvent(await findButton(/Checkout/), 'accessibilityAction', {
+    await fireEvent(await findButton(/^Checkout/), 'accessibilityAction', {
       nativeEvent: { actionName: 'plan' },
     });
     await pressButtons('New sprint', 'Create sprint');

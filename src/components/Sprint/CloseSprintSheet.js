@@ -84,8 +84,9 @@ export function CloseSprintSheet({ sprintId, suggestedTargetId }) {
   }
 
   function showDestination() {
-    if (hasUnfinishedWork && targetId === null) openBoard('Backlog', { view: 'noSprint' });
-    else navigation.navigate('ScrumBoard', { sprintId: targetId ?? sprintId });
+    const destinationId = hasUnfinishedWork ? targetId : (suggestedTargetId ?? sprintId);
+    if (destinationId) navigation.navigate('ScrumBoard', { sprintId: destinationId });
+    else openBoard('Backlog', { view: 'noSprint' });
   }
 
   return (
