@@ -200,18 +200,20 @@ test('scrolls at the edge until a distant lane takes the card', async ({
   project,
   openApp,
 }) => {
-  const { S30 } = await startSprint(project, buildStories(30));
+  const { S40 } = await startSprint(project, buildStories(40));
   await openApp({ project, screen: 'ScrumBoard' });
   const list = page.getByTestId('lane-list');
+  // The list never unmounts its first lanes, so the drag starts below them.
+  await touch.scroll(getCard(page, 'T5'), 550);
 
-  await touch.hold(getCard(page, 'T1'));
+  await touch.hold(getCard(page, 'T8'));
   await touch.moveTo({ x: 300, y: page.viewportSize().height - 10 });
-  await expect(getCard(page, 'T30')).toBeInViewport({ ratio: 1, timeout: 30_000 });
-  await expect(list.getByText('T1', { exact: true })).toHaveCount(0);
-  await touch.moveTo(getCell(page, S30, 'done'));
+  await expect(getCard(page, 'T40')).toBeInViewport({ ratio: 1, timeout: 30_000 });
+  await expect(list.getByText('T8', { exact: true })).toHaveCount(0);
+  await touch.moveTo(getCell(page, S40, 'done'));
   await touch.release();
 
-  await expectStoredItem(project, 'T1').toMatchObject({ parentId: S30.id, status: 'done' });
+  await expectStoredItem(project, 'T8').toMatchObject({ parentId: S40.id, status: 'done' });
 });
 
 test("holds the board still when a teammate's change arrives during a drag", async ({

@@ -40,9 +40,7 @@ export function DragList({ scrollRef, scrollOffset, ...listProps }) {
           onScroll={handleScroll}
           // Android would detach rows by their layout, which ignores the shifts of a drag.
           removeClippedSubviews={false}
-          ListHeaderComponent={
-            <Animated.View ref={contentOriginRef} collapsable={false} testID="list-origin" />
-          }
+          ListHeaderComponent={<Animated.View ref={contentOriginRef} collapsable={false} />}
         />
       </Animated.View>
     </ListIdContext>

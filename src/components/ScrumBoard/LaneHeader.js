@@ -1,6 +1,6 @@
 import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import { useItemKey } from '../../hooks/useProjectData';
 import { sizes, spacing } from '../../theme';
@@ -59,8 +59,13 @@ export function StoryLaneHeader({ lane, isCollapsed }) {
     <Draggable itemId={story.id} group={COLUMN_GROUP}>
       <View style={laneStyles.header}>
         <CollapseButton laneId={lane.id} title={story.title} isCollapsed={isCollapsed} />
-        <View style={laneStyles.headerTexts}>
-          <Touchable label={label} hitSlop={TITLE_HIT_SLOP} {...cardProps}>
+        {/* Widens the title's touch target to the whole row. */}
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={cardProps.onPress}
+          style={laneStyles.headerTexts}>
+          <Touchable label={label} style={styles.title} {...cardProps}>
             <Text variant="cardTitle" numberOfLines={2}>
               {story.title}
             </Text>
@@ -74,7 +79,7 @@ export function StoryLaneHeader({ lane, isCollapsed }) {
             {!isCollapsed && <AssigneeButton item={story} size={CARD_ACCESSORY_SIZE} />}
             <ItemSyncMark itemId={story.id} />
           </View>
-        </View>
+        </Pressable>
         <PointsChip item={story} />
         <LaneMenuButton story={story} />
       </View>
@@ -97,10 +102,10 @@ export function IssuesLaneHeader({ lane, isCollapsed }) {
   );
 }
 
-const TITLE_HIT_SLOP = { top: spacing.md, bottom: spacing.md };
-
 const styles = StyleSheet.create({
   collapseButton: { marginLeft: -spacing.xs, marginRight: -spacing.xs },
+  // Above the touch targets of the controls under it, which overlap the title.
+  title: { zIndex: 1 },
   doneCount: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   issuesHeader: { minHeight: sizes.touchTarget, paddingRight: spacing.lg },
   issuesTitle: { flex: 1, marginLeft: spacing.sm },

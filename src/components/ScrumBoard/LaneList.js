@@ -46,7 +46,7 @@ export function LaneList({ lanes, isLaneCollapsed, hasFab, ...listProps }) {
         contentContainerStyle={[laneStyles.listContent, { paddingBottom }]}
         {...listProps}
       />
-      <ZoneOverlay style={styles.columnZones} />
+      <ZoneOverlay style={[styles.columnZones, hasFab && { bottom: insets.bottom }]} />
     </View>
   );
 }
