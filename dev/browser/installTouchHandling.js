@@ -32,6 +32,8 @@ export function installTouchHandling() {
   function handleTouchStart(event) {
     startTime = event.timeStamp;
     isGesture = null;
+    // A touch keeps its target, whose events stop reaching the document once a list unmounts it.
+    event.target.addEventListener('touchmove', handleTouchMove, { passive: false });
   }
 
   function handleTouchMove(event) {
