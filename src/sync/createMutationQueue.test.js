@@ -142,6 +142,21 @@ it('reports a damaged mutation, and sends the others', async () => {
   expect(fakeApi.getItem(story.id).title).toBe('B');
 });
 
+it('sends the queue although another of its values cannot be read', async () => {
+  const { story, phone, fakeApi } = await setUpOfflineStory();
+  phone.updateItem(story.id, { points: 5 });
+  phone.sync.keepUnsavedText({ itemId: story.id, field: 'description', text: 'Very long' });
+  const { storage } = phone;
+  const multiGet = (keys) =>
+    keys.some((key) => key.includes(':text:'))
+      ? Promise.reject(new Error('Row too big to fit into CursorWindow'))
+      : storage.multiGet(keys);
+
+  await phone.restart({ storage: { ...storage, multiGet } });
+
+  expect(fakeApi.getItem(story.id).points).toBe(5);
+});
+
 it('leaves nothing on the device after sign-out', async () => {
   const { story, phone, clock } = await setUpOfflineStory();
   await phone.setOnline(true);

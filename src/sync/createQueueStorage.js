@@ -30,11 +30,18 @@ function listValues({ client, conflicts, unsavedTexts, mutations }) {
 export function createQueueStorage({ storage, getQueue, freeSpace }) {
   const storedValues = new Map();
 
+  // Android fails a whole read if one value is over 2 MB. A key that fails alone stays stored.
+  function readTexts(keys) {
+    const readText = async (key) => (await storage.read([key]).catch(() => []))[0];
+    return storage.read(keys).catch(() => Promise.all(keys.map(readText)));
+  }
+
   async function load() {
     const keys = await storage.listKeys();
-    const texts = await storage.read(keys);
+    const texts = await readTexts(keys);
     const queue = { client: null, conflicts: {}, unsavedTexts: [], mutations: [], lostCount: 0 };
     keys.forEach((key, index) => {
+      if (texts[index] === undefined) return;
       const value = decodeValue(texts[index]);
       storedValues.set(key, value);
       if (key === CLIENT_KEY) queue.client = value;
