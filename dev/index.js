@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { App } from '../src/App';
 import { createDeviceServices } from '../src/platform';
 import { createBrowserServices } from './browser/createBrowserServices';
+import { installLayoutMeasurement } from './browser/installLayoutMeasurement';
 import { installTouchHandling } from './browser/installTouchHandling';
 
 const isBrowser = Platform.OS === 'web';
@@ -15,7 +16,10 @@ function getServerUrl() {
   return `http://${hostname}:${process.env.EXPO_PUBLIC_SERVER_PORT ?? 3000}`;
 }
 
-if (isBrowser) installTouchHandling();
+if (isBrowser) {
+  installLayoutMeasurement();
+  installTouchHandling();
+}
 
 const device = { ...createDeviceServices(), ...(isBrowser && createBrowserServices()) };
 
