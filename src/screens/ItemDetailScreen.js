@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ItemDetailBody } from '../components/ItemDetail/ItemDetailBody';
 import { ItemMenuSheet } from '../components/ItemDetail/ItemMenuSheet';
 import { MissingItem } from '../components/ItemDetail/MissingItem';
-import { ConnectionBanner } from '../components/Project/ConnectionBanner';
+import { ConnectionRow } from '../components/Project/ConnectionBanner';
 import { IconButton, Screen, ScreenHeader, useOverlay } from '../components/ui';
 import { useItem, useItemKey } from '../hooks/useProjectData';
 
@@ -37,12 +37,12 @@ export function ItemDetailScreen({ navigation, route }) {
             <IconButton
               icon="more-horizontal"
               label={t('common:more')}
-              onPress={() => openSheet(<ItemMenuSheet itemId={itemId} onDeleted={goBack} />)}
+              onPress={() => openSheet(<ItemMenuSheet itemId={itemId} onDelete={goBack} />)}
             />
           )
         }
       />
-      <ConnectionBanner />
+      <ConnectionRow />
       {item ? (
         <ItemDetailBody key={itemId} item={item} onOpenItem={openItem} />
       ) : (

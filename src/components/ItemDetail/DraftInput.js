@@ -14,7 +14,15 @@ import { InlineError } from '../ui';
  * @param {string} [props.color] A key of the theme's `colors`, used while it is not focused.
  * @param {(isFocused: boolean) => void} props.onFocusChange
  */
-export function DraftInput({ label, draft, variant, color = 'text', onFocusChange, ...props }) {
+export function DraftInput({
+  label,
+  draft,
+  variant,
+  color = 'text',
+  onFocusChange,
+  style,
+  ...props
+}) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors, isDark } = useTheme();
@@ -48,6 +56,7 @@ export function DraftInput({ label, draft, variant, color = 'text', onFocusChang
           { color: colors[isFocused ? 'text' : color] },
           isFocused && styles.focused,
           draft.errorKey && styles.invalid,
+          style,
         ]}
         {...props}
       />

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useRelease, useReleases, useSprint } from '../../hooks/useProjectData';
+import { getFirstName } from '../../domain/names';
+import { useMember, useRelease, useReleases, useSprint } from '../../hooks/useProjectData';
 import { spacing } from '../../theme';
 import { AssigneePickerSheet } from '../Item/AssigneePickerSheet';
 import { SEVERITY_APPEARANCE, STATUS_APPEARANCE } from '../Item/itemAppearance';
@@ -14,13 +15,13 @@ import { useAssigneeName } from '../Item/useAssigneeName';
 import { PlanSheet } from '../Plan/PlanSheet';
 import { Pill, useOverlay } from '../ui';
 
-function FieldPill({ field, label, sheet, ...props }) {
+function FieldPill({ field, label, value = label, sheet, ...props }) {
   const { t } = useTranslation('item');
   const { openSheet } = useOverlay();
   return (
     <Pill
       label={label}
-      accessibilityLabel={t(`fields.${field}`, { value: label })}
+      accessibilityLabel={t(`fields.${field}`, { value })}
       onPress={() => openSheet(sheet)}
       {...props}
     />
@@ -30,6 +31,7 @@ function FieldPill({ field, label, sheet, ...props }) {
 /** @param {{item: object}} props One pill for each field of the item's type opens its picker. */
 export function ItemFieldPills({ item }) {
   const { t } = useTranslation('item');
+  const assignee = useMember(item.assigneeId);
   const assigneeName = useAssigneeName(item);
   const sprint = useSprint(item.sprintId);
   const release = useRelease(item.releaseId);
@@ -66,7 +68,8 @@ export function ItemFieldPills({ item }) {
       )}
       <FieldPill
         field="assignee"
-        label={assigneeName}
+        label={assignee ? getFirstName(assignee.displayName) : assigneeName}
+        value={assigneeName}
         leading={<MemberAvatar userId={item.assigneeId} size={26} />}
         sheet={<AssigneePickerSheet itemId={item.id} />}
       />

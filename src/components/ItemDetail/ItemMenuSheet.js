@@ -6,8 +6,8 @@ import { PlanSheet } from '../Plan/PlanSheet';
 import { MenuSheet, useOverlay } from '../ui';
 import { StoryPickerSheet } from './StoryPickerSheet';
 
-/** @param {{itemId: string, onDeleted: () => void}} props */
-export function ItemMenuSheet({ itemId, onDeleted }) {
+/** @param {{itemId: string, onDelete: () => void}} props */
+export function ItemMenuSheet({ itemId, onDelete }) {
   const { t } = useTranslation('item');
   const { openSheet } = useOverlay();
   const { canDeleteItem, confirmDeleteItem } = useDeleteItem();
@@ -30,9 +30,7 @@ export function ItemMenuSheet({ itemId, onDeleted }) {
       title: t(`delete.${item.type}`),
       icon: 'trash-2',
       isDestructive: true,
-      onPress: async () => {
-        if (await confirmDeleteItem(item)) onDeleted();
-      },
+      onPress: () => confirmDeleteItem(item, onDelete),
     },
   ];
   return <MenuSheet title={t(`common:type.${item.type}`)} subtitle={subtitle} options={options} />;

@@ -71,6 +71,7 @@ export function ItemSummary({ item, onFocusChange }) {
               label={t('text.description')}
               placeholder={t('text.descriptionPlaceholder')}
               draft={drafts.description}
+              style={styles.description}
               onFocusChange={onFocusChange}
             />
           )}
@@ -85,6 +86,7 @@ export function ItemSummary({ item, onFocusChange }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.xs, paddingTop: spacing.sm },
+  card: { gap: 2, paddingTop: spacing.sm },
+  description: { marginTop: -6 },
   showAll: { alignSelf: 'flex-start' },
 });

@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     rowGap: 2,
     marginRight: spacing.md,
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.sm,
   },
   title: { flexShrink: 1 },
 });

@@ -35,7 +35,8 @@ function BannerRow({ icon, tone, message, actionLabel }) {
   );
 }
 
-function ConnectionRow() {
+/** The outage row alone, for a screen that shows unsaved text itself. */
+export function ConnectionRow() {
   const { t } = useTranslation('sync');
   const { phase, pendingCount } = useConnectionPhase();
   const isFocused = useIsFocused();
