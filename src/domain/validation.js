@@ -16,7 +16,7 @@ export const LIMITS = {
 // PostgreSQL refuses NUL, and a lone surrogate has no UTF-8 encoding.
 const INVALID_CHARACTER = /[\0\uD800-\uDFFF]/u;
 
-export function countCodePoints(text) {
+function countCodePoints(text) {
   return Array.from(text).length;
 }
 
