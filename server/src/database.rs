@@ -11,7 +11,7 @@ use sqlx::{
 const MAX_CONNECTIONS: u32 = 20;
 /// Shorter than the app's 10 s timeout, so that the app receives the 503.
 const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(5);
-const PING_AFTER_IDLE: Duration = Duration::from_secs(1);
+pub const PING_AFTER_IDLE: Duration = Duration::from_secs(1);
 
 /// Uses a connection of its own, which reports a refusal at once where a pool only times out.
 pub async fn apply_migrations(options: &PgConnectOptions) -> Result<(), MigrateError> {

@@ -10,9 +10,10 @@ use sqlx::postgres::{PgListener, PgNotification};
 use uuid::Uuid;
 
 use super::{CHANNEL, ProjectSignal, Signal};
-use crate::{error::ApiResult, state::AppState};
+use crate::{database::PING_AFTER_IDLE, error::ApiResult, state::AppState};
 
-const RECONNECT_DELAY: Duration = Duration::from_millis(500);
+/// After this long, the pool pings its idle connections, and so hands out none that ended.
+const RECONNECT_DELAY: Duration = PING_AFTER_IDLE;
 
 /// Subscribes, then delivers in a background task until shutdown.
 pub async fn start_listener(state: &AppState) -> sqlx::Result<()> {
@@ -48,11 +49,11 @@ async fn deliver_signals(state: AppState, mut listener: PgListener) {
 
 async fn resubscribe(state: &AppState) -> PgListener {
     loop {
+        tokio::time::sleep(RECONNECT_DELAY).await;
         match subscribe(state).await {
             Ok(listener) => return listener,
             Err(error) => tracing::warn!(%error, "cannot LISTEN"),
         }
-        tokio::time::sleep(RECONNECT_DELAY).await;
     }
 }
 

@@ -1,0 +1,26 @@
+//! Black-box tests of the HTTP API, against real PostgreSQL.
+
+mod support;
+
+mod activity;
+mod analytics;
+mod auth;
+mod changes;
+mod config;
+mod conflicts;
+mod http;
+mod invites;
+mod item_create;
+mod item_delete;
+mod item_update;
+mod members;
+mod openapi;
+mod projects;
+mod ranking;
+mod replay;
+mod rules;
+mod snapshots;
+mod sockets;
+mod sprint_close;
+mod sprints;
+mod workspaces;
