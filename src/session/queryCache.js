@@ -58,10 +58,18 @@ export async function createQueryCache({ storage, scope }) {
   // The library deletes a damaged cache before it rejects.
   await persistQueryClientRestore(options).catch(() => {});
 
+  let stopPersisting;
   return {
     queryClient,
     /** @returns {() => void} Stops persisting. */
-    startPersisting: () => persistQueryClientSubscribe(options),
-    clear: () => persister.removeClient(),
+    startPersisting() {
+      stopPersisting = persistQueryClientSubscribe(options);
+      return stopPersisting;
+    },
+    /** Stops first, so that a response still in flight cannot store the cache again. */
+    async clear() {
+      stopPersisting?.();
+      await persister.removeClient();
+    },
   };
 }

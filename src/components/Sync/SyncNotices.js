@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useErrorMessage } from '../../hooks/useErrorMessage';
-import { useSyncNotices } from '../../hooks/useSyncState';
+import { useSyncNotices, useUnsavedTexts } from '../../hooks/useSyncState';
 import { useOverlay } from '../ui';
 import { UnsavedTextsSheet } from './UnsavedTextsSheet';
 
@@ -19,6 +19,8 @@ export function SyncNotices() {
   const { t } = useTranslation('sync');
   const { openSheet, showToast } = useOverlay();
   const getErrorMessage = useErrorMessage();
+  // The sheet lists the open project's text, and a notice can be about another project.
+  const canReview = useUnsavedTexts().length > 0;
 
   function formatNotice({ type, label, updatedBy, discardedCount, code, status }) {
     const message = t(`notices.${type}`, {
@@ -32,13 +34,12 @@ export function SyncNotices() {
   }
 
   useSyncNotices((notice) => {
-    showToast({
-      message: formatNotice(notice),
-      ...(notice.hasUnsavedText && {
-        actionLabel: t('unsaved.review'),
-        onAction: () => openSheet(<UnsavedTextsSheet />),
-      }),
-    });
+    const reviewAction = {
+      actionLabel: t('unsaved.review'),
+      onAction: () => openSheet(<UnsavedTextsSheet />),
+    };
+    const hasAction = notice.hasUnsavedText && canReview;
+    showToast({ message: formatNotice(notice), ...(hasAction && reviewAction) });
   });
 
   return null;

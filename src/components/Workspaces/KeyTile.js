@@ -4,8 +4,14 @@ import { radius, sizes } from '../../theme';
 import { Gradient, Text } from '../ui';
 
 const GRADIENT_NAMES = ['brand', 'blue', 'red'];
-// Font size by letter count, so that six wide capitals fit.
-const FONT_SIZES = [20, 20, 15, 13, 11, 9, 8];
+const FONT_SIZES_BY_LENGTH = { 1: 20, 2: 15, 3: 13, 4: 10, 5: 12, 6: 12 };
+const MAX_SINGLE_LINE_LENGTH = 4;
+const WRAPPED_LINE_LENGTH = 3;
+
+function wrapKey(key) {
+  if (key.length <= MAX_SINGLE_LINE_LENGTH) return key;
+  return `${key.slice(0, WRAPPED_LINE_LENGTH)}\n${key.slice(WRAPPED_LINE_LENGTH)}`;
+}
 
 /**
  * A project's key, or a workspace's initial, on a gradient chosen from its letters. Decorative.
@@ -14,7 +20,7 @@ const FONT_SIZES = [20, 20, 15, 13, 11, 9, 8];
 export function KeyTile({ text }) {
   const letters = Array.from(text);
   const codeSum = letters.reduce((sum, letter) => sum + letter.codePointAt(0), 0);
-  const fontSize = FONT_SIZES[letters.length];
+  const fontSize = FONT_SIZES_BY_LENGTH[letters.length];
 
   return (
     <Gradient
@@ -25,9 +31,8 @@ export function KeyTile({ text }) {
         weight="extrabold"
         color="onPrimary"
         allowFontScaling={false}
-        numberOfLines={1}
-        style={{ fontSize, lineHeight: fontSize * 1.4 }}>
-        {text}
+        style={{ fontSize, lineHeight: fontSize * 1.25, textAlign: 'center' }}>
+        {wrapKey(text)}
       </Text>
     </Gradient>
   );
