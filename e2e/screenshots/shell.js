@@ -1,0 +1,120 @@
+import { createUser } from '../support/project';
+import { defineScene } from '../support/scene';
+
+const tapButton = (page, name) => page.getByRole('button', { name }).first().tap();
+const fillField = (page, name, text) => page.getByRole('textbox', { name }).fill(text);
+
+async function addProjects({ accounts, workspace }) {
+  for (const [name, key] of [
+    ['Mobile app', 'MA'],
+    ['Warehouse management and delivery routing for the northern region', 'WMWMWM'],
+  ]) {
+    await accounts.maya.request('POST', '/projects', { workspaceId: workspace.id, name, key });
+  }
+}
+
+async function addStory(page, title) {
+  await tapButton(page, 'Add story');
+  await fillField(page, 'Story title', title);
+  await page.keyboard.press('Enter');
+}
+
+defineScene('sign-in', async ({ page, openApp }) => {
+  await openApp();
+  await fillField(page, 'Email', 'maya@example.com');
+  await fillField(page, 'Password', 'wrong password');
+  await tapButton(page, 'Sign in');
+  await page.getByRole('alert').waitFor();
+});
+
+defineScene('sign-up', async ({ page, openApp }) => {
+  await openApp();
+  await tapButton(page, 'Create an account');
+  await page.getByText('Your name').waitFor();
+});
+
+defineScene('server-address', async ({ page, openApp }) => {
+  await openApp();
+  await tapButton(page, /^Change server/);
+  await page.getByText('Connect to your server').waitFor();
+});
+
+defineScene('workspaces-empty', async ({ page, backend, openApp }) => {
+  await openApp({ account: await createUser(backend.url, 'Noor Haddad') });
+  await page.getByText('Create your first workspace').waitFor();
+});
+
+defineScene('workspaces', async ({ page, demo, openApp }) => {
+  await demo.accounts.sam.request('POST', '/workspaces', { name: 'Open source projects' });
+  await openApp({ account: demo.accounts.sam });
+  await page.getByText('Northwind', { exact: true }).waitFor();
+});
+
+defineScene('projects', async ({ page, demo, openApp }) => {
+  await addProjects(demo);
+  await openApp({ account: demo.accounts.maya });
+  await tapButton(page, /^Northwind/);
+  await page.getByText('Mobile app').waitFor();
+});
+
+defineScene('project-form', async ({ page, demo, openApp }) => {
+  await openApp({ account: demo.accounts.maya });
+  await tapButton(page, /^Northwind/);
+  await tapButton(page, 'New project');
+  await fillField(page, 'Project name', 'Payments');
+});
+
+defineScene('menu', async ({ page, openDemo }) => {
+  await openDemo('ScrumBoard');
+  await tapButton(page, 'Open menu');
+  await page.getByText('Northwind', { exact: true }).waitFor();
+});
+
+defineScene('project-switcher', async ({ page, demo, openDemo }) => {
+  await addProjects(demo);
+  await openDemo();
+  await tapButton(page, 'Open menu');
+  await tapButton(page, /^Switch project, now/);
+  await page.getByText('Mobile app').waitFor();
+});
+
+defineScene('sign-out-pending', async ({ page, backend, openDemo }) => {
+  await openDemo();
+  await page.getByRole('button', { name: 'Add story' }).waitFor();
+  await backend.stop();
+  await addStory(page, 'Track a parcel');
+  await tapButton(page, 'Open menu');
+  await tapButton(page, 'Sign out');
+  await page.getByRole('alertdialog').waitFor();
+});
+
+defineScene('server-unreachable', async ({ page, backend, openDemo }) => {
+  await openDemo();
+  await page.getByRole('button', { name: 'Add story' }).waitFor();
+  await backend.stop();
+  await addStory(page, 'Track a parcel');
+  await page.getByText("Can't reach the server. 1 change").waitFor();
+});
+
+defineScene('not-saved', async ({ page, openDemo }) => {
+  const headers = { 'Access-Control-Allow-Origin': '*' };
+  await page.route('**/items', (route) => route.fulfill({ status: 500, headers }));
+  await openDemo();
+  await addStory(page, 'Let a customer change the delivery slot after paying');
+  await tapButton(page, /^Something you typed/);
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
+});
+
+defineScene('project-load-error', async ({ page, backend, openDemo }) => {
+  await backend.stop();
+  await openDemo();
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
+});
+
+defineScene('project-removed', async ({ page, demo, openApp }) => {
+  const { maya, sam } = demo.accounts;
+  await openApp({ account: sam, project: demo.project });
+  await page.getByRole('button', { name: 'Add story' }).waitFor();
+  await maya.request('DELETE', `/workspaces/${demo.workspace.id}/members/${sam.user.id}`);
+  await page.getByText('This project is no longer available').waitFor();
+});

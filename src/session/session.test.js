@@ -1,0 +1,161 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+
+import { buildItem } from '../../test/builders';
+import { addStory, pressButton, signIn } from '../../test/interactions';
+import { renderApp } from '../../test/renderApp';
+import { SESSION_KEY } from './sessionStore';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+async function renderBacklog() {
+  const app = await renderApp({ items: [buildItem({ title: 'Stored story' })] });
+  await screen.findByText('Stored story');
+  return app;
+}
+
+async function renderWithPendingStory() {
+  const app = await renderBacklog();
+  await app.setOffline(true);
+  await addStory('Pending story');
+  return app;
+}
+
+async function renderAfterRevocation() {
+  const app = await renderWithPendingStory();
+  app.fakeApi.revokeSessions();
+  await app.setOffline(false);
+  await screen.findByText(/^Your session has ended/);
+  return app;
+}
+
+const listTitles = ({ fakeApi, project }) =>
+  fakeApi.listItems(project.id).map(({ title }) => title);
+const readToken = async ({ secureStorage }) =>
+  JSON.parse(await secureStorage.getItem(SESSION_KEY))?.token;
+
+function advanceDate(dayCount) {
+  const getRealTime = Date.now;
+  const spy = jest.spyOn(Date, 'now');
+  spy.mockImplementation(() => getRealTime() + dayCount * DAY_MS);
+  return () => spy.mockRestore();
+}
+
+function enterForeground() {
+  const listeners = AppState.addEventListener.mock.calls.filter(([type]) => type === 'change');
+  return act(() => listeners.forEach(([, listener]) => listener('active')));
+}
+
+beforeEach(() => AppState.addEventListener.mockClear());
+
+describe('after a 401', () => {
+  it('sends the kept queue when the same user signs in', async () => {
+    const app = await renderAfterRevocation();
+
+    await signIn(app.user);
+
+    await waitFor(() => expect(listTitles(app)).toEqual(['Stored story', 'Pending story']));
+  });
+
+  it('neither shows nor sends the queue for another user', async () => {
+    const app = await renderAfterRevocation();
+
+    await signIn(app.fakeApi.addMember(app.workspace.id, { email: 'sam@example.com' }));
+    await pressButton(/^Acme/);
+    await pressButton(new RegExp(`^${app.project.name}`));
+    await screen.findByText('Stored story');
+
+    expect(screen.queryByText('Pending story')).toBeNull();
+    expect(listTitles(app)).toEqual(['Stored story']);
+  });
+
+  it('reloads the project from version 0', async () => {
+    const { fakeApi, user, project } = await renderAfterRevocation();
+    fakeApi.requests.length = 0;
+
+    await signIn(user);
+    await pressButton(/^Acme/);
+    await pressButton(new RegExp(`^${project.name}`));
+    await screen.findByText('Stored story');
+
+    expect(fakeApi.listRequests('GET /projects/{id}/changes')[0].query).toEqual({
+      sinceVersion: 0,
+    });
+  });
+});
+
+describe('the token', () => {
+  let restoreDate;
+  afterEach(() => restoreDate());
+
+  it('is replaced on returning to the foreground once it is a day old', async () => {
+    const { device } = await renderBacklog();
+    const firstToken = await readToken(device);
+    restoreDate = advanceDate(2);
+
+    await enterForeground();
+
+    await waitFor(async () =>
+      expect([firstToken, undefined]).not.toContain(await readToken(device))
+    );
+  });
+
+  it('leads to Sign in at launch once it has expired, with the email filled in', async () => {
+    const { user, restart, setOffline } = await renderBacklog();
+    await setOffline(true);
+    restoreDate = advanceDate(31);
+
+    await restart();
+
+    expect(await screen.findByLabelText('Email')).toHaveDisplayValue(user.email);
+  });
+});
+
+describe('returning to the foreground', () => {
+  it('pulls the open project', async () => {
+    const { fakeApi } = await renderBacklog();
+    fakeApi.requests.length = 0;
+
+    await enterForeground();
+
+    await waitFor(() => expect(fakeApi.listRequests('GET /projects/{id}/changes')).not.toEqual([]));
+  });
+});
+
+describe('signing out', () => {
+  async function requestSignOut() {
+    await pressButton('Open menu');
+    await pressButton('Sign out');
+  }
+
+  it('revokes the session on the server', async () => {
+    const { fakeApi } = await renderBacklog();
+    await requestSignOut();
+
+    await pressButton('Sign out');
+
+    await screen.findByRole('button', { name: 'Sign in' });
+    expect(fakeApi.listRequests('POST /auth/logout')[0].response.status).toBe(204);
+  });
+
+  it('warns about pending changes, and keeps them on Cancel', async () => {
+    const app = await renderWithPendingStory();
+    await requestSignOut();
+    await screen.findByText("1 change hasn't synced");
+
+    await pressButton('Cancel');
+    await app.setOffline(false);
+
+    await waitFor(() => expect(listTitles(app)).toContain('Pending story'));
+  });
+
+  it('leaves only the server address on the device, offline too', async () => {
+    const { device } = await renderWithPendingStory();
+    await requestSignOut();
+
+    await pressButton('Discard and sign out');
+
+    await waitFor(async () => expect(await device.storage.getAllKeys()).toEqual(['serverUrl']));
+    expect(await readToken(device)).toBeUndefined();
+  });
+});

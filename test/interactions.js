@@ -1,0 +1,26 @@
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { PASSWORD } from './fakeApi';
+
+/** Waits for the button named `name`, and presses it. */
+export async function pressButton(name) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+/** Waits for the field labeled `label`, and replaces its text. */
+export async function fillField(label, text) {
+  await fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+/** Submits the Sign in form. */
+export async function signIn({ email }, password = PASSWORD) {
+  await fillField('Email', email);
+  await fillField('Password', password);
+  await pressButton('Sign in');
+}
+
+/** Appends a story from the Backlog, and leaves the field open. */
+export async function addStory(title) {
+  if (!screen.queryByLabelText('Story title')) await pressButton(/^Add (a )?story$/);
+  await fillField('Story title', title);
+  await pressButton('Add');
+}
