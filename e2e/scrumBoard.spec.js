@@ -240,6 +240,33 @@ test("holds the board still when a teammate's change arrives during a drag", asy
   await expect(page.getByRole('button', { name: 'Expand A' })).toBeVisible();
 });
 
+test('mounts only the lanes near the viewport', async ({ page, touch, project, openApp }) => {
+  await startSprint(project, buildStories(100));
+  await openApp({ project, screen: 'ScrumBoard' });
+
+  await touch.scroll(getCard(page, 'T5'), 550);
+  await getCard(page, 'T18').waitFor();
+
+  expect(await page.getByTestId(/^lane-(?!list)/).count()).toBeLessThan(35);
+});
+
+test('opens nothing after a long press that does not move', async ({
+  page,
+  touch,
+  project,
+  openApp,
+}) => {
+  await startSprint(project, [STORY_WITH_TASKS]);
+  await openApp({ project, screen: 'ScrumBoard' });
+
+  await touch.hold(getCard(page, 'A1'));
+  await expect(page.getByTestId('drag-preview')).toBeVisible();
+  await touch.release();
+  await waitForDrop(page);
+
+  await expect(page.getByRole('button', { name: 'Add a story' })).toBeVisible();
+});
+
 test('scrolls to a story that is added to a long sprint', async ({ page, project, openApp }) => {
   await startSprint(project, buildStories(25));
   await openApp({ project, screen: 'ScrumBoard' });

@@ -1,14 +1,9 @@
 import { useContext, useMemo } from 'react';
-import Animated, {
-  useAnimatedRef,
-  useAnimatedStyle,
-  useDerivedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { useAnimatedRef, useAnimatedStyle } from 'react-native-reanimated';
 
 import { DragControllerContext, ListIdContext, SortableZoneIdContext } from './dragContexts';
 import { getCardShift } from './dragGeometry';
-import { GAP_TIMING } from './dragTiming';
+import { useGapAnimation } from './useGapAnimation';
 import { useRegistration } from './useRegistration';
 
 const PLACEHOLDER_OPACITY = 0.35;
@@ -34,23 +29,21 @@ export function Draggable({ itemId, group, index = 0, children }) {
     )
   );
 
-  // Null outside a drag: the shift must end without animation when the new order is laid out.
-  const shift = useDerivedValue(() => {
+  const shift = useGapAnimation(() => {
+    'worklet';
     const source = drag.get();
     return source && getCardShift({ zoneId, index }, source, target.get() ?? source);
   });
-  const shiftStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: shift.get() === null ? 0 : withTiming(shift.get(), GAP_TIMING) }],
+  const liftedOpacity = zoneId === null ? PLACEHOLDER_OPACITY : 0;
+  const dragStyle = useAnimatedStyle(() => ({
+    opacity: hiddenItemId.get() === itemId ? liftedOpacity : 1,
+    transform: [{ translateY: shift.get() }],
   }));
-  const opacityStyle = useAnimatedStyle(() => {
-    const liftedOpacity = zoneId === null ? PLACEHOLDER_OPACITY : 0;
-    return { opacity: hiddenItemId.get() === itemId ? liftedOpacity : 1 };
-  });
 
   // The outer view is the one measured, so it never moves with the gap.
   return (
     <Animated.View ref={ref} collapsable={false} testID={`draggable-${itemId}`}>
-      <Animated.View style={[shiftStyle, opacityStyle]}>{children}</Animated.View>
+      <Animated.View style={dragStyle}>{children}</Animated.View>
     </Animated.View>
   );
 }

@@ -10,6 +10,7 @@ import Animated, {
 import { createStyles, radius } from '../../theme';
 import { DragControllerContext, ListIdContext, SortableZoneIdContext } from './dragContexts';
 import { GAP_TIMING } from './dragTiming';
+import { useGapAnimation } from './useGapAnimation';
 import { useRegistration } from './useRegistration';
 
 /**
@@ -36,11 +37,12 @@ export function DropZone({ id, group, isSortable = false, style, children }) {
     opacity: withTiming(isTarget.get() ? 1 : 0, GAP_TIMING),
   }));
   // The source zone needs no extra height, because the lifted card keeps its slot.
-  const gapStyle = useAnimatedStyle(() => {
+  const gapHeight = useGapAnimation(() => {
+    'worklet';
     const source = drag.get();
-    if (!source || !isSortable || source.zoneId === id) return { height: 0 };
-    return { height: withTiming(isTarget.get() ? source.height : 0, GAP_TIMING) };
+    return source && (isSortable && isTarget.get() && source.zoneId !== id ? source.height : 0);
   });
+  const gapStyle = useAnimatedStyle(() => ({ height: gapHeight.get() }));
 
   return (
     <Animated.View ref={ref} collapsable={false} testID={`zone-${id}`} style={style}>
