@@ -155,7 +155,7 @@ describe('dragging a story by its header', () => {
   it('updates the points in the banner', async () => {
     const { items } = await renderScrumBoard(STORIES);
     await dragItem(items.A, { x: 300, y: 30 });
-    expect(screen.getByLabelText(/5 of 8|5\/8/)).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^5 of 8 points/)).toBeOnTheScreen();
   });
 
   it('writes nothing after a long press without movement', async () => {

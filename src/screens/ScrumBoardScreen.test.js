@@ -147,7 +147,7 @@ describe('accessibility actions', () => {
   it('moves a task to the chosen story', async () => {
     const { items, fakeApi } = await renderScrumBoard(STORIES);
     await performAction('A1', 'Move to another story');
-    await pressButton('B');
+    await pressButton(/^B, WEB-/);
     await waitFor(() => expect(fakeApi.getItem(items.A1.id).parentId).toBe(items.B.id));
   });
 });

@@ -4,11 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import { radius, spacing, useTheme } from '../../theme';
 import { Text } from '../ui';
 import { BOARD_COLUMNS } from './boardColumns';
+import { useIsNarrowerThan } from './useIsNarrowerThan';
+
+const UPPER_CASE_MIN_WIDTH = 390;
 
 /** @param {{cardsByColumn: Record<string, object[]>, style?: object}} props */
 export function ColumnHeadings({ cardsByColumn, style }) {
   const { t } = useTranslation('board');
   const { chart } = useTheme().colors;
+  const variant = useIsNarrowerThan(UPPER_CASE_MIN_WIDTH) ? 'caption' : 'label';
   const dotColors = { todo: chart.todo, in_progress: chart.inProgress, done: chart.done };
   return (
     <View style={[styles.row, style]}>
@@ -24,14 +28,14 @@ export function ColumnHeadings({ cardsByColumn, style }) {
             style={styles.heading}>
             <View style={[styles.dot, { backgroundColor: dotColors[column] }]} />
             <Text
-              variant="label"
+              variant={variant}
               color="secondaryText"
               numberOfLines={1}
               maxFontSizeMultiplier={1.3}
               style={styles.name}>
               {name}
             </Text>
-            <Text variant="label" maxFontSizeMultiplier={1.3}>
+            <Text variant={variant} maxFontSizeMultiplier={1.3}>
               {count}
             </Text>
           </View>
@@ -51,5 +55,5 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.xs,
   },
   dot: { width: 8, height: 8, borderRadius: radius.round },
-  name: { flexShrink: 1, letterSpacing: 0.2 },
+  name: { flexShrink: 1, letterSpacing: 0 },
 });

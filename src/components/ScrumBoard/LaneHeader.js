@@ -6,6 +6,7 @@ import { useItemKey } from '../../hooks/useProjectData';
 import { sizes, spacing } from '../../theme';
 import { CARD_ACCESSORY_SIZE } from '../Board/BoardCard';
 import { Draggable } from '../Board/Draggable';
+import { useIsNarrowerThan } from '../Board/useIsNarrowerThan';
 import { useItemLabel } from '../Board/useItemLabel';
 import { AssigneeButton } from '../Item/AssigneeButton';
 import { ItemSyncMark } from '../Item/ItemSyncMark';
@@ -18,6 +19,9 @@ import { COLUMN_GROUP } from './boardZones';
 import { LaneMenuButton } from './LaneMenuButton';
 import { useCardProps } from './useCardProps';
 import { useLaneStyles } from './useLaneStyles';
+
+// Below this width the avatar would take a line of its own. The lane's menu still assigns.
+const ASSIGNEE_MIN_WIDTH = 360;
 
 function CollapseButton({ laneId, title, isCollapsed }) {
   const { t } = useTranslation('board');
@@ -52,6 +56,7 @@ function DoneCount({ lane: { doneCount, totalCount } }) {
 export function StoryLaneHeader({ lane, isCollapsed }) {
   const laneStyles = useLaneStyles();
   const { story } = lane;
+  const isNarrow = useIsNarrowerThan(ASSIGNEE_MIN_WIDTH);
   const itemKey = useItemKey(story);
   const label = useItemLabel(story);
   const cardProps = useCardProps(story);
@@ -76,7 +81,7 @@ export function StoryLaneHeader({ lane, isCollapsed }) {
             </Text>
             <StatusBadge item={story} isEditable />
             {isCollapsed && <DoneCount lane={lane} />}
-            {!isCollapsed && <AssigneeButton item={story} size={CARD_ACCESSORY_SIZE} />}
+            {!isCollapsed && !isNarrow && <AssigneeButton item={story} size={CARD_ACCESSORY_SIZE} />}
             <ItemSyncMark itemId={story.id} />
           </View>
         </Pressable>

@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { getBoardColumn } from '../../domain/status';
 import { BOARD_COLUMNS } from '../Board/boardColumns';
 import { createActionProps } from '../Board/createActionProps';
+import { StoryPickerSheet } from '../ItemDetail/StoryPickerSheet';
+import { useOverlay } from '../ui';
 import { BoardActionsContext } from './BoardActionsContext';
 
 /**
@@ -15,7 +17,8 @@ import { BoardActionsContext } from './BoardActionsContext';
  */
 export function useCardProps(item, { previousId, nextId } = {}) {
   const { t } = useTranslation('board');
-  const { moveCard, openItem, openStoryPicker } = useContext(BoardActionsContext);
+  const { moveCard, openItem } = useContext(BoardActionsContext);
+  const { openSheet } = useOverlay();
   const createMove = (label, destination) => ({
     label,
     onPress: () => moveCard(item, destination),
@@ -28,7 +31,7 @@ export function useCardProps(item, { previousId, nextId } = {}) {
       ),
       previousId && createMove(t('move.up'), { placement: { beforeId: previousId } }),
       nextId && createMove(t('move.down'), { placement: { afterId: nextId } }),
-      item.type === 'task' && { label: t('move.toStory'), onPress: () => openStoryPicker(item) },
+      item.type === 'task' && { label: t('move.toStory'), onPress: () => openSheet(<StoryPickerSheet taskId={item.id} />) },
     ]),
   };
 }
