@@ -81,7 +81,9 @@ export function StoryLaneHeader({ lane, isCollapsed }) {
             </Text>
             <StatusBadge item={story} isEditable />
             {isCollapsed && <DoneCount lane={lane} />}
-            {!isCollapsed && !isNarrow && <AssigneeButton item={story} size={CARD_ACCESSORY_SIZE} />}
+            {!isCollapsed && !isNarrow && (
+              <AssigneeButton item={story} size={CARD_ACCESSORY_SIZE} />
+            )}
             <ItemSyncMark itemId={story.id} />
           </View>
         </Pressable>

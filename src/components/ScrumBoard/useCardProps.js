@@ -31,7 +31,10 @@ export function useCardProps(item, { previousId, nextId } = {}) {
       ),
       previousId && createMove(t('move.up'), { placement: { beforeId: previousId } }),
       nextId && createMove(t('move.down'), { placement: { afterId: nextId } }),
-      item.type === 'task' && { label: t('move.toStory'), onPress: () => openSheet(<StoryPickerSheet taskId={item.id} />) },
+      item.type === 'task' && {
+        label: t('move.toStory'),
+        onPress: () => openSheet(<StoryPickerSheet taskId={item.id} />),
+      },
     ]),
   };
 }
