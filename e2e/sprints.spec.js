@@ -1,9 +1,10 @@
+import { formatISO, subDays } from 'date-fns';
 import { expect, test } from './support';
 import { getButton, tapButtons } from './support/buttons';
 
 /** Starts Sprint 1 with A (5 points, done) and B (3 points). */
-async function createActiveSprint(project) {
-  const sprint = await project.createSprint();
+async function createActiveSprint(project, fields) {
+  const sprint = await project.createSprint(fields);
   await project.createItem({ title: 'Story A', points: 5, status: 'done', sprintId: sprint.id });
   await project.createItem({ title: 'Story B', points: 3, sprintId: sprint.id });
   await project.startSprint(sprint.id);
@@ -76,6 +77,30 @@ test('hides Delete from a member who is not an admin', async ({ page, project, o
 
   await expect(getButton(page, /^Close sprint/)).toBeVisible();
   await expect(page.getByText('Delete sprint')).toHaveCount(0);
+});
+
+test('draws the past days of the burndown after an offline restart', async ({
+  page,
+  project,
+  backend,
+  openApp,
+}) => {
+  const startDate = formatISO(subDays(new Date(), 3), { representation: 'date' });
+  await createActiveSprint(project, { startDate });
+  await openApp({ project, screen: 'ScrumBoard' });
+  await page.waitForFunction(() => {
+    const storedText = Object.values(localStorage).join();
+    return storedText.includes('remainingPoints') && storedText.includes('Story B');
+  });
+
+  await backend.stop();
+  await page.reload();
+
+  const remainingLine = page
+    .getByRole('img', { name: /^Burndown/ })
+    .locator('polyline')
+    .last();
+  await expect(remainingLine).toHaveAttribute('points', /^(\S+ ){3}\S+$/);
 });
 
 for (const timezoneId of ['America/Los_Angeles', 'Pacific/Auckland']) {

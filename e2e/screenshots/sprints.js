@@ -58,3 +58,10 @@ defineScene('sprint-empty', async ({ page, demo, openDemo }) => {
   await openDemo('ScrumBoard');
   await page.getByText('No sprint yet — create one').waitFor();
 });
+
+defineScene('sprint-banner-collapsed', async ({ page, touch, openDemo }) => {
+  // The demo sprint nearly fits a tall screen, and the banner collapses only on a longer scroll.
+  await page.setViewportSize({ ...page.viewportSize(), height: 640 });
+  await openDemo('ScrumBoard');
+  await touch.scroll(page.getByText('Apply a discount code'), 200);
+});

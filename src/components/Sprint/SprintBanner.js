@@ -36,10 +36,11 @@ function BannerText(props) {
 
 function PointsFigure({ progress, variant }) {
   const { t } = useTranslation('sprint');
-  // On Android a nested text's smaller line height would clip the whole line.
+  const styles = useStyles();
+  // The unit shares the figure's line height, so that it cannot shorten the line.
   const unitStyle = { lineHeight: typography[variant].lineHeight, letterSpacing: 0 };
   return (
-    <BannerText variant={variant} weight="extrabold">
+    <BannerText variant={variant} weight="extrabold" style={styles.figure}>
       {t('pointsRatio', { done: progress.donePoints, total: progress.totalPoints })}{' '}
       <BannerText variant="control" weight="semibold" style={unitStyle}>
         {t('pointsUnit')}
@@ -125,6 +126,7 @@ const useStyles = createStyles(({ colors }) => ({
     gap: spacing.md,
     paddingBottom: 0,
   },
+  figure: { flexShrink: 0 },
   details: { flexShrink: 1 },
   startButton: { marginRight: 6, backgroundColor: colors.card },
 }));
