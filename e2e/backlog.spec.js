@@ -106,6 +106,50 @@ test('scrolls to the end while a story is held at the bottom edge', async ({
     .toBeGreaterThan(55);
 });
 
+test('reorders twice in a scrolled list', async ({ page, touch, project, openApp }) => {
+  const titles = buildTitles(60);
+  await createStories(project, titles);
+  await openApp({ project, screen: 'Backlog' });
+  await getButton(page, 'Add story').tap();
+  await getButton(page, 'Close').tap();
+
+  await touch.drag(getStory(page, 'T57'), getStory(page, 'T55'));
+  await pollTitles(project).toEqual([
+    ...titles.slice(0, 54),
+    'T57',
+    'T55',
+    'T56',
+    ...titles.slice(57),
+  ]);
+  await touch.drag(getStory(page, 'T55'), getStory(page, 'T58'));
+
+  await pollTitles(project).toEqual([
+    ...titles.slice(0, 54),
+    'T57',
+    'T56',
+    'T58',
+    'T55',
+    'T59',
+    'T60',
+  ]);
+});
+
+test('drags another story after a long press that moved nothing', async ({
+  page,
+  touch,
+  project,
+  openApp,
+}) => {
+  await createStories(project, ['A', 'B', 'C']);
+  await openApp({ project, screen: 'Backlog' });
+  await touch.hold(getStory(page, 'B'));
+  await touch.release();
+
+  await touch.drag(getStory(page, 'C'), getStory(page, 'A'));
+
+  await expectTitles(page, ['C', 'A', 'B']);
+});
+
 test("finishes a drag that a teammate's new story interrupts", async ({
   page,
   touch,

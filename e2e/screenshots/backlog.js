@@ -27,7 +27,16 @@ async function createEmptyProject(backend) {
   return createProject(backend.url, await createUser(backend.url, 'Noor Haddad'));
 }
 
+/** Closes the active sprint, so that the project has a velocity. */
+async function closeActiveSprint({ page, demo }) {
+  const route = `/sprints/${demo.sprints.active.id}/close`;
+  await demo.accounts.maya.request('POST', route, { targetSprintId: demo.sprints.planned.id });
+  await page.getByText(/About one sprint/).waitFor();
+}
+
 defineBacklogScene('');
+
+defineBacklogScene('-velocity', closeActiveSprint);
 
 defineBacklogScene('-quick-add', async ({ page }) => {
   await tapButton(page, 'Add story');
@@ -51,6 +60,7 @@ defineBacklogScene('-swipe', async (fixtures) => {
 });
 
 defineBacklogScene('-plan', async (fixtures) => {
+  await closeActiveSprint(fixtures);
   await tapSwipeAction(fixtures, THIRD_TITLE, 'Plan to…');
   await fixtures.page.getByText('New sprint').waitFor();
 });

@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
+import { useSharedValue } from 'react-native-reanimated';
 
 import { getMovePosition } from '../../domain/reorder';
 import { useDevice } from '../../hooks/useDevice';
@@ -34,6 +35,7 @@ export function ReorderableList({
 }) {
   const { haptics, draggableListProps } = useDevice();
   const animatedValuesRef = useRef(null);
+  const outerScrollOffset = useSharedValue(0);
   // The library cancels a drag when its data changes, so it gets a snapshot until the drop.
   const [drag, setDrag] = useState(null);
   const [viewportDistance, setViewportDistance] = useState(0);
@@ -50,8 +52,12 @@ export function ReorderableList({
   }, [drag]);
 
   function handleDragBegin(index) {
+    const { scrollOffset, touchTranslate } = animatedValuesRef.current;
+    // For one frame the library measures scrolling from the previous drag's start, and the list
+    // jumps. It adds the outer offset, measured the same way, so this cancels the error.
+    outerScrollOffset.set(-scrollOffset.get());
+    touchTranslate.set(0);
     haptics.lift();
-    animatedValuesRef.current.touchTranslate.set(0);
     setDrag({ rows: data, index, isDropped: false });
   }
 
@@ -94,6 +100,7 @@ export function ReorderableList({
       autoscrollThreshold={AUTOSCROLL_THRESHOLD}
       autoscrollSpeed={AUTOSCROLL_SPEED}
       animationConfig={DROP_SPRING}
+      outerScrollOffset={outerScrollOffset}
       refreshControl={refreshControl}
       onAnimValInit={(animatedValues) => {
         animatedValuesRef.current = animatedValues;
