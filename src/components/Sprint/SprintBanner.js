@@ -59,8 +59,9 @@ function BannerContent({ sprint, isCollapsed }) {
   const progress = useSprintProgress(sprint);
   const { donePoints, totalPoints, unestimatedCount } = progress;
   const isPlanned = sprint.state === 'planned';
+  const countdown = useCountdownText(sprint);
   const details = [
-    useCountdownText(sprint),
+    countdown,
     unestimatedCount > 0 && t('unestimated', { count: unestimatedCount }),
     sprint.goal,
   ].filter(Boolean);
@@ -78,7 +79,7 @@ function BannerContent({ sprint, isCollapsed }) {
         style={[styles.texts, isCollapsed && styles.collapsedTexts]}>
         <PointsFigure progress={progress} variant={isCollapsed ? 'section' : 'figure'} />
         <BannerText weight="bold" numberOfLines={isCollapsed ? 1 : 2} style={styles.details}>
-          {details.join(' · ')}
+          {isCollapsed ? countdown : details.join(' · ')}
         </BannerText>
         {isPlanned && !isOnline && !isCollapsed && <BannerText>{t('start.offline')}</BannerText>}
       </View>
