@@ -23,12 +23,13 @@ jest.mock('react-native-reanimated', () => ({
 /** Wraps a component in a Profiler that reports each commit inside it to `mockOnRender`. */
 function mockWithProfiler(Component, getId) {
   const { createElement, Profiler } = require('react');
-  return (props) =>
-    createElement(
+  return function Profiled(props) {
+    return createElement(
       Profiler,
       { id: getId(props), onRender: mockOnRender },
       createElement(Component, props)
     );
+  };
 }
 
 jest.mock('../components/Board/DragBoard', () => ({
