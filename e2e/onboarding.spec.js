@@ -1,26 +1,26 @@
 import { expect, test } from './support';
+import { tapButtons } from './support/buttons';
 
-const tapButton = (page, name) => page.getByRole('button', { name, exact: true }).tap();
 const getField = (page, name) => page.getByRole('textbox', { name, exact: true });
 
 test('takes a new account to the empty backlog of its first project', async ({ page, openApp }) => {
   await openApp();
 
-  await tapButton(page, 'Create an account');
+  await tapButtons(page, 'Create an account');
   await getField(page, 'Your name').fill('Ada Okafor');
   await getField(page, 'Email').fill('ada@example.com');
   await getField(page, 'Password').fill('correct horse');
-  await tapButton(page, 'Create account');
+  await tapButtons(page, 'Create account');
   await expect(page.getByText('Create your first workspace')).toBeVisible();
 
-  await tapButton(page, 'New workspace');
+  await tapButtons(page, 'New workspace');
   await getField(page, 'Workspace name').fill('Northwind');
-  await tapButton(page, 'Create workspace');
+  await tapButtons(page, 'Create workspace');
 
-  await tapButton(page, 'New project');
+  await tapButtons(page, 'New project');
   await getField(page, 'Project name').fill('Web');
   await expect(getField(page, 'Key')).toHaveValue('WEB');
-  await tapButton(page, 'Create project');
+  await tapButtons(page, 'Create project');
 
   await expect(page.getByText('Your backlog is empty')).toBeVisible();
 });
@@ -30,7 +30,7 @@ test('keeps the sign-in form after a wrong password', async ({ page, account, op
   await getField(page, 'Email').fill(account.email);
   await getField(page, 'Password').fill('wrong password');
 
-  await tapButton(page, 'Sign in');
+  await tapButtons(page, 'Sign in');
 
   await expect(page.getByText("That email and password don't match.")).toBeVisible();
   await expect(getField(page, 'Email')).toHaveValue(account.email);
@@ -42,7 +42,7 @@ test('reports a sign-in that gets no answer, and stays editable', async ({ page,
   await getField(page, 'Email').fill('maya@example.com');
   await getField(page, 'Password').fill('correct horse');
 
-  await tapButton(page, 'Sign in');
+  await tapButtons(page, 'Sign in');
 
   await expect(page.getByText('The server took too long to answer.')).toBeVisible();
   await expect(getField(page, 'Password')).toBeEditable();
@@ -51,10 +51,10 @@ test('reports a sign-in that gets no answer, and stays editable', async ({ page,
 test('connects to a typed server address', async ({ page, backend, openApp }) => {
   const address = backend.url.replace('127.0.0.1', 'localhost');
   await openApp();
-  await page.getByRole('button', { name: /^Change server/ }).tap();
+  await tapButtons(page, /^Change server/);
   await getField(page, 'Server address').fill(address);
 
-  await tapButton(page, 'Connect');
+  await tapButtons(page, 'Connect');
 
   await expect(page.getByRole('button', { name: `Change server, now ${address}` })).toBeVisible();
 });
@@ -65,12 +65,12 @@ for (const [key, expectedMessage] of [
 ]) {
   test(`refuses the key ${key} and keeps the form`, async ({ page, account, project, openApp }) => {
     await openApp({ account });
-    await page.getByRole('button', { name: /^Northwind/ }).tap();
-    await tapButton(page, 'New project');
+    await tapButtons(page, /^Northwind/);
+    await tapButtons(page, 'New project');
     await getField(page, 'Project name').fill('Website');
     await getField(page, 'Key').fill(key);
 
-    await tapButton(page, 'Create project');
+    await tapButtons(page, 'Create project');
 
     await expect(page.getByText(expectedMessage)).toBeVisible();
     await expect(getField(page, 'Project name')).toHaveValue('Website');

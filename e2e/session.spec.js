@@ -1,9 +1,8 @@
 import { expect, test } from './support';
-
-const tapButton = (page, name) => page.getByRole('button', { name, exact: true }).tap();
+import { tapButtons } from './support/buttons';
 
 async function addStory(page, title) {
-  await tapButton(page, 'Add story');
+  await tapButtons(page, 'Add story');
   await page.getByLabel('Story title').fill(title);
   await page.keyboard.press('Enter');
 }
@@ -18,8 +17,8 @@ test.beforeEach(async ({ page, project, openApp }) => {
 });
 
 test('returns to the last screen when restarted without the server', async ({ page, backend }) => {
-  await tapButton(page, 'Open menu');
-  await tapButton(page, 'Scrum Board');
+  await tapButtons(page, 'Open menu');
+  await tapButtons(page, 'Scrum Board');
   await waitUntilStored(page, 'Gift cards');
   await backend.stop();
 
@@ -51,17 +50,17 @@ test('sends a pending change after a revoked session signs in again', async ({
   await page.context().setOffline(false);
 
   await page.getByRole('textbox', { name: 'Password' }).fill(account.password);
-  await tapButton(page, 'Sign in');
-  await page.getByRole('button', { name: /^Northwind/ }).tap();
-  await page.getByRole('button', { name: /^Web/ }).tap();
+  await tapButtons(page, 'Sign in');
+  await tapButtons(page, /^Northwind/);
+  await tapButtons(page, /^Web/);
 
   await expect(page.getByText(`${project.key}-2`)).toBeVisible();
 });
 
 test('removes the project from the device on sign-out', async ({ page }) => {
   await waitUntilStored(page, 'Gift cards');
-  await tapButton(page, 'Open menu');
-  await tapButton(page, 'Sign out');
+  await tapButtons(page, 'Open menu');
+  await tapButtons(page, 'Sign out');
 
   await page.getByRole('alertdialog').getByRole('button', { name: 'Sign out' }).tap();
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Circle } from 'react-native-svg';
 
@@ -8,12 +8,15 @@ import { Gradient, Logo, Text } from '../ui';
 
 const ARC_RADII = [120, 165, 210, 255];
 const ARCS_SIZE = 300;
+// Below this window height the full header would push the form's button off the screen.
+const MIN_FULL_HEIGHT = 700;
 
 /** The logo and name on the brand gradient. It takes the height that the form under it leaves. */
 export function BrandHeader() {
   const { t } = useTranslation('auth');
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const isCompact = useWindowDimensions().height < MIN_FULL_HEIGHT;
 
   return (
     <Gradient style={[styles.header, { paddingTop: insets.top + spacing.xxl }]}>
@@ -32,14 +35,20 @@ export function BrandHeader() {
           ))}
         </Svg>
       </View>
-      <View style={styles.content}>
-        <Logo />
-        <Text variant="display" color="onPrimary" maxFontSizeMultiplier={1.2} style={styles.name}>
+      <View style={[styles.content, isCompact && styles.compactContent]}>
+        <Logo size={isCompact ? sizes.touchTarget : undefined} />
+        <Text
+          variant={isCompact ? 'figure' : 'display'}
+          color="onPrimary"
+          maxFontSizeMultiplier={1.2}
+          style={!isCompact && styles.name}>
           {t('appName')}
         </Text>
-        <Text variant="section" weight="semibold" color="onPrimary">
-          {t('tagline')}
-        </Text>
+        {!isCompact && (
+          <Text variant="section" weight="semibold" color="onPrimary">
+            {t('tagline')}
+          </Text>
+        )}
       </View>
     </Gradient>
   );
@@ -61,5 +70,6 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     paddingHorizontal: spacing.xxl,
   },
+  compactContent: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   name: { marginTop: spacing.lg },
 });
