@@ -2,6 +2,7 @@ import { act, fireEvent } from '@testing-library/react-native';
 import { DeviceEventEmitter, View } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 
+const TOUCHES_DOWN = 1;
 const LIST_WIDTH = 390;
 const LIST_ROW_HEIGHT = 60;
 // Reanimated runs derived values, and then their reactions, on successive frames.
@@ -71,6 +72,14 @@ export async function startPan(element, start = { x: 0, y: 0 }) {
     /** Ends the gesture as the system does, for example when a call comes in. */
     cancel: () => emitEvent(State.CANCELLED),
   };
+}
+
+/** Puts a finger down in the nearest pan gesture around `element`, without activating it. */
+export async function touchDown(element) {
+  const { handlerTag } = getPanGesture(findEnclosingProps(element, getPanGesture));
+  const event = { handlerTag, state: State.BEGAN, eventType: TOUCHES_DOWN, numberOfTouches: 1 };
+  await act(() => DeviceEventEmitter.emit('onGestureHandlerEvent', event));
+  await waitForFrames();
 }
 
 /** Pans `element` horizontally by `offsetX`, which is negative to the left, and releases it. */

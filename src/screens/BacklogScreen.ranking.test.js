@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildItem, buildSprint } from '../../test/builders';
-import { dragRow, liftRow } from '../../test/gestures';
+import { dragRow, liftRow, startPan, touchDown } from '../../test/gestures';
 import {
   buildStories,
   listRowTitles,
@@ -85,6 +85,19 @@ describe('dragging', () => {
     await drag.release();
 
     await waitForRowTitles(['A', 'D', 'C']);
+  });
+
+  it('ends a drag whose long press fires during a swipe', async () => {
+    const { device } = await renderBacklog({ items: buildStories('A', 'B') });
+    await touchDown(screen.getByTestId('backlog-list'));
+    const pan = await startPan(screen.getByText('A'));
+
+    await fireEvent(screen.getByText('A'), 'longPress');
+    await pan.moveTo({ x: -160, y: 0 });
+    await pan.release();
+
+    await waitFor(() => expect(device.haptics.drop).toHaveBeenCalled());
+    expect(screen.getByRole('button', { name: 'Plan to…' })).toBeOnTheScreen();
   });
 
   it('reverts a move that the server refuses', async () => {

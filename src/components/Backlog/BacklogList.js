@@ -55,7 +55,7 @@ export function BacklogList({ backlog, selection, isAdding, lastAddedId, onAddPr
   }
 
   const renderItem = useCallback(
-    ({ item: row, startDrag, isDragging }) => {
+    ({ item: row, startDrag, cancelDrag, isDragging }) => {
       const { height, lineCount } = getRowSize(row);
       if (row.type === 'sprintDivider') {
         return <SprintDivider capacity={row.capacity} height={height} />;
@@ -74,6 +74,7 @@ export function BacklogList({ backlog, selection, isAdding, lastAddedId, onAddPr
           isSelecting={isSelecting}
           isSelected={isSelecting && selectedIds.has(row.id)}
           onDragStart={startDrag}
+          onDragCancel={cancelDrag}
           onSwipeChange={setSwipedId}
           onToggle={toggleStory}
         />

@@ -25,6 +25,7 @@ export const StoryRow = memo(function StoryRow({
   isSelecting,
   isSelected,
   onDragStart,
+  onDragCancel,
   onSwipeChange,
   onToggle,
 }) {
@@ -51,6 +52,12 @@ export const StoryRow = memo(function StoryRow({
     onDragStart();
   }
 
+  function handleSwipeEnd(isOpen) {
+    // On a busy JavaScript thread the long press can fire after the swipe has taken the touch.
+    onDragCancel();
+    onSwipeChange(isOpen ? story.id : null);
+  }
+
   const moveProps = isMovable && {
     delayLongPress: LONG_PRESS_MS,
     onLongPress: handleLongPress,
@@ -68,7 +75,7 @@ export const StoryRow = memo(function StoryRow({
         gestureTestId={`swipe-${story.id}`}
         isEnabled={isMovable && !isDragging}
         isOpen={isMovable && isSwiped}
-        onOpenChange={(isOpen) => onSwipeChange(isOpen ? story.id : null)}
+        onSwipeEnd={handleSwipeEnd}
         actionsWidth={SWIPE_ACTIONS_WIDTH}
         actions={
           <SwipeActions onMore={() => runAction('more')} onPlan={() => runAction('plan')} />

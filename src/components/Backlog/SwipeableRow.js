@@ -19,7 +19,7 @@ const SLIDE = { duration: 160 };
  * @param {object} props
  * @param {boolean} props.isEnabled
  * @param {boolean} props.isOpen
- * @param {(isOpen: boolean) => void} props.onOpenChange
+ * @param {(isOpen: boolean) => void} props.onSwipeEnd
  * @param {React.ReactNode} props.actions
  * @param {number} props.actionsWidth
  * @param {string} props.gestureTestId
@@ -28,7 +28,7 @@ const SLIDE = { duration: 160 };
 export function SwipeableRow({
   isEnabled,
   isOpen,
-  onOpenChange,
+  onSwipeEnd,
   actions,
   actionsWidth,
   gestureTestId,
@@ -44,12 +44,12 @@ export function SwipeableRow({
 
   function handleRelease(shouldOpen) {
     setIsSwiping(false);
-    onOpenChange(shouldOpen);
+    onSwipeEnd(shouldOpen);
   }
 
   const pan = Gesture.Pan()
     .withTestId(gestureTestId)
-    .enabled(isEnabled)
+    .enabled(isEnabled || isSwiping)
     .activeOffsetX(isOpen ? ACTIVATION_DISTANCE : -ACTIVATION_DISTANCE)
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .onStart(() => scheduleOnRN(setIsSwiping, true))

@@ -20,7 +20,8 @@ const allowDrag = () => true;
  * A virtualized list whose rows are reordered by dragging. Other props go to the FlatList.
  * @param {object} props
  * @param {{id: string}[]} props.data
- * @param {(row: {item: object, startDrag: () => void, isDragging: boolean}) => React.ReactNode} props.renderItem
+ * @param {(row: {item: object, startDrag: () => void, cancelDrag: () => void,
+ *   isDragging: boolean}) => React.ReactNode} props.renderItem
  * @param {(id: string, position: import('../../domain/reorder').MovePosition) => void} props.onMove
  * @param {(row: object) => boolean} [props.canDrag] Rows that fail it are never a move's neighbor.
  * @param {() => Promise<unknown>} [props.onRefresh] Enables pull to refresh.
@@ -83,9 +84,16 @@ export function ReorderableList({
     setViewportDistance(Math.floor(rowDistance / viewableItems.length));
   }
 
+  // The library ends an unmoved drag when its touch ends, but misses a touch that a row has taken.
+  const cancelDrag = useCallback(
+    () => animatedValuesRef.current.isTouchActiveNative.set(false),
+    []
+  );
+
   const renderRow = useCallback(
-    ({ item, drag: startDrag, isActive }) => renderItem({ item, startDrag, isDragging: isActive }),
-    [renderItem]
+    ({ item, drag: startDrag, isActive }) =>
+      renderItem({ item, startDrag, cancelDrag, isDragging: isActive }),
+    [renderItem, cancelDrag]
   );
 
   return (
