@@ -53,7 +53,7 @@ defineBacklogScene('-drag', async ({ page, touch }) => {
 
 defineBacklogScene('-swipe', async (fixtures) => {
   const { page, touch } = fixtures;
-  await tapSwipeAction(fixtures, 'Gift cards', 'Plan to…');
+  await tapSwipeAction(fixtures, 'Email a receipt after checkout', 'Plan to…');
   await tapButton(page, /^Sprint 8/);
   await page.getByText('Plan to…').waitFor({ state: 'detached' });
   await touch.swipe(getStory(page, THIRD_TITLE), -130);

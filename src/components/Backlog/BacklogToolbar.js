@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { BACKLOG_VIEWS, hasActiveFilter, NO_FILTERS } from '../../domain/backlog';
 import { spacing } from '../../theme';
 import { Button, IconButton, Pill, useOverlay } from '../ui';
 import { BacklogFilterSheet } from './BacklogFilterSheet';
 import { useFilterNames } from './useFilterNames';
+
+const MIN_WIDTH_FOR_COUNTS = 370;
 
 /**
  * @param {object} props
@@ -18,6 +20,7 @@ export function BacklogToolbar({ backlog, selection }) {
   const { t } = useTranslation('backlog');
   const { openSheet } = useOverlay();
   const isFiltered = hasActiveFilter(filters);
+  const hasCounts = useWindowDimensions().width >= MIN_WIDTH_FOR_COUNTS;
 
   return (
     <View>
@@ -29,7 +32,7 @@ export function BacklogToolbar({ backlog, selection }) {
           {BACKLOG_VIEWS.map((name) => (
             <Pill
               key={name}
-              label={`${t(`view.${name}`)} ${storyCounts[name]}`}
+              label={t(`view.${name}`) + (hasCounts ? ` ${storyCounts[name]}` : '')}
               isSelected={name === view}
               onPress={() => selectView(name)}
             />

@@ -47,5 +47,5 @@ export function SelectionBar({ stories, onClose }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   totals: { flex: 1 },
-  button: { maxWidth: '55%' },
+  button: { maxWidth: '55%', paddingHorizontal: spacing.md },
 });
