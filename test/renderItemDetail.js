@@ -2,11 +2,6 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { buildItem } from './builders';
 import { renderApp } from './renderApp';
 
-/** Presses the button named `name`, once it is on the screen. */
-export async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
 export async function openItem(title) {
   await userEvent.press(await screen.findByText(title));
   await screen.findByLabelText('Title');

@@ -1,8 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildItem, buildSprint, createId } from '../../test/builders';
+import { pressButton } from '../../test/interactions';
 import { renderApp } from '../../test/renderApp';
-import { openItem, pressButton, renderItemDetail } from '../../test/renderItemDetail';
+import { openItem, renderItemDetail } from '../../test/renderItemDetail';
 
 describe('fields', () => {
   it('sets the points with one tap in the picker', async () => {

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildItem, buildSprint } from '../../../test/builders';
+import { pressButton } from '../../../test/interactions';
 import { renderApp } from '../../../test/renderApp';
-import { pressButton } from '../../../test/renderItemDetail';
 
 async function renderBacklog({ title = 'Checkout' } = {}) {
   const story = buildItem({ title });

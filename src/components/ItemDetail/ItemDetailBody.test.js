@@ -2,7 +2,8 @@ import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-na
 
 import { buildItem, buildSprint } from '../../../test/builders';
 import { dragRow } from '../../../test/gestures';
-import { pressButton, renderItemDetail } from '../../../test/renderItemDetail';
+import { pressButton } from '../../../test/interactions';
+import { renderItemDetail } from '../../../test/renderItemDetail';
 
 const TASKS = [{ title: 'Form' }, { title: 'API' }, { title: 'Email' }];
 

@@ -1,7 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
-import { openItem, pressButton, renderItemDetail } from '../../../test/renderItemDetail';
+import { pressButton } from '../../../test/interactions';
+import { openItem, renderItemDetail } from '../../../test/renderItemDetail';
 
 const OVERLONG_TITLE = 'x'.repeat(201);
 
