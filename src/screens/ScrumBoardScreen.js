@@ -8,20 +8,25 @@ import { NoSprintState } from '../components/Sprint/NoSprintState';
 import { SprintMenuSheet } from '../components/Sprint/SprintMenuSheet';
 import { SprintSwitcherSheet } from '../components/Sprint/SprintSwitcherSheet';
 import { IconButton, useOverlay } from '../components/ui';
+import { useProject } from '../hooks/useProjectData';
 import { useSelectedSprint } from '../components/Sprint/useSelectedSprint';
 import { useSprintSubtitle } from '../components/Sprint/useSprintSubtitle';
 
 export function ScrumBoardScreen({ route }) {
   const { t } = useTranslation('board');
+  const project = useProject();
   const { openSheet } = useOverlay();
   const { sprint, selectSprint } = useSelectedSprint(route.params?.sprintId);
   const subtitle = useSprintSubtitle(sprint);
   const sprintId = sprint?.id;
-  const activityFilter = useMemo(() => ({ sprintId }), [sprintId]);
+  const activityFilter = useMemo(() => (sprintId ? { sprintId } : {}), [sprintId]);
 
   if (!sprint) {
     return (
-      <ProjectScreen title={t('title')}>
+      <ProjectScreen
+        title={t('title')}
+        subtitle={project?.name}
+        activity={{ filter: activityFilter, subtitle: project?.name }}>
         <NoSprintState />
       </ProjectScreen>
     );
