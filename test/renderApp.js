@@ -22,6 +22,31 @@ function createNetwork() {
   };
 }
 
+function createLinks() {
+  const listeners = new Set();
+  return {
+    getInitialUrl: jest.fn(async () => null),
+    subscribe(onOpen) {
+      listeners.add(onOpen);
+      return () => listeners.delete(onOpen);
+    },
+    open: (url) => act(() => listeners.forEach((listener) => listener(url))),
+  };
+}
+
+/** The pickers are cancelled unless a test calls `mockResolvedValue` with files. */
+function createFiles() {
+  return {
+    pickPhotos: jest.fn(async () => []),
+    pickDocuments: jest.fn(async () => []),
+    // Jest's FormData takes a File, whose bytes are the picked file's `content`, or zeros.
+    toFormPart: ({ name, mimeType, sizeBytes, content = new Uint8Array(sizeBytes) }) =>
+      new File([content], encodeURIComponent(name), { type: mimeType }),
+    shareDownload: jest.fn(async () => {}),
+    clearDownloads: jest.fn(async () => {}),
+  };
+}
+
 function createTestDevice(fakeApi) {
   return {
     ...createDeviceServices(),
@@ -29,6 +54,12 @@ function createTestDevice(fakeApi) {
     secureStorage: createMemoryStorage(),
     network: createNetwork(),
     haptics: { lift: jest.fn(), drop: jest.fn(), select: jest.fn() },
+    files: createFiles(),
+    links: createLinks(),
+    shareText: jest.fn(async () => {}),
+    copyText: jest.fn(async () => {}),
+    openUrl: jest.fn(async () => {}),
+    openSettings: jest.fn(async () => {}),
     createId,
     createSocket: fakeApi.createSocket,
     httpAdapter: fakeApi.httpAdapter,

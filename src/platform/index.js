@@ -1,8 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { setStringAsync } from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
 import { getCalendars } from 'expo-localization';
+import { Linking, Share } from 'react-native';
 import { DatePicker } from './DatePicker';
+import { files } from './files';
 import { haptics } from './haptics';
+import { links } from './links';
 import { network } from './network';
 import { secureStorage } from './secureStorage';
 
@@ -13,7 +17,13 @@ export function createDeviceServices() {
     secureStorage,
     network,
     haptics,
+    files,
+    links,
     DatePicker,
+    shareText: (message) => Share.share({ message }),
+    copyText: (text) => setStringAsync(text),
+    openUrl: (url) => Linking.openURL(url),
+    openSettings: () => Linking.openSettings(),
     createSocket: (url) => new WebSocket(url),
     createId: randomUUID,
     getTimeZone: () => getCalendars()[0]?.timeZone ?? 'UTC',
