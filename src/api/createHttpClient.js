@@ -14,8 +14,8 @@ function convertToApiError({ response, code, message }) {
 }
 
 /**
- * @typedef {{clientId: string, sequence: number}} QueuePosition Identifies a queued write, so
- *   that the server answers a repeat with the first result.
+ * @typedef {{clientId: string, sequence?: number}} QueuePosition Identifies a write's client. With
+ *   `sequence`, the server answers a repeat with the first result.
  * @typedef {ReturnType<typeof createHttpClient>} HttpClient
  */
 
@@ -50,7 +50,7 @@ export function createHttpClient({ baseUrl, getToken, onUnauthorized, adapter })
     async write(method, url, data, position) {
       const headers = position && {
         'Client-Id': position.clientId,
-        'Client-Sequence': String(position.sequence),
+        ...(position.sequence && { 'Client-Sequence': String(position.sequence) }),
       };
       const response = await sendRequest({ method, url, data, headers });
       const version = response.headers['project-version'];

@@ -3,9 +3,10 @@ export function createSprintsApi(http) {
   return {
     create: (fields, position) => http.write('post', '/sprints', fields, position),
     update: (id, changes, position) => http.write('patch', `/sprints/${id}`, changes, position),
-    delete: (id) => http.write('delete', `/sprints/${id}`),
+    delete: (id, position) => http.write('delete', `/sprints/${id}`, undefined, position),
     fetchResult: (id) => http.request('get', `/sprints/${id}/result`),
-    start: (id) => http.write('post', `/sprints/${id}/start`),
-    close: (id, targetSprintId) => http.write('post', `/sprints/${id}/close`, { targetSprintId }),
+    start: (id, position) => http.write('post', `/sprints/${id}/start`, undefined, position),
+    close: (id, targetSprintId, position) =>
+      http.write('post', `/sprints/${id}/close`, { targetSprintId }, position),
   };
 }

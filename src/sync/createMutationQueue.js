@@ -54,9 +54,10 @@ export function createMutationQueue({ store, storage, cache, clock, createId, us
     // Versions from before a sign-in mean nothing if the server was restored from a backup.
     const keptMutations = shouldReload ? mutations.filter(isUnacknowledged) : mutations;
     // A phone restored from another's backup must not keep writing under the same id.
-    const isNewClient = !stored?.client || (shouldReload && keptMutations.length === 0);
+    const storedId = shouldReload ? null : stored?.client?.id;
     client = {
-      id: isNewClient ? createId() : stored.client.id,
+      // Under another id, the next edit would conflict with the mutations that are still queued.
+      id: keptMutations.at(-1)?.clientId ?? storedId ?? createId(),
       // The clock keeps the counter ahead of any sequence that was sent while storage failed.
       nextSequence: Math.max(
         stored?.client?.nextSequence ?? 1,
@@ -114,7 +115,7 @@ export function createMutationQueue({ store, storage, cache, clock, createId, us
   }
 
   /** Reverts a mutation that the server refused, with its dependents, and keeps their text. */
-  function reject(mutation, { code, status, body }) {
+  function reject(mutation, { code, status, field, body }) {
     const { mutations, unsavedTexts, conflicts } = store.getState();
     const { kind, targetId, label } = mutation;
     const isConflict = code === 'item_conflict';
@@ -123,7 +124,8 @@ export function createMutationQueue({ store, storage, cache, clock, createId, us
     const reason = isConflict ? 'conflict' : 'refused';
     const removed = new Set([mutation, ...dependents]);
     const remaining = mutations.filter((other) => !removed.has(other));
-    const texts = collectUnsavedTexts(mutation, dependents, { reason, updatedBy }).filter(
+    const outcome = { reason, updatedBy, refusedField: field };
+    const texts = collectUnsavedTexts(mutation, dependents, outcome).filter(
       (text) => text.isCreate || !isSuperseded(text, remaining.filter(isUnacknowledged))
     );
     const conflict = { updatedBy, expiresAt: clock.now() + CONFLICT_MARK_DURATION_MS };
@@ -147,6 +149,7 @@ export function createMutationQueue({ store, storage, cache, clock, createId, us
     remove,
     removeConfirmed,
     clear: queueStorage.clear,
+    getClientId: () => client.id,
 
     /** Drops everything that belongs to a project, and returns the number of unsent mutations. */
     removeProject(projectId) {

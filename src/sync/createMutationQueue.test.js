@@ -168,3 +168,18 @@ it('leaves nothing on the device after sign-out', async () => {
   expect(phone.storage.entries.size).toBe(0);
   expect(clock.countTimers()).toBe(0);
 });
+
+it('does not conflict with its own queue after the stored client id is damaged', async () => {
+  const story = buildItem();
+  const { phone, fakeApi } = await setUpSync({ items: [story] });
+  await phone.setOnline(false);
+  phone.updateItem(story.id, { points: 3 });
+  await flushPromises();
+  phone.storage.entries.set(phone.storage.listKeys(':client')[0], '{');
+  const restarted = await phone.restart({ isOnline: false });
+
+  restarted.updateItem(story.id, { points: 5 });
+  await restarted.setOnline(true);
+
+  expect(fakeApi.getItem(story.id).points).toBe(5);
+});

@@ -67,10 +67,10 @@ export function createProjectActions({ api, store, createId, enqueue, runOnlineW
     createSprint: (fields) => enqueueCreate('createSprint', fields),
     updateSprint: (id, changes) =>
       enqueueUpdate({ kind: 'updateSprint', targetId: id }, 'sprints', changes),
-    startSprint: (id) => runOnlineWrite(() => api.sprints.start(id)),
+    startSprint: (id) => runOnlineWrite((position) => api.sprints.start(id, position)),
     closeSprint: (id, targetSprintId = null) =>
-      runOnlineWrite(() => api.sprints.close(id, targetSprintId)),
-    deleteSprint: (id) => runOnlineWrite(() => api.sprints.delete(id)),
+      runOnlineWrite((position) => api.sprints.close(id, targetSprintId, position)),
+    deleteSprint: (id) => runOnlineWrite((position) => api.sprints.delete(id, position)),
 
     createRelease: (fields) => enqueueCreate('createRelease', fields),
     updateRelease: (id, changes) =>

@@ -190,3 +190,18 @@ describe('sprints and releases', () => {
     expect(phone.getState().notices).toMatchObject([{ type, label: 'A' }]);
   });
 });
+
+it("does not conflict with its own sprint close when the close's response is lost", async () => {
+  const [active, next] = [buildSprint({ state: 'active' }), buildSprint()];
+  const story = buildItem({ sprintId: active.id });
+  const { phone, fakeApi } = await setUpSync({ items: [story], sprints: [active, next] });
+  fakeApi.failNext('POST /sprints/{id}/close', { kind: 'lostResponse' });
+  const closing = phone.closeSprint(active.id).catch(() => {});
+  const baseUpdatedAt = phone.getItem(story.id).updatedAt;
+  await closing;
+
+  phone.updateItem(story.id, { sprintId: next.id }, { baseUpdatedAt });
+  await flushPromises();
+
+  expect(fakeApi.getItem(story.id).sprintId).toBe(next.id);
+});

@@ -17,6 +17,8 @@ describe('a transient failure', () => {
     { status: 502 },
     { status: 503 },
     { status: 504 },
+    { status: 404, body: { code: null } },
+    { status: 521 },
     { status: 200, body: '<html>Sign in to this Wi-Fi</html>' },
   ])('keeps the edit queued after %j, and retries it', async (fault) => {
     const { story, phone, fakeApi, clock } = await setUpStory();

@@ -146,12 +146,15 @@ export function createSyncClient(options) {
     sender.requestSend();
   }
 
-  /** Sends the queue, then `request`, and resolves once the view shows the result. */
+  /**
+   * Sends the queue, then `request`, and resolves once the view shows the result. `request` gets the
+   * client id, so that the items it changes do not conflict with this client's next edits.
+   */
   async function runOnlineWrite(request) {
     const queueError = await sender.sendNow();
     if (queueError) throw queueError;
     try {
-      const { data } = await request();
+      const { data } = await request({ clientId: queue.getClientId() });
       reportOutcome(null);
       return data;
     } catch (error) {

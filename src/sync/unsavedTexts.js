@@ -16,6 +16,8 @@ import { MUTATION_KINDS } from './mutationKinds';
  * @property {string|null} rootId The refused create whose retry includes this text.
  */
 
+const OPTIONAL_REFERENCE_FIELDS = ['sprintId', 'releaseId', 'assigneeId'];
+
 const getTextId = (targetId, field) => `${targetId}:${field}`;
 
 function convertToDraft({ kind, projectId, targetId, fields }) {
@@ -51,10 +53,24 @@ export function isSuperseded({ id, field }, laterMutations) {
   );
 }
 
+/** A refused create stays in its text when newer text arrives: nothing else can retry it. */
+function replaceText(previous, next) {
+  if (!previous?.isCreate || previous.rootId || next.isCreate) return next;
+  return { ...previous, text: next.text, drafts: [...previous.drafts, ...next.drafts] };
+}
+
 /** Returns `unsavedTexts` plus `added`; the later of two texts for one field is kept. */
 export function mergeUnsavedTexts(unsavedTexts, added) {
-  const textsById = new Map([...unsavedTexts, ...added].map((text) => [text.id, text]));
+  const textsById = new Map(unsavedTexts.map((text) => [text.id, text]));
+  added.forEach((text) => textsById.set(text.id, replaceText(textsById.get(text.id), text)));
   return Array.from(textsById.values());
+}
+
+/** A retry that named the deleted sprint, release or member again would be refused again. */
+function omitRefusedReference(mutation, refusedField) {
+  if (!OPTIONAL_REFERENCE_FIELDS.includes(refusedField)) return mutation;
+  const entries = Object.entries(mutation.fields).filter(([field]) => field !== refusedField);
+  return { ...mutation, fields: Object.fromEntries(entries) };
 }
 
 /**
@@ -62,7 +78,7 @@ export function mergeUnsavedTexts(unsavedTexts, added) {
  * retries them all, since the dependents need the record that it creates.
  */
 export function collectUnsavedTexts(failed, dependents, outcome) {
-  const mutations = [failed, ...dependents];
+  const mutations = [omitRefusedReference(failed, outcome.refusedField), ...dependents];
   const texts = mergeUnsavedTexts(
     [],
     mutations.flatMap((mutation) => extractUnsavedTexts(mutation, outcome))
