@@ -4,9 +4,9 @@ export function flushPromises() {
 }
 
 /** A clock for the sync client and the fake API that moves only when a test advances it. */
-export function createManualClock() {
+export function createManualClock(startMs = Date.parse('2027-03-10T12:00:00Z')) {
   const timers = new Set();
-  let nowMs = Date.parse('2027-03-10T12:00:00Z');
+  let nowMs = startMs;
 
   const findNextTimer = (untilMs) =>
     Array.from(timers)

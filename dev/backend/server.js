@@ -43,7 +43,7 @@ function createDatabase(binaryPath, databaseUrl) {
  * Starts the server and resolves once it listens.
  * @param {string} binaryPath
  * @param {{environment: Record<string, string>, onLog: (line: string) => void}} options
- * @returns {Promise<{port: number, exited: Promise<unknown>, stop: () => Promise<void>}>}
+ * @returns {Promise<{port: number, exited: Promise<unknown>, stop: (signal?: string) => Promise<void>}>}
  */
 async function startServer(binaryPath, { environment, onLog }) {
   // The port is read from an info line, which a RUST_LOG such as `warn` would hide.
@@ -67,8 +67,8 @@ async function startServer(binaryPath, { environment, onLog }) {
     exited.then(([code]) => reject(new Error(`furlong-server exited with code ${code}`)), reject);
   });
 
-  async function stop() {
-    stopChild();
+  async function stop(signal) {
+    child.kill(signal);
     await exited;
   }
 

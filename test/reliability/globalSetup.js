@@ -1,0 +1,5 @@
+const { buildServer } = require('../../dev/backend/server');
+
+module.exports = async function setUpRun() {
+  process.env.FURLONG_SERVER_BINARY = buildServer();
+};

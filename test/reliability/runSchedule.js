@@ -1,0 +1,95 @@
+import { flushPromises } from '../manualClock';
+import { checkHistory, checkReplica, checkView } from './invariants';
+import { executeRequest, runRandomStep } from './randomSteps';
+import { createRecordedProject } from './recordedProject';
+import { createRandom } from './seededRandom';
+import { createSimulatedDevice } from './simulatedDevice';
+
+const STEP_COUNT = 60;
+const MAX_SETTLE_ROUND_COUNT = 200;
+
+async function finishStep({ devices, project }, checkedReplicas) {
+  await flushPromises();
+  for (const device of devices) {
+    device.editLog.recordStep(device.sync, device.storage);
+    const { replica } = device.getState();
+    if (!replica || checkedReplicas.has(replica)) continue;
+    checkReplica(device, project);
+    checkedReplicas.add(replica);
+  }
+}
+
+/** Lets `device` make progress without faults. Resolves with false when it has nothing to do. */
+async function runFaultlessStep(world, device) {
+  const { network, clock } = device;
+  const { mutations, replica } = device.getState();
+  const [request] = network.requests;
+  if (network.inbox.length > 0) {
+    network.deliverMessage(network.inbox.shift());
+  } else if (request) {
+    await executeRequest(world, request);
+    network.finishRequest(request, request.response);
+  } else if (mutations.length > 0 || replica?.version !== world.project.getVersion()) {
+    await clock.advance(5000);
+  } else {
+    return false;
+  }
+  return true;
+}
+
+/** Ends the faults. The devices must then catch up by themselves, with no pull to refresh. */
+async function settleDevices(world, checkedReplicas) {
+  for (const { storage, sync } of world.devices) {
+    storage.allowChanges(Infinity);
+    sync.setDeviceOnline(true);
+  }
+  await finishStep(world, checkedReplicas);
+  for (let round = 0; round < MAX_SETTLE_ROUND_COUNT; round += 1) {
+    let isSettled = true;
+    for (const device of world.devices) {
+      if (!(await runFaultlessStep(world, device))) continue;
+      isSettled = false;
+      await finishStep(world, checkedReplicas);
+    }
+    if (isSettled) return;
+  }
+  throw new Error(`the devices did not settle in ${MAX_SETTLE_ROUND_COUNT} rounds`);
+}
+
+/**
+ * Runs the schedule of `seed` on three devices, two of them Maya's, and checks the outcome.
+ * @returns {Promise<string[]>} A label for each edit and notice, for the run's totals.
+ */
+export async function runSchedule({ connection, team, seed }) {
+  const random = createRandom(seed);
+  const project = await createRecordedProject({ connection, team, seed, random });
+  const accounts = { phone: team.maya, tablet: team.maya, teammate: team.sam };
+  const devices = Object.entries(accounts).map(([name, account]) =>
+    createSimulatedDevice({ name, account, project, random })
+  );
+  const world = { project, devices };
+  const checkedReplicas = new WeakSet();
+  const trace = [];
+
+  try {
+    await settleDevices(world, checkedReplicas);
+    while (trace.length < STEP_COUNT) {
+      trace.push(await runRandomStep(world, random));
+      await finishStep(world, checkedReplicas);
+    }
+    await settleDevices(world, checkedReplicas);
+
+    const fullLoad = await project.fetchChanges(0);
+    devices.forEach((device) => checkView(device, fullLoad));
+    devices.forEach((device) => device.restart({ isOnline: false }));
+    await finishStep(world, checkedReplicas);
+    devices.forEach((device) => checkView(device, fullLoad));
+    checkHistory(world, fullLoad);
+  } catch (cause) {
+    throw new Error(`seed ${seed}: ${cause.message}\n${trace.join('\n')}`, { cause });
+  }
+  return devices.flatMap(({ editLog }) => [
+    ...Array.from(editLog.editsBySequence.values(), ({ durability }) => `${durability} edit`),
+    ...editLog.notices.map(({ type }) => `${type} notice`),
+  ]);
+}
