@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 
 import { buildItem } from '../../test/builders';
@@ -34,6 +34,19 @@ jest.mock('../components/Backlog/BacklogList', () => {
 
 const items = Array.from({ length: STORY_COUNT }, (_, index) => buildItem({ title: `S${index}` }));
 
+/** FlatList updates its render window on a 50 ms timer after a render, such as the lift's. */
+function waitUntilListIsIdle() {
+  let previousCommitCount = null;
+  return waitFor(
+    () => {
+      const expectedCommitCount = previousCommitCount;
+      previousCommitCount = mockOnListCommit.mock.calls.length;
+      expect(previousCommitCount).toBe(expectedCommitCount);
+    },
+    { interval: 200 }
+  );
+}
+
 describe('with 2,000 stories', () => {
   it('mounts only the first screen of rows', async () => {
     await renderBacklog({ items });
@@ -55,6 +68,7 @@ describe('with 2,000 stories', () => {
   it('commits no React render while a row is dragged past others', async () => {
     const { device } = await renderBacklog({ items });
     const drag = await liftRow(screen.getByText('S0'));
+    await waitUntilListIsIdle();
     mockOnListCommit.mockClear();
 
     for (const rowOffset of [1, 2, 3, 4]) await drag.moveBy(rowOffset);
