@@ -15,3 +15,11 @@ export async function getColumnPoint(page, column, target) {
   const { x } = await getCenter(page.getByTestId(`zone-${column}`));
   return { x, y: (await getCenter(target)).y };
 }
+
+/** Drags the card with `title` to `column` of its own lane, and waits until it has landed. */
+export async function dragToColumn({ page, touch }, title, column) {
+  const card = getCard(page, title);
+  await card.waitFor();
+  await touch.drag(card, await getColumnPoint(page, column, card));
+  await page.getByTestId('drag-preview').waitFor({ state: 'detached' });
+}

@@ -1,16 +1,22 @@
 import { useEffect, useState } from 'react';
 
+import { useSyncStore } from './useSyncClient';
 import { useConnection } from './useSyncState';
 
 const CONFIRMATION_DURATION_MS = 3000;
+const SETTLED_PHASES = ['idle', 'synced', 'reconnected'];
 
-function selectPhase(previous, { status, pendingCount }) {
-  const hadChanges = pendingCount > 0 || (previous.hadChanges && previous.phase !== 'synced');
-  if (status !== 'online') return { phase: status, hadChanges };
+function selectOutage(previous, { status, pendingCount }, rejectedCount) {
+  const wasSettled = SETTLED_PHASES.includes(previous.phase);
   // Online, an edit is pending for milliseconds. Only those left from an outage are reported.
-  if (['idle', 'synced', 'reconnected'].includes(previous.phase)) return previous;
-  if (pendingCount > 0) return { phase: 'syncing', hadChanges };
-  return { phase: hadChanges ? 'synced' : 'reconnected', hadChanges };
+  if (wasSettled && status === 'online') return previous;
+  const hadChanges = pendingCount > 0 || (previous.hadChanges && !wasSettled);
+  const initialRejectedCount = wasSettled ? rejectedCount : previous.initialRejectedCount;
+  const outage = { hadChanges, initialRejectedCount };
+  if (status !== 'online') return { ...outage, phase: status };
+  if (pendingCount > 0) return { ...outage, phase: 'syncing' };
+  const isEverythingStored = hadChanges && rejectedCount === initialRejectedCount;
+  return { ...outage, phase: isEverythingStored ? 'synced' : 'reconnected' };
 }
 
 const IDLE = { phase: 'idle', hadChanges: false };
@@ -23,10 +29,10 @@ const IDLE = { phase: 'idle', hadChanges: false };
 export function useConnectionPhase() {
   const connection = useConnection();
   const [previous, setPrevious] = useState(IDLE);
-  const { phase, hadChanges } = selectPhase(previous, connection);
-  if (phase !== previous.phase || hadChanges !== previous.hadChanges) {
-    setPrevious({ phase, hadChanges });
-  }
+  const rejectedCount = useSyncStore((state) => state.rejectedCount);
+  const outage = selectOutage(previous, connection, rejectedCount);
+  const { phase } = outage;
+  if (phase !== previous.phase || outage.hadChanges !== previous.hadChanges) setPrevious(outage);
 
   useEffect(() => {
     if (phase !== 'synced' && phase !== 'reconnected') return undefined;

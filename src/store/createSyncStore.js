@@ -11,6 +11,7 @@ import { EMPTY_VIEW } from './view';
  * @property {import('../sync/unsavedTexts').UnsavedText[]} unsavedTexts
  * @property {Object<string, {updatedBy: string|null, expiresAt: number}>} conflicts By item id.
  * @property {{type: string}[]} notices Outcomes that the user has not been told yet.
+ * @property {number} rejectedCount Mutations that the server has refused since the launch.
  */
 
 export function createSyncStore() {
@@ -23,6 +24,7 @@ export function createSyncStore() {
     unsavedTexts: [],
     conflicts: {},
     notices: [],
+    rejectedCount: 0,
     isDeviceOnline: true,
     isServerReachable: true,
   }));

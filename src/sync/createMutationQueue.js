@@ -116,7 +116,7 @@ export function createMutationQueue({ store, storage, cache, clock, createId, us
 
   /** Reverts a mutation that the server refused, with its dependents, and keeps their text. */
   function reject(mutation, { code, status, field, body }) {
-    const { mutations, unsavedTexts, conflicts } = store.getState();
+    const { mutations, unsavedTexts, conflicts, rejectedCount } = store.getState();
     const { kind, targetId, label } = mutation;
     const isConflict = code === 'item_conflict';
     const updatedBy = body.updatedBy?.displayName ?? null;
@@ -132,6 +132,7 @@ export function createMutationQueue({ store, storage, cache, clock, createId, us
 
     update({
       mutations: remaining,
+      rejectedCount: rejectedCount + removed.size,
       unsavedTexts: mergeUnsavedTexts(unsavedTexts, texts),
       conflicts: isConflict ? { ...conflicts, [targetId]: conflict } : conflicts,
     });
@@ -153,10 +154,17 @@ export function createMutationQueue({ store, storage, cache, clock, createId, us
 
     /** Drops everything that belongs to a project, and returns the number of unsent mutations. */
     removeProject(projectId) {
-      const { mutations, unsavedTexts } = store.getState();
+      const { mutations, unsavedTexts, rejectedCount } = store.getState();
       const isKept = (entry) => entry.projectId !== projectId;
-      update({ mutations: mutations.filter(isKept), unsavedTexts: unsavedTexts.filter(isKept) });
-      return mutations.filter((mutation) => !isKept(mutation) && isUnacknowledged(mutation)).length;
+      const unsent = mutations.filter(
+        (mutation) => !isKept(mutation) && isUnacknowledged(mutation)
+      );
+      update({
+        mutations: mutations.filter(isKept),
+        unsavedTexts: unsavedTexts.filter(isKept),
+        rejectedCount: rejectedCount + unsent.length,
+      });
+      return unsent.length;
     },
 
     removeExpiredConflicts() {

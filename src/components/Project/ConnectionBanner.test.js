@@ -44,6 +44,32 @@ describe('after an outage', () => {
     expect(await screen.findByText('All changes synced')).toBeOnTheScreen();
   });
 
+  it('does not confirm when one of the changes was refused', async () => {
+    const { fakeApi, setOffline } = await renderBacklog();
+    await setOffline(true);
+    await addStory('First');
+    fakeApi.failNext('POST /items', { status: 500 });
+
+    await setOffline(false);
+
+    expect(await screen.findByText('Back online')).toBeOnTheScreen();
+  });
+
+  it('lists every refused change, although each toast replaces the last', async () => {
+    const { fakeApi, setOffline } = await renderBacklog();
+    await setOffline(true);
+    for (const title of ['First', 'Second']) {
+      await addStory(title);
+      fakeApi.failNext('POST /items', { status: 500 });
+    }
+    await setOffline(false);
+    await screen.findByText("2 of your changes didn't sync as you made them.");
+
+    await pressButton('Review');
+
+    expect(await screen.findAllByText(/^Couldn't save “(First|Second)”/)).toHaveLength(2);
+  });
+
   it('disappears by itself', async () => {
     const { setOffline } = await renderBacklog();
     await setOffline(true);

@@ -1,11 +1,15 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useSyncNotices, useUnsavedTexts } from '../../hooks/useSyncState';
 import { useOverlay } from '../ui';
+import { NoticesSheet } from './NoticesSheet';
 import { UnsavedTextsSheet } from './UnsavedTextsSheet';
 
 const MAX_LABEL_LENGTH = 40;
+// A toast replaces the one before it, which cannot have been read in less time than this.
+const BURST_INTERVAL_MS = 4000;
 
 /** A toast is short, so a long title must not push out the reason. */
 function truncateLabel(label) {
@@ -14,11 +18,12 @@ function truncateLabel(label) {
   return `${letters.slice(0, MAX_LABEL_LENGTH).join('').trimEnd()}…`;
 }
 
-/** Shows each notice from the sync client as a toast. */
+/** Shows each notice from the sync client as a toast, and a burst of them as one. */
 export function SyncNotices() {
   const { t } = useTranslation('sync');
   const { openSheet, showToast } = useOverlay();
   const getErrorMessage = useErrorMessage();
+  const burstRef = useRef({ messages: [], endsAt: 0 });
   // The sheet lists the open project's text, and a notice can be about another project.
   const canReview = useUnsavedTexts().length > 0;
 
@@ -33,13 +38,28 @@ export function SyncNotices() {
     return `${message} ${t('notices.discarded', { count: discardedCount })}`;
   }
 
+  /** Returns the different messages of the burst that `message` joins or starts. */
+  function addToBurst(message) {
+    const { messages, endsAt } = burstRef.current;
+    const now = Date.now();
+    const burstMessages = Array.from(new Set([...(now < endsAt ? messages : []), message]));
+    burstRef.current = { messages: burstMessages, endsAt: now + BURST_INTERVAL_MS };
+    return burstMessages;
+  }
+
   useSyncNotices((notice) => {
-    const reviewAction = {
+    const review = (sheet) => ({
       actionLabel: t('unsaved.review'),
-      onAction: () => openSheet(<UnsavedTextsSheet />),
-    };
-    const hasAction = notice.hasUnsavedText && canReview;
-    showToast({ message: formatNotice(notice), ...(hasAction && reviewAction) });
+      onAction: () => openSheet(sheet),
+    });
+    const messages = addToBurst(formatNotice(notice));
+    if (messages.length > 1) {
+      const message = t('burst.toast', { count: messages.length });
+      showToast({ message, ...review(<NoticesSheet messages={messages} />) });
+    } else {
+      const hasAction = notice.hasUnsavedText && canReview;
+      showToast({ message: messages[0], ...(hasAction && review(<UnsavedTextsSheet />)) });
+    }
   });
 
   return null;
