@@ -5,20 +5,23 @@ import { countRangeDays, moveRangeStart, validateDateRange } from '../../domain/
 import { addCalendarDays } from '../../domain/dates';
 import { useDevice } from '../../hooks/useDevice';
 import { spacing } from '../../theme';
-import { InlineError, Text } from '../ui';
+import { Button, InlineError, Text } from '../ui';
 
 /**
  * Two date pickers, with the range's length or its error under them.
  * @param {object} props
- * @param {{startDate: string, endDate: string}} props.range
- * @param {(range: {startDate: string, endDate: string}) => void} props.onChange
+ * @param {{startDate: string, endDate: string | null}} props.range
+ * @param {(range: {startDate: string, endDate: string | null}) => void} props.onChange
  * @param {number} props.maxDayCount
  * @param {string} props.endLabel
+ * @param {string} [props.suggestedEndDate] Makes the end optional. Adding one starts from this date.
  */
-export function DateRangeFields({ range, onChange, maxDayCount, endLabel }) {
+export function DateRangeFields({ range, onChange, maxDayCount, endLabel, suggestedEndDate }) {
   const { t } = useTranslation('sprint');
   const { DatePicker } = useDevice();
   const error = validateDateRange(range, maxDayCount);
+  const setEndDate = (endDate) => onChange({ startDate: range.startDate, endDate });
+  const hasEnd = range.endDate !== null;
   return (
     <View style={styles.container}>
       <View style={styles.pickers}>
@@ -27,19 +30,29 @@ export function DateRangeFields({ range, onChange, maxDayCount, endLabel }) {
           value={range.startDate}
           onChange={(startDate) => onChange(moveRangeStart(range, startDate))}
         />
-        <DatePicker
-          label={endLabel}
-          value={range.endDate}
-          minimumDate={addCalendarDays(range.startDate, 1)}
-          onChange={(endDate) => onChange({ startDate: range.startDate, endDate })}
-        />
+        {hasEnd && (
+          <DatePicker
+            label={endLabel}
+            value={range.endDate}
+            minimumDate={addCalendarDays(range.startDate, 1)}
+            onChange={setEndDate}
+          />
+        )}
       </View>
-      {error ? (
-        <InlineError message={t(`dates.${error}`, { count: maxDayCount })} />
-      ) : (
+      {error && <InlineError message={t(`dates.${error}`, { count: maxDayCount })} />}
+      {hasEnd && !error && (
         <Text variant="metadata" color="secondaryText">
           {t('dates.length', { count: countRangeDays(range) })}
         </Text>
+      )}
+      {suggestedEndDate && (
+        <Button
+          variant="link"
+          icon={hasEnd ? 'x' : 'plus'}
+          label={t(hasEnd ? 'dates.removeEnd' : 'dates.addEnd')}
+          onPress={() => setEndDate(hasEnd ? null : suggestedEndDate)}
+          style={styles.endToggle}
+        />
       )}
     </View>
   );
@@ -49,4 +62,5 @@ const styles = StyleSheet.create({
   container: { gap: spacing.sm },
   // Stacked, because the iOS calendar opens inline and needs the whole width.
   pickers: { gap: spacing.lg },
+  endToggle: { alignSelf: 'flex-start' },
 });

@@ -7,12 +7,12 @@ import { formatDateRange } from '../../domain/dates';
 import { countUnfinishedItems, getPlannedSprints } from '../../domain/sprints';
 import { useOpenBoard } from '../../hooks/useOpenBoard';
 import { useProjectActions } from '../../hooks/useProjectActions';
-import { useSprints } from '../../hooks/useProjectData';
+import { useSprint, useSprints } from '../../hooks/useProjectData';
 import { spacing } from '../../theme';
+import { CommandButton } from '../Timebox/CommandButton';
+import { useSheetRecord } from '../Timebox/useSheetRecord';
 import { OptionRow, ProgressBar, SheetContent, Text } from '../ui';
 import { NewSprintButton } from './NewSprintButton';
-import { SprintCommandButton } from './SprintCommandButton';
-import { useSheetSprint } from './useSheetSprint';
 import { useSprintItems, useSprintProgress } from './useSprintProgress';
 
 function describeMove({ storyCount, issueCount }, t) {
@@ -59,7 +59,7 @@ export function CloseSprintSheet({ sprintId, suggestedTargetId }) {
   const navigation = useNavigation();
   const openBoard = useOpenBoard();
   const { closeSprint } = useProjectActions();
-  const sprint = useSheetSprint(sprintId);
+  const sprint = useSheetRecord(useSprint(sprintId));
   const plannedSprints = getPlannedSprints(useSprints());
   const { donePoints, totalPoints } = useSprintProgress(sprint);
   const liveCounts = countUnfinishedItems(useSprintItems(sprintId));
@@ -109,7 +109,8 @@ export function CloseSprintSheet({ sprintId, suggestedTargetId }) {
           {t('close.nothingUnfinished')}
         </Text>
       )}
-      <SprintCommandButton
+      <CommandButton
+        namespace="sprint"
         label={t('close.action')}
         offlineReason={t('close.offline')}
         blockedReason={sprint.state === 'closed' ? t('errors.sprint_closed') : null}

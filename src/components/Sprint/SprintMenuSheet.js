@@ -1,27 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { useCurrentMember } from '../../hooks/useProjectData';
+import { useProjectActions } from '../../hooks/useProjectActions';
+import { useCurrentMember, useSprint } from '../../hooks/useProjectData';
 import { useIsOnline } from '../../hooks/useSyncState';
-import { createStyles, radius, spacing } from '../../theme';
-import { Icon, OptionRow, SheetContent, Text, useOverlay } from '../ui';
+import { SheetNote } from '../Timebox/SheetNote';
+import { useConfirmDelete } from '../Timebox/useConfirmDelete';
+import { useOpenForm } from '../Timebox/useOpenForm';
+import { useSheetRecord } from '../Timebox/useSheetRecord';
+import { OptionRow, SheetContent, useOverlay } from '../ui';
 import { CloseSprintSheet } from './CloseSprintSheet';
 import { NewSprintButton } from './NewSprintButton';
 import { StartSprintSheet } from './StartSprintSheet';
-import { useDeleteSprint } from './useDeleteSprint';
-import { useOpenSprintForm } from './useOpenSprintForm';
-import { useSheetSprint } from './useSheetSprint';
 import { useSprintSubtitle } from './useSprintSubtitle';
-
-function Note({ icon, text, label = text }) {
-  const styles = useStyles();
-  return (
-    <View accessible aria-label={label} style={styles.note}>
-      <Icon name={icon} size={18} color="accent" />
-      <Text style={styles.noteText}>{text}</Text>
-    </View>
-  );
-}
 
 /**
  * The sprint's whole goal, and the actions that its state and the user's role allow.
@@ -29,13 +19,13 @@ function Note({ icon, text, label = text }) {
  */
 export function SprintMenuSheet({ sprintId }) {
   const { t } = useTranslation('sprint');
-  const { openSheet, closeSheet } = useOverlay();
+  const { openSheet } = useOverlay();
   const isOnline = useIsOnline();
   const isAdmin = useCurrentMember()?.role === 'admin';
-  const sprint = useSheetSprint(sprintId);
+  const sprint = useSheetRecord(useSprint(sprintId));
   const subtitle = useSprintSubtitle(sprint);
-  const openSprintForm = useOpenSprintForm();
-  const confirmDeleteSprint = useDeleteSprint();
+  const openSprintForm = useOpenForm('SprintForm');
+  const confirmDelete = useConfirmDelete('sprint', useProjectActions().deleteSprint);
   const { name, goal, state } = sprint;
 
   const getCommandProps = (command) => ({
@@ -45,14 +35,13 @@ export function SprintMenuSheet({ sprintId }) {
   });
 
   function handleDelete() {
-    closeSheet();
-    confirmDeleteSprint(sprint);
+    confirmDelete(sprint, t(state === 'planned' ? 'delete.message' : 'delete.messageWithHistory'));
   }
 
   return (
     <SheetContent title={name} subtitle={subtitle}>
-      {goal !== '' && <Note icon="target" text={goal} label={t('menu.goal', { goal })} />}
-      {!isOnline && <Note icon="cloud-off" text={t('menu.offline')} />}
+      {goal !== '' && <SheetNote icon="target" text={goal} label={t('menu.goal', { goal })} />}
+      {!isOnline && <SheetNote icon="cloud-off" text={t('menu.offline')} />}
       {state === 'planned' && (
         <OptionRow
           {...getCommandProps('start')}
@@ -87,15 +76,3 @@ export function SprintMenuSheet({ sprintId }) {
     </SheetContent>
   );
 }
-
-const useStyles = createStyles(({ colors }) => ({
-  note: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    padding: spacing.md,
-    borderRadius: radius.control,
-    backgroundColor: colors.surface,
-  },
-  noteText: { flex: 1 },
-}));

@@ -4,12 +4,12 @@ import { formatDateRange } from '../../domain/dates';
 import { calculateAverageVelocity, calculateSprintProgress } from '../../domain/progress';
 import { findActiveSprint } from '../../domain/sprints';
 import { useProjectActions } from '../../hooks/useProjectActions';
-import { useSprints } from '../../hooks/useProjectData';
+import { useSprint, useSprints } from '../../hooks/useProjectData';
+import { CommandButton } from '../Timebox/CommandButton';
+import { useOpenForm } from '../Timebox/useOpenForm';
+import { useSheetRecord } from '../Timebox/useSheetRecord';
 import { Button, OptionRow, SheetContent, Text, useOverlay } from '../ui';
 import { CloseSprintSheet } from './CloseSprintSheet';
-import { SprintCommandButton } from './SprintCommandButton';
-import { useOpenSprintForm } from './useOpenSprintForm';
-import { useSheetSprint } from './useSheetSprint';
 import { useSprintItems } from './useSprintProgress';
 
 function getBlockedReason(sprint, otherActiveSprint, t) {
@@ -36,8 +36,8 @@ export function StartSprintSheet({ sprintId }) {
   const { t } = useTranslation('sprint');
   const { openSheet } = useOverlay();
   const { startSprint } = useProjectActions();
-  const openSprintForm = useOpenSprintForm();
-  const sprint = useSheetSprint(sprintId);
+  const openSprintForm = useOpenForm('SprintForm');
+  const sprint = useSheetRecord(useSprint(sprintId));
   const sprints = useSprints();
   const items = useSprintItems(sprintId);
   const velocity = calculateAverageVelocity(sprints);
@@ -61,7 +61,8 @@ export function StartSprintSheet({ sprintId }) {
       {velocity !== null && (
         <Text color="secondaryText">{t('start.velocity', { count: Math.round(velocity) })}</Text>
       )}
-      <SprintCommandButton
+      <CommandButton
+        namespace="sprint"
         label={t('start.action')}
         offlineReason={t('start.offline')}
         blockedReason={getBlockedReason(sprint, otherActiveSprint, t)}

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { validateDateRange } from '../../domain/dateRange';
@@ -6,6 +5,7 @@ import { getNextSequenceNumber } from '../../domain/sequenceNumber';
 import { getDefaultSprintDates } from '../../domain/sprints';
 import { LIMITS, validateGoal, validateName } from '../../domain/validation';
 import { useSprint, useSprints, useToday } from '../../hooks/useProjectData';
+import { useFormValues } from '../Form/useFormValues';
 
 /**
  * Holds the values of Sprint Form, starting from the sprint or from the defaults of a new one.
@@ -32,13 +32,8 @@ export function useSprintForm(sprintId) {
     return sprint?.state === 'closed' ? t('form.closed') : null;
   }
 
-  const [initialValues] = useState(getInitialValues);
-  const [values, setValues] = useState(initialValues);
-
-  const fields = { ...values, name: values.name.trim(), goal: values.goal.trim() };
-  const changes = Object.fromEntries(
-    Object.entries(fields).filter(([field, value]) => value !== initialValues[field])
-  );
+  const form = useFormValues(getInitialValues);
+  const { fields } = form;
   const translateError = (key) => key && t(`common:validation.${key}`);
   const errors = {
     name: translateError(validateName(fields.name)),
@@ -47,12 +42,8 @@ export function useSprintForm(sprintId) {
   };
 
   return {
-    values,
-    updateValues: (update) => setValues((current) => ({ ...current, ...update })),
-    fields,
-    changes,
-    hasChanges: Object.keys(changes).length > 0,
+    ...form,
     errors,
-    isValid: !Object.values(errors).some(Boolean) && !validateDateRange(values, LIMITS.sprintDays),
+    isValid: !Object.values(errors).some(Boolean) && !validateDateRange(fields, LIMITS.sprintDays),
   };
 }

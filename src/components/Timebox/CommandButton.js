@@ -4,18 +4,20 @@ import { StyleSheet, View } from 'react-native';
 import { useIsOnline } from '../../hooks/useSyncState';
 import { spacing } from '../../theme';
 import { Button, InlineError, Text, useOverlay } from '../ui';
-import { useSprintErrorMessage } from './useSprintErrorMessage';
+import { useCommandErrorMessage } from './useCommandErrorMessage';
 
 /**
  * The main button of a sheet whose command needs a connection. It closes the sheet on success.
  * @param {object} props
+ * @param {'sprint' | 'release'} props.namespace Holds the command's error messages.
  * @param {string} props.label
  * @param {string} props.offlineReason
  * @param {string|null} [props.blockedReason] Disables the button and is shown as an error.
  * @param {() => Promise<string>} props.runCommand Resolves to the text of the success toast.
  * @param {() => void} [props.onSuccess] Not called if the user dismissed the sheet meanwhile.
  */
-export function SprintCommandButton({
+export function CommandButton({
+  namespace,
   label,
   offlineReason,
   blockedReason,
@@ -24,7 +26,7 @@ export function SprintCommandButton({
 }) {
   const { closeSheet, showToast } = useOverlay();
   const isOnline = useIsOnline();
-  const getErrorMessage = useSprintErrorMessage();
+  const getErrorMessage = useCommandErrorMessage(namespace);
   const [isRunning, setIsRunning] = useState(false);
   const [errorMessage, setErrorMessage] = useState(null);
   const isMounted = useRef(false);
