@@ -6,9 +6,11 @@ import auth from './en/auth.json';
 import backlog from './en/backlog.json';
 import board from './en/board.json';
 import common from './en/common.json';
+import issues from './en/issues.json';
 import item from './en/item.json';
 import navigation from './en/navigation.json';
 import plan from './en/plan.json';
+import release from './en/release.json';
 import sprint from './en/sprint.json';
 import sync from './en/sync.json';
 import workspaces from './en/workspaces.json';
@@ -19,9 +21,11 @@ const en = {
   backlog,
   board,
   common,
+  issues,
   item,
   navigation,
   plan,
+  release,
   sprint,
   sync,
   workspaces,
