@@ -2,7 +2,7 @@
 
 // Resources: each holds its routes, queries and types.
 mod activity;
-mod analytics;
+pub mod analytics;
 mod auth;
 mod changes;
 mod health;

@@ -38,6 +38,7 @@ pub fn collect_routes() -> OpenApiRouter<AppState> {
         .merge(crate::members::routes())
         .merge(crate::projects::routes())
         .merge(crate::realtime::routes())
+        .merge(crate::releases::routes())
         .merge(crate::sprints::routes())
         .merge(crate::users::routes())
         .merge(crate::workspaces::routes())

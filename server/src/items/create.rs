@@ -32,6 +32,7 @@ pub struct CreateItemRequest {
     parent_id: Option<Uuid>,
     /// With a closed sprint, the item is stored unplanned.
     sprint_id: Option<Uuid>,
+    /// With a released release, the item is stored without one.
     release_id: Option<Uuid>,
 }
 
@@ -104,6 +105,7 @@ async fn build_item(
         updated_at: transaction.now,
         done_at: status.resolve_done_at(None, transaction.now),
         comment_count: 0,
+        imported_at: None,
     })
 }
 
@@ -112,11 +114,14 @@ async fn resolve_references(
     item: &mut Item,
 ) -> ApiResult<()> {
     references::validate_assignee(transaction, item.assignee_id).await?;
-    references::resolve_release(transaction, item.release_id).await?;
+    // The create may have waited in an offline queue while its release or sprint ended.
+    let release = references::resolve_release(transaction, item.release_id).await?;
+    if release.is_some_and(|release| release.is_released()) {
+        item.release_id = None;
+    }
     if item.item_type == ItemType::Task {
         references::inherit_sprint(transaction, item, item.sprint_id.is_some()).await?;
     } else if references::is_sprint_closed(transaction, item.sprint_id).await? {
-        // The create may have waited in an offline queue while the sprint closed.
         item.sprint_id = None;
     }
     Ok(())

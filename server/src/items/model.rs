@@ -113,6 +113,10 @@ pub struct Item {
     #[schema(required)]
     pub done_at: Option<DateTime<Utc>>,
     pub comment_count: i32,
+    /// Present only on an item that came from a file.
+    #[serde(skip_serializing_if = "Option::is_none")]
+    #[schema(nullable = false)]
+    pub imported_at: Option<DateTime<Utc>>,
 }
 
 /// A fixed number of digits makes the strings sort like the instants.

@@ -15,7 +15,7 @@ pub async fn find_item(executor: impl PgExecutor<'_>, id: Uuid) -> sqlx::Result<
         r#"SELECT id, project_id, type AS "item_type: ItemType", number, title, description,
                   status AS "status: Status", rank, assignee_id, points,
                   severity AS "severity: Severity", parent_id, sprint_id, release_id, created_by,
-                  created_at, updated_at, done_at, comment_count
+                  created_at, updated_at, done_at, comment_count, imported_at
            FROM items WHERE id = $1"#,
         id,
     )
@@ -44,7 +44,7 @@ pub async fn select_changed_items(
         r#"SELECT id, project_id, type AS "item_type: ItemType", number, title, description,
                   status AS "status: Status", rank, assignee_id, points,
                   severity AS "severity: Severity", parent_id, sprint_id, release_id, created_by,
-                  created_at, updated_at, done_at, comment_count
+                  created_at, updated_at, done_at, comment_count, imported_at
            FROM items WHERE project_id = $1 AND version > $2 AND version <= $3"#,
         range.project_id,
         range.after,

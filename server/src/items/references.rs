@@ -7,7 +7,7 @@ use crate::{
     authorization::find_role,
     error::{ApiError, ApiResult},
     project_transaction::ProjectTransaction,
-    releases::{Release, find_release},
+    releases::{Release, find_project_release},
     sprints::{Sprint, find_project_sprint},
 };
 
@@ -58,8 +58,7 @@ pub async fn resolve_release(
     release_id: Option<Uuid>,
 ) -> ApiResult<Option<Release>> {
     let Some(id) = release_id else { return Ok(None) };
-    let project_id = transaction.project.id;
-    let release = find_release(transaction.connection(), project_id, id).await?;
+    let release = find_project_release(transaction, id).await?;
     release
         .map(Some)
         .ok_or_else(|| ApiError::invalid_field("releaseId", "must be a release of the project"))

@@ -120,8 +120,10 @@ async fn apply_rules(
     if after.assignee_id != before.assignee_id {
         references::validate_assignee(transaction, after.assignee_id).await?;
     }
-    if after.release_id != before.release_id {
-        references::resolve_release(transaction, after.release_id).await?;
+    if after.release_id != before.release_id
+        && let Some(release) = references::resolve_release(transaction, after.release_id).await?
+    {
+        release.require_open().map_err(|error| error.with_field("releaseId"))?;
     }
     let is_task = after.item_type == ItemType::Task;
     let is_sprint_requested = after.sprint_id != before.sprint_id;

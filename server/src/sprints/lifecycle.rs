@@ -7,6 +7,7 @@ use uuid::Uuid;
 
 use super::{Sprint, SprintState, queries, result};
 use crate::{
+    analytics::store_sprint_issue_counts,
     error::{ApiError, ApiResult},
     extract::{Json, Path},
     items::{self, Selection},
@@ -66,6 +67,7 @@ pub async fn close_sprint(
             None => None,
         };
 
+        store_sprint_issue_counts(&mut transaction, &sprint).await?;
         let points = result::store_result_items(&mut transaction, id).await?;
         sprint.state = SprintState::Closed;
         sprint.closed_at = Some(transaction.now);

@@ -2,6 +2,7 @@
 
 use chrono::DateTime;
 use furlong_server::{
+    analytics::{Forecast, ReleaseProgress},
     items::{ItemType, Status},
     rank::{generate_key_between, is_valid_key},
     snapshots::Points,
@@ -68,6 +69,32 @@ fn sprint_progress_matches_the_vectors() {
             &vector,
             json!({ "donePoints": points.done(), "totalPoints": points.total }),
         );
+    }
+}
+
+#[test]
+fn release_progress_matches_the_vectors() {
+    for vector in read_vectors::<Vec<Value>>("releaseProgress") {
+        let progress = ReleaseProgress::from_items(&parse::<Vec<_>>(&vector["items"]));
+        assert_includes(
+            &json!(progress),
+            json!({ "doneCount": vector["doneCount"], "totalCount": vector["totalCount"] }),
+        );
+    }
+}
+
+#[test]
+fn forecast_matches_the_vectors() {
+    let vectors: Vec<Value> =
+        serde_json::from_str(include_str!("../../../test/vectors/forecast.json")).unwrap();
+
+    for vector in vectors {
+        let forecast = Forecast::calculate(
+            parse(&vector["remainingPoints"]),
+            &parse::<Vec<_>>(&vector["sprints"]),
+            parse(&vector["today"]),
+        );
+        assert_eq!(json!(forecast), vector["expected"], "{}", vector["name"]);
     }
 }
 

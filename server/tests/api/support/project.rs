@@ -1,7 +1,6 @@
 use std::sync::Arc;
 
 use serde_json::{Value, json};
-use uuid::Uuid;
 
 use super::{TestApp, TestClient, TestResponse, get_id, merge};
 
@@ -131,16 +130,23 @@ impl TestProject {
         self.admin.get(&format!("/analytics/sprints/{}", get_id(sprint))).await.expect(200)
     }
 
+    /// The default start date is 8 March 2027.
+    pub async fn post_release(&self, fields: Value) -> TestResponse {
+        let defaults =
+            json!({ "projectId": self.id, "name": "Release 1", "startDate": "2027-03-08" });
+        self.admin.post("/releases", merge(defaults, fields)).await
+    }
+
     pub async fn create_release(&self, name: &str) -> Value {
-        let id = Uuid::new_v4();
-        sqlx::query("INSERT INTO releases (id, project_id, name, start_date, version) VALUES ($1, $2::uuid, $3, '2027-03-08', 1)")
-            .bind(id)
-            .bind(&self.id)
-            .bind(name)
-            .execute(&mut self.app.database.connect().await)
-            .await
-            .unwrap();
-        json!({ "id": id, "name": name })
+        self.post_release(json!({ "name": name })).await.expect(201)
+    }
+
+    pub async fn mark_released(&self, release: &Value, body: Value) -> TestResponse {
+        self.admin.post(&format!("/releases/{}/release", get_id(release)), body).await
+    }
+
+    pub async fn fetch_release_analytics(&self, release: &Value) -> Value {
+        self.admin.get(&format!("/analytics/releases/{}", get_id(release))).await.expect(200)
     }
 
     pub async fn pull(&self, since_version: i64) -> Value {
