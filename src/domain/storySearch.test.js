@@ -1,3 +1,4 @@
+import { buildItem } from '../../test/builders';
 import { findTargetStories } from './storySearch';
 
 const task = { id: 'task', type: 'task', parentId: 'parent', sprintId: 'active', title: 'Task' };
@@ -12,7 +13,7 @@ const items = [
   { id: 'planned', type: 'story', number: 3, title: 'Saved cards', sprintId: 'active' },
   { id: 'archived', type: 'story', number: 4, title: 'Old cards', sprintId: 'closed' },
   { id: 'issue', type: 'issue', number: 5, title: 'Cards crash', sprintId: null },
-];
+].map(buildItem);
 
 const findIds = (query) =>
   findTargetStories({ task, items, sprints, projectKey: 'WEB', query }).map(({ id }) => id);

@@ -8,9 +8,11 @@ import board from './en/board.json';
 import common from './en/common.json';
 import issues from './en/issues.json';
 import item from './en/item.json';
+import myWork from './en/myWork.json';
 import navigation from './en/navigation.json';
 import plan from './en/plan.json';
 import release from './en/release.json';
+import search from './en/search.json';
 import sprint from './en/sprint.json';
 import sync from './en/sync.json';
 import workspaces from './en/workspaces.json';
@@ -23,9 +25,11 @@ const en = {
   common,
   issues,
   item,
+  myWork,
   navigation,
   plan,
   release,
+  search,
   sprint,
   sync,
   workspaces,

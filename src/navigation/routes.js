@@ -1,8 +1,10 @@
 import { BacklogScreen } from '../screens/BacklogScreen';
 import { ItemDetailScreen } from '../screens/ItemDetailScreen';
+import { MyWorkScreen } from '../screens/MyWorkScreen';
 import { ProjectFormScreen } from '../screens/ProjectFormScreen';
 import { ProjectListScreen } from '../screens/ProjectListScreen';
 import { ScrumBoardScreen } from '../screens/ScrumBoardScreen';
+import { SearchScreen } from '../screens/SearchScreen';
 import { ServerAddressScreen } from '../screens/ServerAddressScreen';
 import { SignInScreen } from '../screens/SignInScreen';
 import { SignUpScreen } from '../screens/SignUpScreen';
@@ -20,9 +22,11 @@ export const SIGNED_OUT_ROUTES = {
 export const SIGNED_IN_ROUTES = {
   Backlog: BacklogScreen,
   ItemDetail: ItemDetailScreen,
+  MyWork: MyWorkScreen,
   ProjectForm: ProjectFormScreen,
   ProjectList: ProjectListScreen,
   ScrumBoard: ScrumBoardScreen,
+  Search: SearchScreen,
   SprintForm: SprintFormScreen,
   WorkspaceForm: WorkspaceFormScreen,
   WorkspacePicker: WorkspacePickerScreen,

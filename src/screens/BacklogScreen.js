@@ -7,6 +7,7 @@ import { BacklogToolbar } from '../components/Backlog/BacklogToolbar';
 import { SelectionBar } from '../components/Backlog/SelectionBar';
 import { useBacklogSubtitle } from '../components/Backlog/useBacklogSubtitle';
 import { ProjectScreen } from '../components/Project/ProjectScreen';
+import { SearchButton } from '../components/Search/SearchButton';
 import { Fab, QuickAddBar } from '../components/ui';
 import { NO_FILTERS } from '../domain/backlog';
 import { validateTitle } from '../domain/validation';
@@ -41,6 +42,7 @@ export function BacklogScreen() {
     <ProjectScreen
       title={t('title')}
       subtitle={subtitle}
+      actions={<SearchButton />}
       activity={{ filter: ACTIVITY_FILTER, subtitle: t('title') }}>
       {!isAdding && backlog.hasStories && (
         <BacklogToolbar backlog={backlog} selection={selection} />

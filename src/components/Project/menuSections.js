@@ -7,6 +7,10 @@ export const MENU_SECTIONS = [
       { route: 'ScrumBoard', icon: 'columns' },
     ],
   },
+  {
+    key: 'team',
+    entries: [{ route: 'MyWork', icon: 'user-check' }],
+  },
 ];
 
 export function isMenuRoute(routeName) {

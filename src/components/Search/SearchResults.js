@@ -1,0 +1,61 @@
+import { memo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useProject } from '../../hooks/useProjectData';
+import { useSearch } from '../../hooks/useSearch';
+import { spacing } from '../../theme';
+import { EmptyState } from '../ui';
+import { SearchResultCard } from './SearchResultCard';
+import { TypeFilter } from './TypeFilter';
+
+/** @param {{query: string}} props */
+export const SearchResults = memo(function SearchResults({ query }) {
+  const { t } = useTranslation('search');
+  const project = useProject();
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const [type, setType] = useState(null);
+  const { matches, terms, keyDigits } = useSearch(query);
+  const visibleMatches = type ? matches.filter((item) => item.type === type) : matches;
+
+  function getEmptyState() {
+    if (terms.length === 0) {
+      return { title: t('prompt.title'), message: t('prompt.message', { key: project.key }) };
+    }
+    if (matches.length === 0) {
+      return { title: t('noMatch.title'), message: t('noMatch.message', { name: project.name }) };
+    }
+    return {
+      title: t(`hidden.title.${type}`),
+      message: t('hidden.message', { count: matches.length }),
+      action: { label: t('hidden.action'), onPress: () => setType(null) },
+    };
+  }
+
+  return (
+    <>
+      {matches.length > 0 && <TypeFilter matches={matches} value={type} onChange={setType} />}
+      <FlatList
+        data={visibleMatches}
+        renderItem={({ item }) => (
+          <SearchResultCard item={item} terms={terms} keyDigits={keyDigits} />
+        )}
+        ListEmptyComponent={
+          visibleMatches.length === 0 ? <EmptyState icon="search" {...getEmptyState()} /> : null
+        }
+        windowSize={3}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[
+          styles.list,
+          { paddingBottom: Math.max(insets.bottom, keyboardHeight) },
+        ]}
+      />
+    </>
+  );
+});
+
+const styles = StyleSheet.create({ list: { flexGrow: 1, paddingHorizontal: spacing.screen } });
