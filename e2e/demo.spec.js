@@ -3,7 +3,7 @@ import { DEMO_PASSWORD, PEOPLE } from '../dev/demo/team';
 import { expect, test } from './support';
 
 test('signs in to the demo team with a printed login', async ({ page, backend, openApp }) => {
-  await loadDemoData(backend.url);
+  await loadDemoData(backend.url, backend.databaseUrl);
   await openApp();
 
   await page.getByLabel('Email').fill(PEOPLE.sam.email);

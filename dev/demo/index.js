@@ -1,18 +1,18 @@
 const { createBacklog } = require('./backlog');
+const { createHistory } = require('./history');
 const { createProject } = require('./project');
-const { createSprints } = require('./sprints');
 const { createTeam } = require('./team');
 
 /**
- * Loads the demo team through the HTTP API. Rejects with the code `email_taken`, before it stores
- * anything, when the server already has the team.
+ * Loads the demo team through the HTTP API, and backdates its history in the server's database.
+ * Rejects with the code `email_taken`, before it stores anything, when the server has the team.
  */
-async function loadDemoData(serverUrl) {
+async function loadDemoData(serverUrl, databaseUrl) {
   const { accounts, workspace } = await createTeam(serverUrl);
   const project = await createProject({ accounts, workspace });
-  const sprints = await createSprints({ accounts, project });
+  const { sprints, releases } = await createHistory({ accounts, project, databaseUrl });
   await createBacklog({ accounts, project });
-  return { accounts, workspace, project, sprints };
+  return { accounts, workspace, project, sprints, releases };
 }
 
 module.exports = { loadDemoData };

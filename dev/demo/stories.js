@@ -6,6 +6,11 @@
  * @property {DemoItem[]} [tasks]
  */
 
+/** Returns the body of `POST /items` for a `DemoItem`. */
+function buildItemBody({ accounts, project }, { assignee, ...fields }) {
+  return { ...fields, projectId: project.id, assigneeId: accounts[assignee]?.user.id };
+}
+
 /**
  * Creates stories and their tasks, in order and all To Do.
  * @param {DemoItem[]} stories
@@ -16,11 +21,8 @@ async function createStories({ accounts, project }, stories) {
 
   async function createItem({ assignee, status, ...fields }) {
     const author = fields.type === 'task' && assignee ? accounts[assignee] : accounts.maya;
-    const { id } = await author.request('POST', '/items', {
-      ...fields,
-      projectId: project.id,
-      assigneeId: accounts[assignee]?.user.id,
-    });
+    const body = buildItemBody({ accounts, project }, { ...fields, assignee });
+    const { id } = await author.request('POST', '/items', body);
     createdItems.push({ id, assignee, status });
     return id;
   }
@@ -39,4 +41,4 @@ async function applyStatuses({ accounts }, createdItems) {
   }
 }
 
-module.exports = { applyStatuses, createStories };
+module.exports = { applyStatuses, buildItemBody, createStories };

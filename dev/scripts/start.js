@@ -43,7 +43,7 @@ function printEmail({ to, subject, text }) {
 
 async function loadDemoDataOnce(serverUrl) {
   try {
-    await loadDemoData(serverUrl);
+    await loadDemoData(serverUrl, process.env.DATABASE_URL);
   } catch (error) {
     if (error.code !== 'email_taken') throw error;
   }

@@ -44,7 +44,13 @@ export async function provideBackend({ baseURL }, provide, testInfo) {
   try {
     await start();
     const url = `http://127.0.0.1:${server.port}`;
-    await provide({ url, start, stop: () => server.stop(), waitForEmail });
+    await provide({
+      url,
+      databaseUrl: environment.DATABASE_URL,
+      start,
+      stop: () => server.stop(),
+      waitForEmail,
+    });
   } finally {
     await server?.stop();
     await mailCatcher.stop();

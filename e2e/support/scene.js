@@ -26,7 +26,7 @@ async function captureStableScreenshot(page, filePath) {
  */
 export function defineScene(name, arrange) {
   test(name, async ({ page, touch, backend, openApp }, testInfo) => {
-    const demo = await loadDemoData(backend.url);
+    const demo = await loadDemoData(backend.url, backend.databaseUrl);
     const openDemo = (screen) =>
       openApp({ account: demo.accounts.maya, project: demo.project, screen });
     await arrange({ page, touch, backend, openApp, demo, openDemo });
