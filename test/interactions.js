@@ -1,9 +1,22 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 import { PASSWORD } from './fakeApi';
+
+export const findButton = (name) => screen.findByRole('button', { name });
 
 /** Waits for the button named `name`, and presses it. */
 export async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
+  await userEvent.press(await findButton(name));
+}
+
+/** Presses each named button in turn. */
+export async function pressButtons(...names) {
+  for (const name of names) await pressButton(name);
+}
+
+/** Presses Android's Back. iOS ignores it. */
+export function pressHardwareBack() {
+  return act(() => DeviceEventEmitter.emit('hardwareBackPress'));
 }
 
 /** Waits for the field labeled `label`, and replaces its text. */

@@ -1,3 +1,8 @@
+import { Platform } from 'react-native';
+
+// React Native's switch for tests: Animated jumps to its end value instead of rendering on a timer.
+Object.defineProperty(Platform, 'isDisableAnimations', { value: true });
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock')
 );
@@ -9,6 +14,8 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: 'DateTimePicker',
   DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
 }));
+// The test renderer has no native views, so it has no handle for a sheet's scroll view.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest')
 );

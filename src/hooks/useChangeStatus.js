@@ -3,15 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useOverlay } from '../components/ui';
 import { getSuggestedStoryStatus } from '../domain/storyStatus';
+import { getUndoChanges } from '../domain/undo';
 import { useProjectActions } from './useProjectActions';
-
-const MOVE_FIELDS = ['status', 'rank', 'parentId'];
-
-/** Returns the previous values of the fields that a move changed. */
-function getUndoChanges(previousItem, movedItem) {
-  const changedFields = MOVE_FIELDS.filter((field) => previousItem[field] !== movedItem[field]);
-  return Object.fromEntries(changedFields.map((field) => [field, previousItem[field]]));
-}
+import { useUndoMove } from './useUndoMove';
 
 /**
  * Returns a stable function that moves an item in one write, then shows and announces a toast
@@ -24,6 +18,7 @@ export function useChangeStatus() {
   const { t } = useTranslation('item');
   const { showToast } = useOverlay();
   const actions = useProjectActions();
+  const undoMove = useUndoMove();
 
   return useMemo(() => {
     function describeMove(item, undoChanges) {
@@ -43,7 +38,10 @@ export function useChangeStatus() {
       if (!status) return null;
       return {
         secondaryActionLabel: t(`move.storyOffer.${status}`),
-        onSecondaryAction: () => changeStatus(story.id, status),
+        onSecondaryAction() {
+          // A teammate can have moved the story since the offer appeared.
+          if (actions.getItem(story.id)?.status === story.status) changeStatus(story.id, status);
+        },
       };
     }
 
@@ -55,14 +53,22 @@ export function useChangeStatus() {
       const item = actions.getItem(itemId);
       const undoChanges = getUndoChanges(previousItem, item);
       if (Object.keys(undoChanges).length === 0) return;
+
+      // A closed sprint accepts no items, so leaving one cannot be undone.
+      const previousSprint = actions.getSprint(previousItem.sprintId);
+      if (previousSprint?.state === 'closed' && item.sprintId !== previousSprint.id) {
+        const move = describeMove(item, undoChanges);
+        showToast({ message: t('move.leftSprint', { move, name: previousSprint.name }) });
+        return;
+      }
       showToast({
         message: describeMove(item, undoChanges),
         actionLabel: t('common:undo'),
-        onAction: () => actions.updateItem(itemId, undoChanges),
+        onAction: () => undoMove(previousItem, item),
         ...(undoChanges.status && getStoryOffer(item)),
       });
     }
 
     return changeStatus;
-  }, [actions, showToast, t]);
+  }, [actions, showToast, t, undoMove]);
 }

@@ -1,25 +1,22 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 
 import { BacklogList } from '../components/Backlog/BacklogList';
 import { BacklogToolbar } from '../components/Backlog/BacklogToolbar';
 import { SelectionBar } from '../components/Backlog/SelectionBar';
 import { useBacklogSubtitle } from '../components/Backlog/useBacklogSubtitle';
+import { NewItemBar } from '../components/Item/NewItemBar';
 import { ProjectScreen } from '../components/Project/ProjectScreen';
 import { SearchButton } from '../components/Search/SearchButton';
-import { Fab, QuickAddBar } from '../components/ui';
+import { Fab } from '../components/ui';
 import { NO_FILTERS } from '../domain/backlog';
-import { validateTitle } from '../domain/validation';
 import { useBacklog } from '../hooks/useBacklog';
-import { useProjectActions } from '../hooks/useProjectActions';
 import { useStorySelection } from '../hooks/useStorySelection';
 
 const ACTIVITY_FILTER = { board: 'backlog' };
 
 export function BacklogScreen() {
   const { t } = useTranslation('backlog');
-  const { createItem } = useProjectActions();
   const backlog = useBacklog();
   const subtitle = useBacklogSubtitle(backlog);
   const selection = useStorySelection(backlog.openStories);
@@ -31,11 +28,6 @@ export function BacklogScreen() {
     backlog.setFilters(NO_FILTERS);
     selection.stopSelecting();
     setIsAdding(true);
-  }
-
-  function addStory(title) {
-    setLastAddedId(createItem({ type: 'story', title }));
-    AccessibilityInfo.announceForAccessibility(t('added', { title }));
   }
 
   return (
@@ -58,11 +50,11 @@ export function BacklogScreen() {
         <SelectionBar stories={selection.selectedStories} onClose={selection.stopSelecting} />
       )}
       {isAdding && (
-        <QuickAddBar
+        <NewItemBar
           label={t('add.label')}
           placeholder={t('add.placeholder')}
-          validate={validateTitle}
-          onSubmit={addStory}
+          fields={{ type: 'story' }}
+          onAdded={setLastAddedId}
           onClose={() => setIsAdding(false)}
         />
       )}

@@ -41,7 +41,9 @@ export function StoryCard({ story, lineCount, isDragging, isSelectable, isSelect
     .join(', ');
 
   return (
-    <Card style={[styles.card, isSelected && styles.selected, isDragging && styles.lifted]}>
+    <Card
+      collapsable={false}
+      style={[styles.card, isSelected && styles.selected, isDragging && styles.lifted]}>
       <Touchable
         testID="backlog-story"
         label={label}

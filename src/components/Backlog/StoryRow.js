@@ -4,12 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { isOpenStory, MOVE_DIRECTIONS } from '../../domain/backlog';
 import { spacing } from '../../theme';
+import { LONG_PRESS_DURATION_MS } from '../Board/dragTiming';
 import { ROW_GAP } from './rowLayout';
 import { StoryCard } from './StoryCard';
 import { SwipeableRow } from './SwipeableRow';
 import { SWIPE_ACTIONS_WIDTH, SwipeActions } from './SwipeActions';
-
-const LONG_PRESS_MS = 250;
 
 /**
  * Binds a story's card to its tap, drag, swipe and accessibility actions.
@@ -59,7 +58,7 @@ export const StoryRow = memo(function StoryRow({
   }
 
   const moveProps = isMovable && {
-    delayLongPress: LONG_PRESS_MS,
+    delayLongPress: LONG_PRESS_DURATION_MS,
     onLongPress: handleLongPress,
     accessibilityActions: [
       ...MOVE_DIRECTIONS.map((name) => ({ name, label: t(`move.${name}`) })),

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useMember } from '../../hooks/useProjectData';
+import { useAssigneeFilterName } from '../Item/useAssigneeFilterName';
 
 /**
  * Returns the name of each filter's value, or null for a filter that is off.
@@ -9,12 +9,9 @@ import { useMember } from '../../hooks/useProjectData';
  */
 export function useFilterNames({ assignee, isUnestimated }) {
   const { t } = useTranslation('backlog');
-  const member = useMember(assignee);
-  const fallbackName = t(
-    assignee === 'unassigned' ? 'common:unassigned' : 'item:assignee.formerMember'
-  );
+  const assigneeName = useAssigneeFilterName(assignee);
   return {
-    assignee: assignee === null ? null : (member?.displayName ?? fallbackName),
+    assignee: assignee === null ? null : assigneeName,
     isUnestimated: isUnestimated ? t('filter.unestimated') : null,
   };
 }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { getMoveTargets } from '../../domain/backlog';
 import { getMovePosition } from '../../domain/reorder';
 import { useProjectActions } from '../../hooks/useProjectActions';
+import { useUndoMove } from '../../hooks/useUndoMove';
 import { PlanSheet } from '../Plan/PlanSheet';
 import { useLatestCallback, useOverlay } from '../ui';
 import { StoryMenuSheet } from './StoryMenuSheet';
@@ -18,7 +19,8 @@ export function useStoryActions(stories) {
   const { t } = useTranslation('backlog');
   const navigation = useNavigation();
   const { openSheet, showToast } = useOverlay();
-  const { getItem, getItemKey, moveItem, updateItem } = useProjectActions();
+  const { getItem, getItemKey, moveItem } = useProjectActions();
+  const undoMove = useUndoMove();
   const getStories = useLatestCallback(() => stories);
 
   return useMemo(() => {
@@ -29,10 +31,11 @@ export function useStoryActions(stories) {
 
       const story = getItem(id);
       moveItem(id, position);
+      const movedStory = getItem(id);
       showToast({
         message: t(`moved.${direction}`, { key: getItemKey(story), position: toIndex + 1 }),
         actionLabel: t('common:undo'),
-        onAction: () => updateItem(id, { rank: story.rank }),
+        onAction: () => undoMove(story, movedStory),
       });
     }
 
@@ -56,5 +59,5 @@ export function useStoryActions(stories) {
     }
 
     return { moveStory, planStory, openMenu, openStory };
-  }, [t, navigation, openSheet, showToast, getStories, getItem, getItemKey, moveItem, updateItem]);
+  }, [t, navigation, openSheet, showToast, getStories, getItem, getItemKey, moveItem, undoMove]);
 }

@@ -26,7 +26,6 @@ export function StatusBadge({ item, isEditable = false }) {
   return (
     <SmallControl
       size={BADGE_HEIGHT}
-      isUnderTitle
       label={t('status.ofItem', { title: item.title, value })}
       onPress={() => openSheet(<StatusPickerSheet itemId={item.id} />)}>
       {badge}

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useChangeStatus } from '../../hooks/useChangeStatus';
 import { useMoveTask } from '../../hooks/useMoveTask';
 import { sizes, spacing } from '../../theme';
+import { LONG_PRESS_DURATION_MS } from '../Board/dragTiming';
 import { AssigneeButton } from '../Item/AssigneeButton';
 import { CommentCount } from '../Item/CommentCount';
 import { ItemSyncMark } from '../Item/ItemSyncMark';
@@ -12,7 +13,6 @@ import { StatusBadge } from '../Item/StatusBadge';
 import { IconButton, Text, Touchable } from '../ui';
 import { TaskListCell } from './TaskListFrame';
 
-const DRAG_DELAY_MS = 250;
 const INDEX_OFFSETS = { moveUp: -1, moveDown: 1 };
 
 /**
@@ -45,7 +45,7 @@ export const TaskRow = memo(function TaskRow({ task, isDragging, startDrag, onOp
         onAccessibilityAction={({ nativeEvent }) =>
           moveTask(task, INDEX_OFFSETS[nativeEvent.actionName])
         }
-        delayLongPress={DRAG_DELAY_MS}
+        delayLongPress={LONG_PRESS_DURATION_MS}
         onLongPress={startDrag}
         onPress={() => onOpen(task.id)}
         style={styles.summary}>

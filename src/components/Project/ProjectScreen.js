@@ -43,7 +43,7 @@ export function ProjectScreen({ title, subtitle, onTitlePress, actions, activity
 
   return (
     <>
-      <Screen aria-hidden={isMenuOpen || isActivityOpen} style={styles.screen}>
+      <Screen collapsable={false} aria-hidden={isMenuOpen || isActivityOpen} style={styles.screen}>
         <View style={styles.main}>
           <ScreenHeader
             title={title}

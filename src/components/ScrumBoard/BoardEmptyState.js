@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { useOpenBoard } from '../../hooks/useOpenBoard';
+import { useAssigneeFilterName } from '../Item/useAssigneeFilterName';
 import { EmptyState } from '../ui';
-import { useAssigneeFilterName } from './useAssigneeFilterName';
 
 /** Explains a board without lanes: a filter hides them all, or the sprint has no stories. */
 export function BoardEmptyState({ assigneeFilter, onClearFilter }) {

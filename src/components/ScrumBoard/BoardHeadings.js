@@ -6,9 +6,9 @@ import { spacing } from '../../theme';
 import { ColumnHeadings } from '../Board/ColumnHeadings';
 import { AssigneeFilterSheet } from '../Item/AssigneeFilterSheet';
 import { SmallControl } from '../Item/SmallControl';
+import { useAssigneeFilterName } from '../Item/useAssigneeFilterName';
 import { Icon, Pill, useOverlay } from '../ui';
 import { COLUMN_INSET } from './laneMetrics';
-import { useAssigneeFilterName } from './useAssigneeFilterName';
 import { useLaneStyles } from './useLaneStyles';
 
 const FILTER_ICON_SIZE = 16;

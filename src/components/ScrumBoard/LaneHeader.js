@@ -70,7 +70,7 @@ export function StoryLaneHeader({ lane, isCollapsed }) {
           tabIndex={-1}
           onPress={cardProps.onPress}
           style={laneStyles.headerTexts}>
-          <Touchable label={label} style={styles.title} {...cardProps}>
+          <Touchable label={label} {...cardProps}>
             <Text variant="cardTitle" numberOfLines={2}>
               {story.title}
             </Text>
@@ -111,8 +111,6 @@ export function IssuesLaneHeader({ lane, isCollapsed }) {
 
 const styles = StyleSheet.create({
   collapseButton: { marginLeft: -spacing.xs, marginRight: -spacing.xs },
-  // Above the touch targets of the controls under it, which overlap the title.
-  title: { zIndex: 1 },
   doneCount: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   issuesHeader: { minHeight: sizes.touchTarget, paddingRight: spacing.lg },
   issuesTitle: { flex: 1, marginLeft: spacing.sm },

@@ -9,8 +9,11 @@ export const useLaneStyles = createStyles(({ colors }) => ({
   listContent: { flexGrow: 1, paddingHorizontal: spacing.screen },
   lane: { marginBottom: spacing.sm, padding: 0 },
   header: { flexDirection: 'row', alignItems: 'center' },
-  headerTexts: { flex: 1, gap: 2, paddingVertical: spacing.sm, paddingRight: spacing.sm },
+  headerTexts: { flex: 1, paddingTop: spacing.sm, paddingRight: spacing.sm },
+  // Its padding holds the touch targets of its controls, which reach the title's baseline.
   metadata: {
+    marginTop: -6,
+    paddingVertical: spacing.md,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

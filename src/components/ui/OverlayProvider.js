@@ -48,7 +48,11 @@ export function OverlayProvider({ children }) {
 
   return (
     <OverlayContext value={overlay}>
-      <View aria-hidden={Boolean(sheet?.isOpen || dialog)} style={styles.content}>
+      {/* A collapsable view exists natively only while hidden, which would reparent every screen. */}
+      <View
+        collapsable={false}
+        aria-hidden={Boolean(sheet?.isOpen || dialog)}
+        style={styles.content}>
         {children}
       </View>
       <ToastHost />

@@ -40,6 +40,7 @@ export function Sheet({ isOpen, isCovered, onRequestClose, onClosed, children })
 
   return (
     <View
+      collapsable={false}
       aria-hidden={!isOpen || isCovered}
       onAccessibilityEscape={onRequestClose}
       style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}>

@@ -40,7 +40,10 @@ function SlidingPanel({ side, width: preferredWidth, isOpen, onClose, children }
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const width = Math.min(preferredWidth, useWindowDimensions().width - sizes.touchTarget);
+  const width = Math.min(
+    preferredWidth + insets[side],
+    useWindowDimensions().width - sizes.touchTarget
+  );
   const closeDirection = side === 'left' ? -1 : 1;
   const openRatio = useSharedValue(0);
 
@@ -79,12 +82,13 @@ function SlidingPanel({ side, width: preferredWidth, isOpen, onClose, children }
           style={StyleSheet.absoluteFill}
         />
       </Animated.View>
-      <GestureDetector gesture={swipe} touchAction="pan-y">
+      <GestureDetector gesture={swipe}>
         <Animated.View
           style={[
             styles.panel,
             styles[side],
             { width, paddingTop: insets.top, paddingBottom: insets.bottom },
+            { [side === 'left' ? 'paddingLeft' : 'paddingRight']: insets[side] },
             slideStyle,
           ]}>
           {children}

@@ -1,5 +1,6 @@
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
@@ -9,6 +10,7 @@ import { Touchable } from './Touchable';
 
 const MESSAGE_DURATION_MS = 4000;
 const ACTION_DURATION_MS = 6000;
+const SLIDE_DURATION_MS = 180;
 
 /** @param {import('./useOverlay').ToastOptions} options */
 export function showToast(options) {
@@ -62,10 +64,17 @@ export function ToastHost() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const duration = useReducedMotion() ? 0 : SLIDE_DURATION_MS;
   const bottom = Math.max(keyboardHeight, insets.bottom) + sizes.fabClearance;
   return (
     <View style={[StyleSheet.absoluteFill, styles.host, { bottom }]}>
-      <Toast config={TOAST_TYPES} position="bottom" bottomOffset={0} avoidKeyboard={false} />
+      <Toast
+        config={TOAST_TYPES}
+        position="bottom"
+        bottomOffset={0}
+        avoidKeyboard={false}
+        animationConfig={{ type: 'timing', duration }}
+      />
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { useAssigneeName } from '../Item/useAssigneeName';
+import { useAssigneeName } from './useAssigneeName';
 
 /** Names the value of an assignee filter that is on. */
 export function useAssigneeFilterName(assigneeFilter) {
