@@ -76,6 +76,17 @@ function checkNoDuplicates(writes, { project, items }) {
   assert.equal(new Set(items.map(({ rank }) => rank)).size, items.length, 'two items share a rank');
 }
 
+/** A repeat of an accepted edit gets the first answer, unless a later edit has overtaken it. */
+function checkRepeats(writes) {
+  const firstAnswers = new Map();
+  for (const { edit, response } of writes) {
+    if (!edit || response.data.includes('stale_sequence')) continue;
+    const answer = `${response.status} ${response.headers['project-version']} ${response.data}`;
+    if (!firstAnswers.has(edit) && isAccepted({ response })) firstAnswers.set(edit, answer);
+    assert.equal(answer, firstAnswers.get(edit) ?? answer, `edit ${edit.sequence} was run again`);
+  }
+}
+
 function checkEditsSettled(device, writes) {
   const edits = [...device.editLog.editsBySequence.values()];
   const wasApplied = (edit) =>
@@ -149,6 +160,7 @@ function checkUpdate(writes, write) {
 export function checkHistory(world, fullLoad) {
   const writes = joinWrites(world);
   checkNoDuplicates(writes, fullLoad);
+  checkRepeats(writes);
   world.devices.forEach((device) => checkEditsSettled(device, writes));
   writes
     .filter(({ edit }) => edit?.kind === 'updateItem')

@@ -1,8 +1,11 @@
-import { execFile, execFileSync } from 'node:child_process';
+import { execFileSync, spawn } from 'node:child_process';
+import { once } from 'node:events';
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
-import { promisify } from 'node:util';
+import readline from 'node:readline';
+
+const SHUTDOWN_SIGNALS = { fast: 'SIGINT', immediate: 'SIGQUIT' };
 
 const readOutput = (command, ...commandArguments) =>
   execFileSync(command, commandArguments, { encoding: 'utf8' }).trim();
@@ -16,7 +19,7 @@ function getOwner() {
 
 /**
  * Starts a new PostgreSQL cluster that listens only on a socket in its temporary directory.
- * @param {Record<string, string>} [settings] Added to postgresql.conf.
+ * @param {Record<string, string>} [settings] PostgreSQL settings, by name.
  */
 export async function startCluster(settings = {}) {
   const binaryDirectory = readOutput('pg_config', '--bindir');
@@ -25,30 +28,58 @@ export async function startCluster(settings = {}) {
   const owner = getOwner();
   if (owner.uid) fs.chownSync(directory, owner.uid, owner.gid);
 
-  const runTool = (name, ...toolArguments) =>
-    promisify(execFile)(path.join(binaryDirectory, name), ['-D', dataDirectory, ...toolArguments], {
-      ...owner,
-      cwd: directory,
-      // The port names the socket, so PGPORT must not move it.
-      env: { ...process.env, PGPORT: '5432' },
+  const processOptions = { ...owner, cwd: directory };
+  const initdbArguments = ['--username=furlong', '--auth=trust', '--encoding=UTF8', '--no-locale'];
+  execFileSync(
+    path.join(binaryDirectory, 'initdb'),
+    [...initdbArguments, '--no-sync', dataDirectory],
+    processOptions
+  );
+  const allSettings = {
+    ...settings,
+    port: 5432,
+    listen_addresses: '',
+    unix_socket_directories: directory,
+  };
+  const settingArguments = Object.entries(allSettings).map(([name, value]) => `--${name}=${value}`);
+  let child;
+  let exited;
+
+  // A child process and not a pg_ctl daemon, so that Ctrl-C ends it with the test.
+  function start() {
+    child = spawn(
+      path.join(binaryDirectory, 'postgres'),
+      ['-D', dataDirectory, ...settingArguments],
+      {
+        ...processOptions,
+        stdio: ['ignore', 'ignore', 'pipe'],
+      }
+    );
+    exited = once(child, 'close');
+    return new Promise((resolve, reject) => {
+      let lastLine;
+      readline.createInterface({ input: child.stderr }).on('line', (line) => {
+        lastLine = line;
+        if (line.includes('ready to accept connections')) resolve();
+      });
+      exited.then(() => reject(new Error(`postgres exited: ${lastLine}`)), reject);
     });
-  const start = () => runTool('pg_ctl', 'start', '--log', path.join(directory, 'postgres.log'));
-  const stop = (mode) => runTool('pg_ctl', 'stop', '--mode', mode);
+  }
 
-  await runTool('initdb', '--username=furlong', '--auth=trust', '--encoding=UTF8', '--no-sync');
-  const allSettings = { ...settings, listen_addresses: '', unix_socket_directories: directory };
-  const lines = Object.entries(allSettings).map(([name, value]) => `${name} = '${value}'\n`);
-  fs.appendFileSync(path.join(dataDirectory, 'postgresql.conf'), lines.join(''));
+  /** @param {'fast'|'immediate'} mode `immediate` is a crash: the next start replays the WAL. */
+  async function stop(mode) {
+    child.kill(SHUTDOWN_SIGNALS[mode]);
+    await exited;
+  }
+
   await start();
-
   return {
     url: `postgres:///postgres?host=${directory}&port=5432&user=furlong`,
     directory,
     start,
-    /** @param {'fast'|'immediate'} mode `immediate` is a crash: the next start replays the WAL. */
     stop,
     async remove() {
-      if (fs.existsSync(path.join(dataDirectory, 'postmaster.pid'))) await stop('immediate');
+      await stop('immediate');
       fs.rmSync(directory, { recursive: true });
     },
   };

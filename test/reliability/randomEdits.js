@@ -10,8 +10,10 @@ export function makeRandomEdit(device, random) {
   const { actions } = device.sync;
   const { view, unsavedTexts } = device.getState();
   const items = view.items.list;
-  const item = random.pick(items);
-  const story = random.pick(items.filter(({ type }) => type === 'story'));
+  // Every device favors the first story, so that their edits collide.
+  const candidates = random.isTrue(0.5) ? items.filter(({ number }) => number === 1) : items;
+  const item = random.pick(candidates);
+  const story = random.pick(candidates.filter(({ type }) => type === 'story'));
   const findSprint = (state) => random.pick(view.sprints.list.filter((one) => one.state === state));
   const [activeSprint, plannedSprint] = [findSprint('active'), findSprint('planned')];
   const sprintId = random.pick([activeSprint?.id, plannedSprint?.id, null]) ?? null;
@@ -65,7 +67,11 @@ export function makeRandomEdit(device, random) {
   const { name, run } = random.pickWeighted(
     Object.entries(edits)
       .filter(([, [, isPossible]]) => isPossible)
-      .map(([editName, [weight, , edit]]) => ({ name: editName, weight, run: edit }))
+      .map(([editName, [weight, , edit]]) => ({
+        name: editName,
+        weight: weight * random.getBias(editName),
+        run: edit,
+      }))
   );
   run();
   return name;

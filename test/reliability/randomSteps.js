@@ -73,7 +73,8 @@ const dropSocket = ({ network }) => void network.dropSocket();
 const advanceClock = ({ clock }, random) => clock.advance(random.pick([300, 1000, 5000]));
 
 /** Runs one step that is possible on a random device, and returns its description. */
-export async function runRandomStep(world, random) {
+export async function runRandomStep(world) {
+  const { random } = world;
   const device = random.pick(world.devices);
   const { network, storage } = device;
   const { projectStatus, isDeviceOnline } = device.getState();

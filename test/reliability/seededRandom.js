@@ -18,6 +18,8 @@ export function createRandom(seed) {
 
   return {
     getFraction,
+    /** A factor that is fixed for `name`, so that each seed favors a few kinds of edit. */
+    getBias: (name) => [0.1, 0.1, 1, 10][parseInt(hash(name)[0], 16) % 4],
     /** From 0 up to, but not including, `limit`. */
     getInteger,
     isTrue: (probability) => getFraction() < probability,
