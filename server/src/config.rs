@@ -1,18 +1,36 @@
 //! Settings, read from environment variables.
 
-use std::net::{IpAddr, Ipv4Addr, SocketAddr};
+use std::{
+    net::{IpAddr, Ipv4Addr, SocketAddr},
+    path::PathBuf,
+};
 
 use axum::http::{HeaderValue, Uri};
+use ipnet::IpNet;
+use lettre::{
+    AsyncSmtpTransport, Tokio1Executor, message::Mailbox,
+    transport::smtp::AsyncSmtpTransportBuilder,
+};
 use sqlx::postgres::PgConnectOptions;
 
 const MIN_JWT_SECRET_BYTES: usize = 32;
 const DEFAULT_BIND_ADDRESS: SocketAddr = SocketAddr::new(IpAddr::V4(Ipv4Addr::LOCALHOST), 3000);
+const DEFAULT_STORAGE_DIRECTORY: &str = "./storage";
 
 pub struct Config {
     pub database: PgConnectOptions,
     pub jwt_secret: String,
     pub bind_address: SocketAddr,
     pub cors_origins: Vec<HeaderValue>,
+    pub storage_directory: PathBuf,
+    /// The peers whose `X-Forwarded-For` header is believed.
+    pub trusted_proxies: Vec<IpNet>,
+    pub mail: Option<MailConfig>,
+}
+
+pub struct MailConfig {
+    pub transport: AsyncSmtpTransportBuilder,
+    pub from: Mailbox,
 }
 
 #[derive(Debug, thiserror::Error)]
@@ -50,6 +68,13 @@ impl<F: Fn(&str) -> Option<String>> Variables<F> {
 impl Config {
     pub fn parse(get_variable: impl Fn(&str) -> Option<String>) -> Result<Self, ConfigError> {
         let variables = Variables(get_variable);
+        let mail = match variables.parse_optional("SMTP_URL", parse_smtp_url)? {
+            Some(transport) => Some(MailConfig {
+                transport,
+                from: variables.parse_required("MAIL_FROM", parse_mailbox)?,
+            }),
+            None => None,
+        };
         Ok(Self {
             database: variables.parse_required("DATABASE_URL", parse_database_url)?,
             jwt_secret: variables.parse_required("JWT_SECRET", parse_jwt_secret)?,
@@ -59,6 +84,15 @@ impl Config {
             cors_origins: variables
                 .parse_optional("CORS_ORIGINS", |list| list.split(',').map(parse_origin).collect())?
                 .unwrap_or_default(),
+            storage_directory: variables
+                .parse_optional("STORAGE_DIRECTORY", |path| Ok(path.into()))?
+                .unwrap_or_else(|| DEFAULT_STORAGE_DIRECTORY.into()),
+            trusted_proxies: variables
+                .parse_optional("TRUSTED_PROXIES", |list| {
+                    list.split(',').map(parse_network).collect()
+                })?
+                .unwrap_or_default(),
+            mail,
         })
     }
 }
@@ -80,6 +114,27 @@ fn parse_jwt_secret(value: &str) -> Result<String, String> {
 fn parse_bind_address(value: &str) -> Result<SocketAddr, String> {
     value.parse().map_err(|_| {
         format!("must be an IP address and port, such as {DEFAULT_BIND_ADDRESS}, got {value:?}")
+    })
+}
+
+/// The error omits `value`, which can hold a password.
+fn parse_smtp_url(value: &str) -> Result<AsyncSmtpTransportBuilder, String> {
+    AsyncSmtpTransport::<Tokio1Executor>::from_url(value)
+        .map_err(|_| "must be an SMTP URL, such as smtps://user:password@smtp.example.com".into())
+}
+
+fn parse_mailbox(value: &str) -> Result<Mailbox, String> {
+    value.parse().map_err(|_| {
+        format!("must be a sender, such as Furlong <furlong@example.com>, got {value:?}")
+    })
+}
+
+fn parse_network(value: &str) -> Result<IpNet, String> {
+    let network = value.trim();
+    network.parse().or_else(|_| network.parse::<IpAddr>().map(IpNet::from)).map_err(|_| {
+        format!(
+            "must be comma-separated addresses or networks, such as 10.0.0.0/8, got {network:?}"
+        )
     })
 }
 

@@ -1,12 +1,13 @@
 //! The one JSON error shape, and the mapping of database errors to it.
 
-use std::fmt::Display;
+use std::{fmt::Display, io};
 
 use axum::{
     Json,
-    http::StatusCode,
+    http::{StatusCode, header},
     response::{IntoResponse, Response},
 };
+use chrono::TimeDelta;
 use serde::Serialize;
 use serde_json::Value;
 use sqlx::postgres::{PgDatabaseError, PgSeverity};
@@ -34,6 +35,8 @@ pub struct ApiError {
     body: ErrorBody,
     #[serde(flatten)]
     details: Option<Box<Value>>,
+    #[serde(skip)]
+    retry_after_seconds: Option<u32>,
 }
 
 impl ApiError {
@@ -42,6 +45,7 @@ impl ApiError {
             status,
             body: ErrorBody { code, message: message.into(), field: None },
             details: None,
+            retry_after_seconds: None,
         }
     }
 
@@ -58,6 +62,10 @@ impl ApiError {
 
     pub fn unauthorized() -> Self {
         Self::new(StatusCode::UNAUTHORIZED, "unauthorized", "token is missing, expired or revoked")
+    }
+
+    pub fn invalid_credentials() -> Self {
+        Self::new(StatusCode::UNAUTHORIZED, "invalid_credentials", "email or password is incorrect")
     }
 
     pub fn forbidden(message: &str) -> Self {
@@ -85,6 +93,22 @@ impl ApiError {
         Self::unprocessable("validation_failed", format!("{field} {requirement}")).with_field(field)
     }
 
+    pub fn invalid_code() -> Self {
+        Self::unprocessable("invalid_code", "code is unknown, used or expired").with_field("code")
+    }
+
+    pub fn payload_too_large(subject: &str, max_bytes: usize) -> Self {
+        let message = format!("{subject} must be at most {max_bytes} bytes");
+        Self::new(StatusCode::PAYLOAD_TOO_LARGE, "payload_too_large", message)
+    }
+
+    pub fn rate_limited(retry_after: TimeDelta) -> Self {
+        let seconds = retry_after.as_seconds_f64().ceil() as u32;
+        let message = format!("too many attempts; retry after {seconds} seconds");
+        let error = Self::new(StatusCode::TOO_MANY_REQUESTS, "rate_limited", message);
+        Self { retry_after_seconds: Some(seconds), ..error }
+    }
+
     /// A 503, which tells the app to keep the write queued. `cause` is logged, not sent.
     pub fn unavailable(cause: impl Display) -> Self {
         tracing::warn!(%cause, "service unavailable");
@@ -101,13 +125,21 @@ impl ApiError {
 
 impl IntoResponse for ApiError {
     fn into_response(self) -> Response {
-        (self.status, Json(self)).into_response()
+        let retry_after = self.retry_after_seconds.map(|seconds| [(header::RETRY_AFTER, seconds)]);
+        (self.status, retry_after, Json(self)).into_response()
     }
 }
 
 impl From<serde_json::Error> for ApiError {
     fn from(error: serde_json::Error) -> Self {
         Self::internal(error)
+    }
+}
+
+/// A full or unmounted disk can recover, so the client may retry.
+impl From<io::Error> for ApiError {
+    fn from(error: io::Error) -> Self {
+        Self::unavailable(error)
     }
 }
 

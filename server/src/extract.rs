@@ -22,8 +22,7 @@ impl<T: DeserializeOwned, S: Send + Sync> FromRequest<S> for Json<T> {
     async fn from_request(request: Request, state: &S) -> ApiResult<Self> {
         let bytes = Bytes::from_request(request, state).await.map_err(|rejection| {
             if rejection.status() == StatusCode::PAYLOAD_TOO_LARGE {
-                let message = format!("body must be at most {MAX_JSON_BYTES} bytes");
-                ApiError::new(rejection.status(), "payload_too_large", message)
+                ApiError::payload_too_large("body", MAX_JSON_BYTES)
             } else {
                 ApiError::unprocessable("malformed_json", rejection.body_text())
             }

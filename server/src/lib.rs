@@ -3,12 +3,15 @@
 // Resources: each holds its routes, queries and types.
 mod activity;
 pub mod analytics;
+mod attachments;
 mod auth;
 mod changes;
+mod comments;
 mod health;
 mod invites;
 pub mod items;
 mod members;
+mod notifications;
 mod projects;
 mod releases;
 mod sprints;
@@ -17,10 +20,13 @@ mod workspaces;
 
 // Shared by the resources.
 mod authorization;
+mod cleanup;
+mod client_address;
 pub mod clock;
 mod codes;
 pub mod config;
 mod database;
+mod email;
 mod error;
 mod extract;
 pub mod openapi;
@@ -32,6 +38,8 @@ mod router;
 pub mod server;
 pub mod snapshots;
 mod state;
+mod storage;
+mod throttle;
 mod tombstones;
 mod validation;
 mod workspace_transaction;

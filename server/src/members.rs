@@ -25,10 +25,10 @@ pub fn routes() -> OpenApiRouter<AppState> {
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct Member {
-    user_id: Uuid,
+    pub user_id: Uuid,
     workspace_id: Uuid,
     email: String,
-    display_name: String,
+    pub display_name: String,
     #[schema(required)]
     avatar_url: Option<String>,
     role: Role,
@@ -116,26 +116,32 @@ pub async fn insert_membership(
     user_id: Uuid,
 ) -> ApiResult<()> {
     let workspace_id = transaction.workspace_id;
+    // FOR SHARE waits for a concurrent profile change or account deletion.
     sqlx::query!(
-        "INSERT INTO memberships (workspace_id, user_id, role) VALUES ($1, $2, 'member')",
+        "INSERT INTO memberships (workspace_id, user_id, role)
+         SELECT $1, id, 'member' FROM users WHERE id = $2 AND deleted_at IS NULL FOR SHARE
+         RETURNING user_id",
         workspace_id,
         user_id,
     )
-    .execute(transaction.connection())
-    .await?;
+    .fetch_optional(transaction.connection())
+    .await?
+    .ok_or_else(ApiError::unauthorized)?;
     transaction.record_member_change().await?;
     Ok(tombstones::delete_member_tombstones(transaction.connection(), workspace_id, user_id)
         .await?)
 }
 
-async fn delete_membership(
+pub async fn delete_membership(
     transaction: &mut WorkspaceTransaction,
     user_id: Uuid,
     actor_id: Uuid,
 ) -> ApiResult<()> {
     let workspace_id = transaction.workspace_id;
+    // A removed admin knows the codes that they issued, and could rejoin with one.
     sqlx::query!(
-        "DELETE FROM memberships WHERE workspace_id = $1 AND user_id = $2 RETURNING user_id",
+        "WITH invite AS (DELETE FROM invites WHERE workspace_id = $1 AND invited_by = $2)
+         DELETE FROM memberships WHERE workspace_id = $1 AND user_id = $2 RETURNING user_id",
         workspace_id,
         user_id,
     )
@@ -153,7 +159,7 @@ async fn delete_membership(
     Ok(items::unassign_unfinished_items(transaction, user_id, actor_id).await?)
 }
 
-async fn require_remaining_admin(transaction: &mut WorkspaceTransaction) -> ApiResult<()> {
+pub async fn require_remaining_admin(transaction: &mut WorkspaceTransaction) -> ApiResult<()> {
     let workspace_id = transaction.workspace_id;
     sqlx::query!(
         "SELECT user_id FROM memberships WHERE workspace_id = $1 AND role = 'admin' LIMIT 1",

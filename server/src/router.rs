@@ -5,13 +5,13 @@ use std::time::Duration;
 use axum::{
     Router,
     extract::{DefaultBodyLimit, MatchedPath, Request},
-    http::{HeaderValue, StatusCode, header},
+    http::{Extensions, HeaderMap, HeaderValue, StatusCode, header},
     response::IntoResponse,
 };
 use tower_http::{
     CompressionLevel,
     catch_panic::CatchPanicLayer,
-    compression::{CompressionLayer, predicate::SizeAbove},
+    compression::{CompressionLayer, Predicate, predicate::SizeAbove},
     cors::{AllowHeaders, AllowMethods, CorsLayer},
     trace::{DefaultOnResponse, TraceLayer},
 };
@@ -20,7 +20,7 @@ use utoipa_axum::router::OpenApiRouter;
 
 use crate::{
     error::ApiError, extract::MAX_JSON_BYTES, project_transaction::PROJECT_VERSION_HEADER,
-    state::AppState,
+    state::AppState, storage::Download,
 };
 
 const MIN_COMPRESSED_BYTES: u16 = 1024;
@@ -30,12 +30,15 @@ pub fn collect_routes() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
         .merge(crate::activity::routes())
         .merge(crate::analytics::routes())
+        .merge(crate::attachments::routes())
         .merge(crate::auth::routes())
         .merge(crate::changes::routes())
+        .merge(crate::comments::routes())
         .merge(crate::health::routes())
         .merge(crate::invites::routes())
         .merge(crate::items::routes())
         .merge(crate::members::routes())
+        .merge(crate::notifications::routes())
         .merge(crate::projects::routes())
         .merge(crate::realtime::routes())
         .merge(crate::releases::routes())
@@ -45,9 +48,11 @@ pub fn collect_routes() -> OpenApiRouter<AppState> {
 }
 
 pub fn build_router(state: AppState, cors_origins: Vec<HeaderValue>) -> Router {
+    let is_compressible =
+        |_, _, _: &HeaderMap, extensions: &Extensions| extensions.get::<Download>().is_none();
     let compression = CompressionLayer::new()
         .quality(CompressionLevel::Precise(2))
-        .compress_when(SizeAbove::new(MIN_COMPRESSED_BYTES.into()));
+        .compress_when(SizeAbove::new(MIN_COMPRESSED_BYTES.into()).and(is_compressible));
     let cors = CorsLayer::new()
         .allow_origin(cors_origins)
         .allow_methods(AllowMethods::mirror_request())

@@ -9,12 +9,14 @@ use tokio_util::{sync::CancellationToken, task::TaskTracker};
 use crate::{
     auth::{PasswordHasher, TokenKeys},
     changes::MAX_CONCURRENT_FULL_LOADS,
+    cleanup,
     clock::Clock,
     config::Config,
-    database,
+    database, email,
     realtime::{self, Publisher},
     router,
     state::{AppState, Services},
+    storage::Storage,
 };
 
 const SHUTDOWN_TIMEOUT: Duration = Duration::from_secs(10);
@@ -29,6 +31,10 @@ pub enum StartError {
     JwtSecret(#[from] jsonwebtoken::errors::Error),
     #[error("cannot listen on BIND_ADDRESS {0}: {1}")]
     Bind(SocketAddr, io::Error),
+    #[error("cannot write to STORAGE_DIRECTORY: {0}")]
+    Storage(io::Error),
+    #[error("cannot schedule the cleanup job: {0}")]
+    Scheduler(#[from] tokio_cron_scheduler::JobSchedulerError),
 }
 
 pub struct Server {
@@ -53,11 +59,18 @@ impl Server {
             full_load_permits: Semaphore::new(MAX_CONCURRENT_FULL_LOADS),
             publisher: Publisher::start(pool.clone()),
             sockets: Default::default(),
+            storage: Storage::open(config.storage_directory).await.map_err(StartError::Storage)?,
+            trusted_proxies: config.trusted_proxies,
+            is_email_enabled: config.mail.is_some(),
             shutdown: CancellationToken::new(),
             tasks: TaskTracker::new(),
             pool,
         });
         realtime::start_listener(&state).await?;
+        cleanup::start_scheduler(&state).await?;
+        if let Some(mail) = config.mail {
+            email::start_delivery(&state, mail);
+        }
         let router = router::build_router(state.clone(), config.cors_origins);
         Ok(Self { listener, router, state })
     }
@@ -74,8 +87,9 @@ impl Server {
                 tracing::warn!(%error, "cannot set TCP_NODELAY");
             }
         });
-        let serve = axum::serve(listener, router)
-            .with_graceful_shutdown(state.shutdown.clone().cancelled_owned());
+        let serve =
+            axum::serve(listener, router.into_make_service_with_connect_info::<SocketAddr>())
+                .with_graceful_shutdown(state.shutdown.clone().cancelled_owned());
         state.tasks.spawn(serve.into_future());
 
         shutdown_signal.await;

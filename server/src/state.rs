@@ -2,6 +2,7 @@
 
 use std::sync::Arc;
 
+use ipnet::IpNet;
 use sqlx::PgPool;
 use tokio::sync::Semaphore;
 use tokio_util::{sync::CancellationToken, task::TaskTracker};
@@ -13,6 +14,7 @@ use crate::{
     error::{ApiError, ApiResult},
     project_transaction::WritePermits,
     realtime::{Publisher, SocketRegistry},
+    storage::Storage,
 };
 
 pub type AppState = Arc<Services>;
@@ -26,6 +28,9 @@ pub struct Services {
     pub full_load_permits: Semaphore,
     pub publisher: Publisher,
     pub sockets: SocketRegistry,
+    pub storage: Storage,
+    pub trusted_proxies: Vec<IpNet>,
+    pub is_email_enabled: bool,
     /// Canceled when the server begins to shut down.
     pub shutdown: CancellationToken,
     /// The tasks that shutdown waits for.

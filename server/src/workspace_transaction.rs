@@ -35,14 +35,50 @@ where
         .await
 }
 
+/// Locks the user, then their workspaces by id, and runs `operation` with those ids. It must set
+/// `workspace_id` to each workspace before it changes that one, and commit.
+pub async fn run_for_user<T, F, Fut>(state: &AppState, user_id: Uuid, operation: F) -> ApiResult<T>
+where
+    T: Send + 'static,
+    F: FnOnce(WorkspaceTransaction, Vec<Uuid>) -> Fut + Send + 'static,
+    Fut: Future<Output = ApiResult<T>> + Send,
+{
+    let task_state = state.clone();
+    state
+        .run_detached(async move {
+            let mut transaction = task_state.pool.begin().await?;
+            sqlx::query!(
+                "SELECT id FROM users WHERE id = $1 AND deleted_at IS NULL FOR NO KEY UPDATE",
+                user_id,
+            )
+            .fetch_optional(&mut *transaction)
+            .await?
+            .ok_or_else(ApiError::unauthorized)?;
+            let workspace_ids = sqlx::query_scalar!(
+                "SELECT id FROM workspaces JOIN memberships ON workspace_id = id WHERE user_id = $1
+                 ORDER BY id FOR NO KEY UPDATE OF workspaces",
+                user_id,
+            )
+            .fetch_all(&mut *transaction)
+            .await?;
+            let transaction = WorkspaceTransaction::new(task_state, transaction, Uuid::nil());
+            operation(transaction, workspace_ids).await
+        })
+        .await
+}
+
 impl WorkspaceTransaction {
+    fn new(state: AppState, transaction: PgTransaction<'static>, workspace_id: Uuid) -> Self {
+        Self { now: state.clock.now(), state, transaction, signals: Vec::new(), workspace_id }
+    }
+
     async fn begin(state: AppState, workspace_id: Uuid) -> ApiResult<Self> {
         let mut transaction = state.pool.begin().await?;
         sqlx::query!("SELECT id FROM workspaces WHERE id = $1 FOR NO KEY UPDATE", workspace_id)
             .fetch_optional(&mut *transaction)
             .await?
             .ok_or_else(|| ApiError::not_found("workspace"))?;
-        Ok(Self { now: state.clock.now(), state, transaction, signals: Vec::new(), workspace_id })
+        Ok(Self::new(state, transaction, workspace_id))
     }
 
     pub fn connection(&mut self) -> &mut PgConnection {

@@ -27,11 +27,11 @@ pub fn routes() -> OpenApiRouter<AppState> {
 #[serde(rename_all = "camelCase")]
 pub struct Workspace {
     id: Uuid,
-    name: String,
+    pub name: String,
     created_by: Uuid,
     created_at: DateTime<Utc>,
     role: Role,
-    member_count: i64,
+    pub member_count: i64,
     project_count: i64,
 }
 

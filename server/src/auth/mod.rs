@@ -1,6 +1,8 @@
-//! Sign-up, login, logout and token refresh.
+//! Sign-up, login, logout, token refresh and password changes.
 
+mod credentials;
 mod password;
+mod password_change;
 mod session;
 
 use axum::{extract::State, http::StatusCode};
@@ -9,10 +11,13 @@ use utoipa::ToSchema;
 use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
 
+pub use credentials::confirm_password;
+use credentials::{Credentials, verify_credentials};
 pub use password::PasswordHasher;
 pub use session::{Caller, TokenKeys};
 
 use crate::{
+    client_address::ClientAddress,
     error::{ApiError, ApiResult},
     extract::Json,
     realtime::Signal,
@@ -27,6 +32,9 @@ pub fn routes() -> OpenApiRouter<AppState> {
         .routes(routes!(log_in))
         .routes(routes!(log_out))
         .routes(routes!(refresh_token))
+        .routes(routes!(password_change::change_password))
+        .routes(routes!(password_change::request_password_reset))
+        .routes(routes!(password_change::confirm_password_reset))
 }
 
 #[derive(Deserialize, ToSchema)]
@@ -45,7 +53,7 @@ struct LogInRequest {
 }
 
 #[derive(Serialize, ToSchema)]
-struct Session {
+pub struct Session {
     token: String,
     user: User,
 }
@@ -61,43 +69,38 @@ async fn sign_up(
     let display_name =
         parse_name("displayName", request.display_name.as_deref().unwrap_or(local_part))?;
     let password_hash = state.password_hasher.hash_password("password", request.password).await?;
-    let user = User { id: Uuid::new_v4(), email, display_name, avatar_url: None };
+    let credentials = Credentials { user_id: Uuid::new_v4(), password_hash };
     sqlx::query!(
         "INSERT INTO users (id, email, display_name, password_hash, created_at)
          VALUES ($1, $2, $3, $4, $5)",
-        user.id,
-        user.email,
-        user.display_name,
-        password_hash,
+        credentials.user_id,
+        email,
+        display_name,
+        credentials.password_hash,
         state.clock.now(),
     )
     .execute(&state.pool)
     .await?;
-    let token = session::create_session(&state, user.id).await?;
-    Ok((StatusCode::CREATED, Json(Session { token, user })))
+    Ok((StatusCode::CREATED, Json(start_session(&state, &credentials).await?)))
 }
 
 /// Starts a session.
 #[utoipa::path(post, path = "/auth/login", security(()), responses((status = OK, body = Session)))]
 async fn log_in(
     State(state): State<AppState>,
+    address: ClientAddress,
     Json(request): Json<LogInRequest>,
 ) -> ApiResult<Json<Session>> {
     let email = parse_email(&request.email)?;
-    let account = sqlx::query!("SELECT id, password_hash FROM users WHERE email = $1", email)
-        .fetch_optional(&state.pool)
-        .await?;
-    let (user_id, stored_hash) = account.map(|row| (row.id, row.password_hash)).unzip();
-    let is_match = state.password_hasher.verify_password(request.password, stored_hash).await?;
-    let user_id = user_id.filter(|_| is_match).ok_or_else(|| {
-        ApiError::new(
-            StatusCode::UNAUTHORIZED,
-            "invalid_credentials",
-            "email or password is incorrect",
-        )
-    })?;
-    let token = session::create_session(&state, user_id).await?;
-    Ok(Json(Session { token, user: fetch_user(&state.pool, user_id).await? }))
+    let credentials = verify_credentials(&state, address, &email, request.password)
+        .await?
+        .ok_or_else(ApiError::invalid_credentials)?;
+    Ok(Json(start_session(&state, &credentials).await?))
+}
+
+async fn start_session(state: &AppState, credentials: &Credentials) -> ApiResult<Session> {
+    let token = session::create_session(state, credentials).await?;
+    Ok(Session { token, user: fetch_user(&state.pool, credentials.user_id).await? })
 }
 
 /// Revokes the caller's session and closes its sockets.

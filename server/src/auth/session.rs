@@ -9,6 +9,7 @@ use jsonwebtoken::{Algorithm, DecodingKey, EncodingKey, Header, Validation};
 use serde::{Deserialize, Serialize};
 use uuid::Uuid;
 
+use super::Credentials;
 use crate::{
     error::{ApiError, ApiResult},
     state::AppState,
@@ -91,20 +92,23 @@ impl FromRequestParts<AppState> for Caller {
     }
 }
 
-/// Stores a new session, deletes the user's expired ones, and returns the token.
-pub async fn create_session(state: &AppState, user_id: Uuid) -> ApiResult<String> {
+/// Stores a new session and returns its token. It fails if the password changed after
+/// `credentials` were verified, because that change ends every session.
+pub async fn create_session(state: &AppState, credentials: &Credentials) -> ApiResult<String> {
     let now = state.clock.now();
-    let caller = Caller { user_id, session_id: Uuid::new_v4() };
+    let caller = Caller { user_id: credentials.user_id, session_id: Uuid::new_v4() };
     sqlx::query!(
-        "WITH expired AS (DELETE FROM sessions WHERE user_id = $2 AND expires_at <= $3)
-         INSERT INTO sessions (id, user_id, expires_at) VALUES ($1, $2, $4)",
+        "INSERT INTO sessions (id, user_id, expires_at)
+         SELECT $1, id, $4 FROM users WHERE id = $2 AND password_hash = $3 FOR SHARE
+         RETURNING id",
         caller.session_id,
-        user_id,
-        now,
+        caller.user_id,
+        credentials.password_hash,
         now + TOKEN_LIFETIME,
     )
-    .execute(&state.pool)
-    .await?;
+    .fetch_optional(&state.pool)
+    .await?
+    .ok_or_else(ApiError::invalid_credentials)?;
     sign_token(state, caller, now)
 }
 

@@ -8,6 +8,7 @@ use crate::{
     activity::{ActivityKind, NewActivity},
     error::ApiResult,
     extract::Json,
+    notifications::notify_assignee,
     project_transaction::{self, ClientHeaders, ProjectTransaction, Target, WriteResponse, Writer},
     realtime::Event,
     tombstones::{self, RecordType},
@@ -68,6 +69,7 @@ pub async fn create_item(
                 item.scope_ids(),
             ));
             transaction.snapshot_deltas.add_item(&item);
+            notify_assignee(&mut transaction, &item).await?;
             transaction.commit(StatusCode::CREATED, &item).await
         },
     )

@@ -9,6 +9,7 @@ use crate::{
     activity::{ActivityKind, NewActivity, PlanTarget},
     error::ApiResult,
     extract::{Json, Path, deserialize_present},
+    notifications::notify_assignee,
     project_transaction::{self, ClientHeaders, ProjectTransaction, Target, WriteResponse, Writer},
     realtime::Event,
     tombstones::RecordType,
@@ -98,6 +99,9 @@ pub async fn update_item(
             transaction.snapshot_deltas.subtract_item(&before);
             transaction.snapshot_deltas.add_item(&after);
             record_activities(&mut transaction, &before, &after).await?;
+        }
+        if after.assignee_id != before.assignee_id {
+            notify_assignee(&mut transaction, &after).await?;
         }
         if after.item_type == ItemType::Story && after.sprint_id != before.sprint_id {
             bulk::move_tasks_with_story(&mut transaction, &after).await?;

@@ -6,7 +6,8 @@ use sqlx::PgPool;
 use uuid::Uuid;
 
 use crate::{
-    activity, changes::VersionRange, error::ApiResult, items, projects, releases, sprints,
+    activity, changes::VersionRange, comments, error::ApiResult, items, notifications, projects,
+    releases, sprints,
 };
 
 /// The payload of a NOTIFY: ids and versions only.
@@ -61,6 +62,14 @@ pub enum Event {
     ProjectRemoved(RemovalReason),
     #[serde(rename = "activity.added")]
     ActivityAdded(Uuid),
+    #[serde(rename = "comment.added")]
+    CommentAdded(Uuid),
+    #[serde(rename = "comment.updated")]
+    CommentUpdated(Uuid),
+    #[serde(rename = "comment.deleted")]
+    CommentDeleted { id: Uuid, item_id: Uuid },
+    #[serde(rename = "notification.added")]
+    NotificationAdded(Uuid),
 }
 
 #[derive(Clone, Copy, Serialize, Deserialize)]
@@ -98,6 +107,16 @@ impl ProjectSignal {
             Event::ProjectRemoved(reason) => {
                 Some(self.format_message(self.event, json!({ "reason": reason })))
             }
+            Event::CommentAdded(id) | Event::CommentUpdated(id) => comments::find_comment(pool, id)
+                .await?
+                .filter(|comment| comment.project_id == self.project_id)
+                .map(|comment| self.format_message(self.event, comment)),
+            Event::CommentDeleted { id, item_id } => {
+                Some(self.format_message(self.event, json!({ "id": id, "itemId": item_id })))
+            }
+            Event::NotificationAdded(id) => notifications::find_notification(pool, id)
+                .await?
+                .map(|notification| self.format_message(self.event, notification)),
             Event::ActivityAdded(id) => activity::find_activity(pool, id)
                 .await?
                 .map(|activity| self.format_message(self.event, activity)),

@@ -1,7 +1,8 @@
-use std::{net::SocketAddr, sync::Arc};
+use std::{fs, net::SocketAddr, sync::Arc};
 
 use furlong_server::{config::Config, server::Server};
 use serde_json::json;
+use tempfile::TempDir;
 use tokio::task::JoinHandle;
 use tokio_util::sync::CancellationToken;
 
@@ -9,23 +10,42 @@ use super::{TestClient, clock::TestClock, database::TestDatabase};
 
 pub const PASSWORD: &str = "correct horse";
 
-/// A running server with its own database and clock.
+/// A running server with its own database, storage directory and clock.
 pub struct TestApp {
     pub server: TestServer,
     pub clock: Arc<TestClock>,
     pub database: TestDatabase,
+    storage_directory: TempDir,
+    variables: Vec<(&'static str, String)>,
 }
 
 impl TestApp {
     pub async fn start() -> Self {
-        let database = TestDatabase::acquire().await;
-        let clock = Arc::new(TestClock::new());
-        Self { server: TestServer::start(&database, clock.clone()).await, clock, database }
+        Self::start_with_variables(Vec::new()).await
     }
 
-    /// Starts another instance on the same database.
+    /// `variables` are environment variables, added to the required ones.
+    pub async fn start_with_variables(mut variables: Vec<(&'static str, String)>) -> Self {
+        let database = TestDatabase::acquire().await;
+        let clock = Arc::new(TestClock::new());
+        let storage_directory = TempDir::new().unwrap();
+        variables.push(("STORAGE_DIRECTORY", storage_directory.path().display().to_string()));
+        let server = TestServer::start(&database, clock.clone(), &variables).await;
+        Self { server, clock, database, storage_directory, variables }
+    }
+
+    /// Starts another instance on the same database and storage directory.
     pub async fn start_instance(&self) -> TestServer {
-        TestServer::start(&self.database, self.clock.clone()).await
+        TestServer::start(&self.database, self.clock.clone(), &self.variables).await
+    }
+
+    /// An instance runs the cleanup job when it starts, and waits for it when it stops.
+    pub async fn run_cleanup(&self) {
+        self.start_instance().await.stop().await;
+    }
+
+    pub fn count_stored_files(&self) -> usize {
+        fs::read_dir(&self.storage_directory).unwrap().count()
     }
 
     pub fn anonymous(&self) -> TestClient {
@@ -46,14 +66,18 @@ pub struct TestServer {
 }
 
 impl TestServer {
-    async fn start(database: &TestDatabase, clock: Arc<TestClock>) -> Self {
+    async fn start(
+        database: &TestDatabase,
+        clock: Arc<TestClock>,
+        variables: &[(&str, String)],
+    ) -> Self {
         let mut config = Config::parse(|name| {
             let value = match name {
                 "DATABASE_URL" => "postgres:///replaced",
                 "JWT_SECRET" => "a secret of at least thirty-two bytes",
                 "BIND_ADDRESS" => "127.0.0.1:0",
                 "CORS_ORIGINS" => "https://app.example.com",
-                _ => return None,
+                _ => &variables.iter().find(|(variable, _)| *variable == name)?.1,
             };
             Some(value.to_owned())
         })
