@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { useItemKey } from '../../hooks/useProjectData';
 import { createStyles, radius, spacing } from '../../theme';
-import { ItemSyncMark } from '../Item/ItemSyncMark';
+import { ConflictMark, PendingMark } from '../Item/ItemSyncMark';
 import { TypeIcon } from '../Item/TypeIcon';
 import { Text, Touchable } from '../ui';
 import { CARD_SPACING } from './dragGeometry';
@@ -28,10 +28,14 @@ export function BoardCard({ item, accessory, isLifted = false, ...touchableProps
         <Text variant="smallCard" numberOfLines={3}>
           {item.title}
         </Text>
-        <ItemSyncMark itemId={item.id} />
+        <ConflictMark itemId={item.id} />
         <View style={styles.footer}>
           <View style={styles.identity}>
-            {item.type !== 'task' && <TypeIcon type={item.type} size={12} />}
+            {/* In the type icon's slot, so that a card keeps its height when it is dropped. */}
+            <PendingMark
+              itemId={item.id}
+              fallback={item.type !== 'task' && <TypeIcon type={item.type} size={12} />}
+            />
             <Text variant="caption" weight="semibold" color="secondaryText" style={styles.key}>
               {itemKey}
             </Text>

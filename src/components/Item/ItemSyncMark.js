@@ -4,10 +4,16 @@ import { StyleSheet, View } from 'react-native';
 import { useIsOnline, useItemSyncState } from '../../hooks/useSyncState';
 import { Icon, Text } from '../ui';
 
-// Online, a change is pending for milliseconds, and a mark would only flicker.
-function PendingMark() {
+/**
+ * Shows that the item's changes wait for a connection, and otherwise `fallback`.
+ * @param {{itemId: string, fallback?: import('react').ReactNode}} props
+ */
+export function PendingMark({ itemId, fallback = null }) {
   const { t } = useTranslation('item');
-  if (useIsOnline()) return null;
+  const { isPending } = useItemSyncState(itemId);
+  const isOnline = useIsOnline();
+  // Online, a change is pending for milliseconds, and a mark would only flicker.
+  if (!isPending || isOnline) return fallback;
   return (
     <View role="img" aria-label={t('sync.pending')}>
       <Icon name="upload-cloud" size={12} color="secondaryText" />
@@ -16,18 +22,23 @@ function PendingMark() {
 }
 
 /**
- * Shows who won a conflict on the item, or that its changes wait for a connection.
+ * Shows who won a recent conflict on the item.
  * @param {{itemId: string}} props
  */
-export function ItemSyncMark({ itemId }) {
+export function ConflictMark({ itemId }) {
   const { t } = useTranslation('item');
-  const { isPending, updatedBy } = useItemSyncState(itemId);
-  if (!updatedBy) return isPending ? <PendingMark /> : null;
+  const { updatedBy } = useItemSyncState(itemId);
+  if (!updatedBy) return null;
   return (
     <Text variant="caption" color="accent" numberOfLines={2} style={styles.updatedBy}>
       {t('sync.updatedBy', { name: updatedBy })}
     </Text>
   );
+}
+
+/** @param {{itemId: string}} props */
+export function ItemSyncMark({ itemId }) {
+  return <PendingMark itemId={itemId} fallback={<ConflictMark itemId={itemId} />} />;
 }
 
 const styles = StyleSheet.create({ updatedBy: { flexShrink: 1 } });
