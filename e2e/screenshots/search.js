@@ -1,9 +1,10 @@
+import { createProject, createUser } from '../support/project';
 import { defineScene } from '../support/scene';
 
 function defineSearchScene(name, query, expectedText) {
   defineScene(name, async ({ page, openDemo }) => {
     await openDemo('Backlog');
-    await page.getByRole('button', { name: 'Search' }).tap();
+    await page.getByRole('button', { name: 'Search', exact: true }).tap();
     await page.getByLabel('Search this project').fill(query);
     await page.getByText(expectedText).waitFor();
   });
@@ -19,7 +20,8 @@ defineScene('my-work', async ({ page, openDemo }) => {
   await page.getByRole('heading', { name: /^In progress/ }).waitFor();
 });
 
-defineScene('my-work-empty', async ({ page, project, openApp }) => {
+defineScene('my-work-empty', async ({ page, backend, openApp }) => {
+  const project = await createProject(backend.url, await createUser(backend.url, 'Noor Haddad'));
   await openApp({ project, screen: 'MyWork' });
   await page.getByText('Nothing on your plate').waitFor();
 });
