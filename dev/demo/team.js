@@ -9,7 +9,12 @@ const PEOPLE = {
   jon: { displayName: 'Jon Tanaka', email: 'jon@northwind.example' },
 };
 
-/** Creates the Northwind workspace, with Maya as its admin. `accounts` has the keys of `PEOPLE`. */
+const INVITED_EMAIL = 'priya@northwind.example';
+
+/**
+ * Creates the Northwind workspace, with Maya as its admin and one pending invite. `accounts` has
+ * the keys of `PEOPLE`.
+ */
 async function createTeam(serverUrl) {
   const accounts = {};
   for (const [name, person] of Object.entries(PEOPLE)) {
@@ -19,6 +24,7 @@ async function createTeam(serverUrl) {
   const { maya, ...members } = accounts;
   const workspace = await maya.request('POST', '/workspaces', { name: 'Northwind' });
   for (const member of Object.values(members)) await maya.addMember(workspace.id, member);
+  await maya.request('POST', `/workspaces/${workspace.id}/invites`, { email: INVITED_EMAIL });
   return { accounts, workspace };
 }
 

@@ -6,8 +6,9 @@ export class ApiError extends Error {
    * @param {string} details.message
    * @param {number} [details.status]
    * @param {object} [details.body] The server's `{code, message, field?}` and any additions.
+   * @param {number|null} [details.retryAfterSeconds] The `Retry-After` of a throttled request.
    */
-  constructor({ kind, message, status = null, body = {} }) {
+  constructor({ kind, message, status = null, body = {}, retryAfterSeconds = null }) {
     super(message);
     this.name = 'ApiError';
     this.kind = kind;
@@ -15,5 +16,6 @@ export class ApiError extends Error {
     this.code = body.code ?? null;
     this.field = body.field ?? null;
     this.body = body;
+    this.retryAfterSeconds = retryAfterSeconds;
   }
 }

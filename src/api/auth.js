@@ -7,6 +7,9 @@ export function createAuthApi(http) {
     logIn: (credentials) => http.request('post', '/auth/login', credentials),
     logOut: () => http.request('post', '/auth/logout'),
     refresh: () => http.request('post', '/auth/refresh'),
+    requestPasswordReset: (email) => http.request('post', '/auth/password-reset', { email }),
+    /** @param {{email: string, code: string, password: string}} fields */
+    resetPassword: (fields) => http.request('post', '/auth/password-reset/confirm', fields),
     checkHealth: () => http.request('get', '/health'),
   };
 }

@@ -1,8 +1,11 @@
+import { createAccountApi } from './account';
 import { createActivityApi } from './activity';
 import { createAnalyticsApi } from './analytics';
 import { createAuthApi } from './auth';
 import { createHttpClient } from './createHttpClient';
+import { createInvitesApi } from './invites';
 import { createItemsApi } from './items';
+import { createMembersApi } from './members';
 import { createProjectsApi } from './projects';
 import { createReleasesApi } from './releases';
 import { createSprintsApi } from './sprints';
@@ -24,10 +27,13 @@ export function createApiClient(options) {
     baseUrl,
     getSocketUrl: () =>
       `${baseUrl.replace(/^http/, 'ws')}/ws?token=${encodeURIComponent(getToken())}`,
+    account: createAccountApi(http),
     activity: createActivityApi(http),
     analytics: createAnalyticsApi(http),
     auth: createAuthApi(http),
+    invites: createInvitesApi(http),
     items: createItemsApi(http),
+    members: createMembersApi(http),
     projects: createProjectsApi(http),
     releases: createReleasesApi(http),
     sprints: createSprintsApi(http),

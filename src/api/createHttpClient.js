@@ -10,7 +10,14 @@ function convertToApiError({ response, code, message }) {
   }
   const body = response.data?.code ? response.data : {};
   const { status } = response;
-  return new ApiError({ kind: 'response', status, body, message: body.message ?? message });
+  const retryAfterSeconds = Number(response.headers['retry-after']) || null;
+  return new ApiError({
+    kind: 'response',
+    status,
+    body,
+    message: body.message ?? message,
+    retryAfterSeconds,
+  });
 }
 
 /**

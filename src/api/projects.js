@@ -7,6 +7,9 @@ export function createProjectsApi(http) {
     list: (workspaceId) => http.request('get', `/workspaces/${workspaceId}/projects`),
     /** @param {{workspaceId: string, name: string, key: string, timeZone?: string}} fields */
     create: (fields) => http.request('post', '/projects', fields),
+    /** @param {{name?: string, timeZone?: string}} changes */
+    update: (id, changes) => http.write('patch', `/projects/${id}`, changes),
+    delete: (id) => http.write('delete', `/projects/${id}`),
     fetchChanges: (projectId, sinceVersion) =>
       http.request('get', `/projects/${projectId}/changes`, undefined, {
         params: { sinceVersion },

@@ -4,5 +4,6 @@ export function createWorkspacesApi(http) {
     list: () => http.request('get', '/workspaces'),
     /** @param {{name: string}} fields */
     create: (fields) => http.request('post', '/workspaces', fields),
+    rename: (id, name) => http.request('patch', `/workspaces/${id}`, { name }),
   };
 }

@@ -58,6 +58,11 @@ export function validatePassword(password) {
   return error ?? (countCodePoints(password) < LIMITS.passwordMin ? 'passwordTooShort' : null);
 }
 
+/** A code or an existing password. Only the server can say that one is wrong. */
+export function validateSecret(secret) {
+  return secret === '' ? 'required' : null;
+}
+
 export function validateProjectKey(key) {
   if (key === '') return 'required';
   return /^[A-Z]{2,6}$/.test(key) ? null : 'invalidProjectKey';

@@ -25,6 +25,21 @@ export function useAuthActions() {
       await startSession({ serverUrl, token: result.token, user: result.user });
     },
 
+    /** Resolves the same way whether or not `email` has an account. */
+    async requestPasswordReset(email) {
+      const { isEmailEnabled } = await createAuthClient(serverUrl).requestPasswordReset(email);
+      if (!isEmailEnabled) {
+        const message = `${serverUrl} has no SMTP_URL, so it cannot send a reset code`;
+        throw new ApiError({ kind: 'response', message, body: { code: 'email_disabled' } });
+      }
+    },
+
+    /** Sets the password and signs in. */
+    async resetPassword(fields) {
+      const result = await createAuthClient(serverUrl).resetPassword(fields);
+      await startSession({ serverUrl, token: result.token, user: result.user });
+    },
+
     /** Stores `url` as the server if its health check passes. */
     async connectToServer(url) {
       const health = await createAuthClient(url)

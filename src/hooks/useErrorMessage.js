@@ -8,11 +8,22 @@ function getMessageKey({ kind, code, status }) {
   return code ?? 'unknown';
 }
 
+/** Returns the options that choose a more exact message, when the error has the details for one. */
+function getMessageOptions({ retryAfterSeconds, body }) {
+  if (body?.workspaceName) return { context: 'named', name: body.workspaceName };
+  if (!retryAfterSeconds) return {};
+  if (retryAfterSeconds < 60) return { context: 'seconds', count: retryAfterSeconds };
+  return { context: 'minutes', count: Math.ceil(retryAfterSeconds / 60) };
+}
+
 /**
  * Returns a function that describes a failed request in the user's words.
  * @returns {(error: {kind?: string, code?: string | null, status?: number | null}) => string}
  */
 export function useErrorMessage() {
   const { t } = useTranslation('sync');
-  return useCallback((error) => t([`errors.${getMessageKey(error)}`, 'errors.unknown']), [t]);
+  return useCallback(
+    (error) => t([`errors.${getMessageKey(error)}`, 'errors.unknown'], getMessageOptions(error)),
+    [t]
+  );
 }

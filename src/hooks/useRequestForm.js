@@ -18,6 +18,7 @@ const FIELDS_BY_ERROR_CODE = { invalid_credentials: 'password', email_taken: 'em
 export function useRequestForm({ initialValues, validators, onSubmit, namespace = 'common' }) {
   const { t } = useTranslation(namespace);
   const getErrorMessage = useErrorMessage();
+  const [startValues] = useState(initialValues);
   const [values, setValues] = useState(initialValues);
   const [errors, setErrors] = useState({});
   const [isSubmitting, setIsSubmitting] = useState(false);
@@ -74,5 +75,17 @@ export function useRequestForm({ initialValues, validators, onSubmit, namespace 
     };
   }
 
-  return { values, formError: errors.form, isSubmitting, setValue, getFieldProps, submit };
+  const hasChanges = Object.keys(values).some(
+    (field) => values[field].trim() !== startValues[field].trim()
+  );
+
+  return {
+    values,
+    hasChanges,
+    formError: errors.form,
+    isSubmitting,
+    setValue,
+    getFieldProps,
+    submit,
+  };
 }

@@ -1,9 +1,10 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useApi } from './useApi';
 import { useDevice } from './useDevice';
+import { INVITES_KEY } from './useInvites';
 
-const WORKSPACES_KEY = ['workspaces'];
-const getProjectsKey = (workspaceId) => ['projects', workspaceId];
+export const WORKSPACES_KEY = ['workspaces'];
+export const getProjectsKey = (workspaceId) => ['projects', workspaceId];
 
 const sortByName = (records) =>
   [...records].sort((first, second) => first.name.localeCompare(second.name));
@@ -14,6 +15,12 @@ function addToList(queryClient, queryKey, record) {
     ...records.filter(({ id }) => id !== record.id),
     record,
   ]);
+  queryClient.invalidateQueries({ queryKey });
+}
+
+/** Hides a record at once, so that it cannot be opened before the refetch answers. */
+export function removeFromList(queryClient, queryKey, recordId) {
+  queryClient.setQueryData(queryKey, (records) => records?.filter(({ id }) => id !== recordId));
   queryClient.invalidateQueries({ queryKey });
 }
 
@@ -41,7 +48,7 @@ export function useProjects(workspaceId) {
   });
 }
 
-/** Both actions need a connection, and resolve with the created record. */
+/** Each action needs a connection. Creating and joining resolve with the record. */
 export function useWorkspaceActions() {
   const api = useApi();
   const queryClient = useQueryClient();
@@ -52,6 +59,17 @@ export function useWorkspaceActions() {
       const workspace = await api.workspaces.create({ name: name.trim() });
       addToList(queryClient, WORKSPACES_KEY, workspace);
       return workspace;
+    },
+
+    async joinWorkspace(code) {
+      const workspace = await api.invites.accept(code.trim());
+      addToList(queryClient, WORKSPACES_KEY, workspace);
+      queryClient.invalidateQueries({ queryKey: INVITES_KEY });
+      return workspace;
+    },
+
+    async renameWorkspace(id, name) {
+      addToList(queryClient, WORKSPACES_KEY, await api.workspaces.rename(id, name));
     },
 
     async createProject({ workspaceId, name, key }) {

@@ -8,11 +8,13 @@ import board from './en/board.json';
 import common from './en/common.json';
 import issues from './en/issues.json';
 import item from './en/item.json';
+import members from './en/members.json';
 import myWork from './en/myWork.json';
 import navigation from './en/navigation.json';
 import plan from './en/plan.json';
 import release from './en/release.json';
 import search from './en/search.json';
+import settings from './en/settings.json';
 import sprint from './en/sprint.json';
 import sync from './en/sync.json';
 import workspaces from './en/workspaces.json';
@@ -25,11 +27,13 @@ const en = {
   common,
   issues,
   item,
+  members,
   myWork,
   navigation,
   plan,
   release,
   search,
+  settings,
   sprint,
   sync,
   workspaces,

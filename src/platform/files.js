@@ -41,12 +41,17 @@ function removeDownloads() {
  * requested beforehand.
  */
 export const files = {
-  /** @returns {Promise<PickedFile[]>} */
-  async pickPhotos({ limit }) {
+  /**
+   * @param {{limit: number, isSquare?: boolean}} options `isSquare` lets the user crop one photo,
+   *   and compresses it.
+   * @returns {Promise<PickedFile[]>}
+   */
+  async pickPhotos({ limit, isSquare }) {
     const { assets } = await launchImageLibraryAsync({
       mediaTypes: ['images'],
       allowsMultipleSelection: limit > 1,
       selectionLimit: limit,
+      ...(isSquare && { allowsEditing: true, aspect: [1, 1], quality: 0.5 }),
       // Converts HEIC, which older Android versions cannot display, to JPEG.
       preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
     }).catch(async (cause) => {

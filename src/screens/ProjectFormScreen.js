@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import { RequestFormScreen } from '../components/Form/RequestFormScreen';
 import { TextField } from '../components/ui';
-import { CreateFormScreen } from '../components/Workspaces/CreateFormScreen';
 import { suggestProjectKey } from '../domain/projectKey';
 import { validateName, validateProjectKey } from '../domain/validation';
 import { useOpenProject } from '../hooks/useOpenProject';
@@ -36,7 +36,7 @@ export function ProjectFormScreen({ navigation, route }) {
   }
 
   return (
-    <CreateFormScreen
+    <RequestFormScreen
       form={form}
       title={t('new')}
       subtitle={workspace?.name}
@@ -55,6 +55,6 @@ export function ProjectFormScreen({ navigation, route }) {
         autoCorrect={false}
         {...form.getFieldProps('key')}
       />
-    </CreateFormScreen>
+    </RequestFormScreen>
   );
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { ConnectionBanner } from '../components/Project/ConnectionBanner';
-import { Screen, ScreenHeader } from '../components/ui';
+import { StackScreen } from '../components/Settings/StackScreen';
+import { IconButton } from '../components/ui';
 import { PickerList } from '../components/Workspaces/PickerList';
 import { TileCard } from '../components/Workspaces/TileCard';
 import { useOpenProject } from '../hooks/useOpenProject';
@@ -24,13 +24,16 @@ export function ProjectListScreen({ navigation, route }) {
   );
 
   return (
-    <Screen>
-      <ScreenHeader
-        title={t('projects.title')}
-        subtitle={workspace?.name}
-        onBack={() => navigation.goBack()}
-      />
-      <ConnectionBanner />
+    <StackScreen
+      title={t('projects.title')}
+      subtitle={workspace?.name}
+      actions={
+        <IconButton
+          icon="users"
+          label={t('members:title')}
+          onPress={() => navigation.navigate('WorkspaceMembers', { workspaceId })}
+        />
+      }>
       <PickerList
         query={query}
         renderRecord={renderProject}
@@ -42,6 +45,6 @@ export function ProjectListScreen({ navigation, route }) {
         createLabel={t('projects.new')}
         onCreate={() => navigation.navigate('ProjectForm', { workspaceId })}
       />
-    </Screen>
+    </StackScreen>
   );
 }

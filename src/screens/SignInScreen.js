@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { AuthFooter } from '../components/Auth/AuthFooter';
 import { AuthLayout } from '../components/Auth/AuthLayout';
 import { EmailField } from '../components/Auth/EmailField';
-import { Button, InlineError, Text, TextField } from '../components/ui';
-import { validateEmail } from '../domain/validation';
+import { PasswordField } from '../components/Auth/PasswordField';
+import { Button, InlineError } from '../components/ui';
+import { validateEmail, validateSecret } from '../domain/validation';
 import { useAuthActions } from '../hooks/useAuthActions';
 import { useRequestForm } from '../hooks/useRequestForm';
 import { useSessionState } from '../hooks/useSession';
 
-// The length rules are for choosing a password. Here only the server can say that one is wrong.
-const VALIDATORS = { email: validateEmail, password: (password) => (password ? null : 'required') };
+const VALIDATORS = { email: validateEmail, password: validateSecret };
 
 export function SignInScreen({ navigation }) {
   const { t } = useTranslation('auth');
@@ -25,18 +25,15 @@ export function SignInScreen({ navigation }) {
   return (
     <AuthLayout title={t('signIn.title')} message={expiredEmail && t('signIn.sessionEnded')}>
       <EmailField {...form.getFieldProps('email')} />
-      <TextField
-        isPassword
-        label={t('password')}
-        autoComplete="current-password"
-        autoCapitalize="none"
-        autoCorrect={false}
-        {...form.getFieldProps('password')}
-      />
+      <PasswordField {...form.getFieldProps('password')} />
       <InlineError message={form.formError} />
       <Button label={t('signIn.submit')} isLoading={form.isSubmitting} onPress={form.submit} />
-      <AuthFooter>
-        <Text color="secondaryText">{t('signIn.noAccount')}</Text>
+      <AuthFooter isSpread>
+        <Button
+          variant="link"
+          label={t('signIn.forgotPassword')}
+          onPress={() => navigation.navigate('ForgotPassword', { email: form.values.email })}
+        />
         <Button
           variant="link"
           label={t('signUp.title')}

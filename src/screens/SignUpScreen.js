@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { AuthFooter } from '../components/Auth/AuthFooter';
 import { AuthLayout } from '../components/Auth/AuthLayout';
 import { EmailField } from '../components/Auth/EmailField';
+import { PasswordField } from '../components/Auth/PasswordField';
 import { Button, InlineError, Text, TextField } from '../components/ui';
-import { LIMITS, validateEmail, validateName, validatePassword } from '../domain/validation';
+import { validateEmail, validateName, validatePassword } from '../domain/validation';
 import { useAuthActions } from '../hooks/useAuthActions';
 import { useRequestForm } from '../hooks/useRequestForm';
 
@@ -29,15 +30,7 @@ export function SignUpScreen({ navigation }) {
         {...form.getFieldProps('displayName')}
       />
       <EmailField {...form.getFieldProps('email')} />
-      <TextField
-        isPassword
-        label={t('password')}
-        hint={t('signUp.passwordHint', { count: LIMITS.passwordMin })}
-        autoComplete="new-password"
-        autoCapitalize="none"
-        autoCorrect={false}
-        {...form.getFieldProps('password')}
-      />
+      <PasswordField isNew {...form.getFieldProps('password')} />
       <InlineError message={form.formError} />
       <Button label={t('signUp.submit')} isLoading={form.isSubmitting} onPress={form.submit} />
       <AuthFooter>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import { RequestFormScreen } from '../components/Form/RequestFormScreen';
 import { TextField } from '../components/ui';
-import { CreateFormScreen } from '../components/Workspaces/CreateFormScreen';
 import { validateName } from '../domain/validation';
 import { useRequestForm } from '../hooks/useRequestForm';
 import { useWorkspaceActions } from '../hooks/useWorkspaces';
@@ -19,7 +19,7 @@ export function WorkspaceFormScreen({ navigation }) {
   });
 
   return (
-    <CreateFormScreen form={form} title={t('new')} submitLabel={t('create')}>
+    <RequestFormScreen form={form} title={t('new')} submitLabel={t('create')}>
       <TextField
         autoFocus
         label={t('name')}
@@ -27,6 +27,6 @@ export function WorkspaceFormScreen({ navigation }) {
         autoCapitalize="words"
         {...form.getFieldProps('name')}
       />
-    </CreateFormScreen>
+    </RequestFormScreen>
   );
 }

@@ -4,8 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { ConnectionBanner } from '../components/Project/ConnectionBanner';
 import { IconButton, Logo, Screen, ScreenHeader } from '../components/ui';
 import { PickerList } from '../components/Workspaces/PickerList';
+import { ReceivedInviteCard } from '../components/Workspaces/ReceivedInviteCard';
 import { TileCard } from '../components/Workspaces/TileCard';
 import { useConfirmSignOut } from '../hooks/useConfirmSignOut';
+import { useReceivedInvites } from '../hooks/useInvites';
 import { useSession } from '../hooks/useSession';
 import { useWorkspaces } from '../hooks/useWorkspaces';
 import { sizes } from '../theme';
@@ -15,6 +17,8 @@ export function WorkspacePickerScreen({ navigation, route }) {
   const { user } = useSession();
   const confirmSignOut = useConfirmSignOut();
   const query = useWorkspaces();
+  const invitesQuery = useReceivedInvites();
+  const invites = invitesQuery.data ?? [];
   const isFirstScreen = useNavigationState((state) => state.routes[0].key === route.key);
 
   const renderWorkspace = ({ id, name, role, projectCount, memberCount }) => (
@@ -38,7 +42,14 @@ export function WorkspacePickerScreen({ navigation, route }) {
         leading={isFirstScreen && <Logo size={sizes.touchTarget} />}
         onBack={isFirstScreen ? undefined : () => navigation.goBack()}
         actions={
-          <IconButton icon="log-out" label={t('auth:signOut.action')} onPress={confirmSignOut} />
+          <>
+            <IconButton
+              icon="settings"
+              label={t('settings:title')}
+              onPress={() => navigation.navigate('AccountSettings')}
+            />
+            <IconButton icon="log-out" label={t('auth:signOut.action')} onPress={confirmSignOut} />
+          </>
         }
       />
       <ConnectionBanner />
@@ -52,6 +63,20 @@ export function WorkspacePickerScreen({ navigation, route }) {
         }}
         createLabel={t('workspaces.new')}
         onCreate={() => navigation.navigate('WorkspaceForm')}
+        link={{
+          label: t('members:join.action'),
+          onPress: () => navigation.navigate('JoinWorkspace'),
+        }}
+        header={
+          invites.length === 0 ? null : (
+            <>
+              {invites.map((invite) => (
+                <ReceivedInviteCard key={invite.id} invite={invite} />
+              ))}
+            </>
+          )
+        }
+        onRefresh={() => Promise.all([query.refetch(), invitesQuery.refetch()])}
       />
     </Screen>
   );

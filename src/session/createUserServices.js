@@ -72,6 +72,11 @@ export async function createUserServices({ device, sessionStore }) {
       }
     },
 
+    /** Stores the changed profile, unless the user signed out during its request. */
+    async updateUser(changedUser) {
+      if (isCurrentSession()) await updateSession({ user: changedUser });
+    },
+
     /** Does not wait for the server: offline, the token is deleted without being revoked. */
     async signOut() {
       api.auth.logOut().catch(() => {});

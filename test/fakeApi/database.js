@@ -12,6 +12,11 @@ export function createDatabase(clock) {
     workspaces: new Map(),
     /** `{workspaceId, userId, role}` */
     memberships: [],
+    /** Each holds its `code`. */
+    invites: new Map(),
+    resetCodesByUserId: new Map(),
+    /** False stands for a server without `SMTP_URL`. */
+    isEmailEnabled: true,
     projects: new Map(),
     items: new Map(),
     sprints: new Map(),

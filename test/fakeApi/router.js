@@ -1,9 +1,12 @@
 import { requireProject } from './database';
 import { HttpError, requireFound } from './HttpError';
+import { accountRoutes } from './routes/account';
 import { activityRoutes } from './routes/activity';
 import { analyticsRoutes } from './routes/analytics';
 import { authRoutes, publicRoutes } from './routes/auth';
+import { inviteRoutes } from './routes/invites';
 import { itemRoutes } from './routes/items';
+import { memberRoutes } from './routes/members';
 import { projectRoutes } from './routes/projects';
 import { releaseRoutes } from './routes/releases';
 import { sprintRoutes } from './routes/sprints';
@@ -14,10 +17,13 @@ import { findSession } from './tokens';
 // `{status = 200, body, headers}`. Patterns are spelled as in server/openapi.json.
 const ROUTES = Object.entries({
   ...publicRoutes,
+  ...accountRoutes,
   ...activityRoutes,
   ...analyticsRoutes,
   ...authRoutes,
+  ...inviteRoutes,
   ...itemRoutes,
+  ...memberRoutes,
   ...projectRoutes,
   ...releaseRoutes,
   ...sprintRoutes,

@@ -6,6 +6,14 @@ import { issueToken } from './tokens';
 /** The password of every seeded user. */
 export const PASSWORD = 'correct horse';
 
+/** Gives each of the workspace's projects a version that holds the member's change. */
+export function commitMemberChange(server, workspaceId, userId) {
+  for (const project of server.db.projects.values()) {
+    if (project.workspaceId !== workspaceId) continue;
+    commitVersion(server, project.id, [{ type: 'member', id: userId }]);
+  }
+}
+
 /** Methods that arrange the fake server's state without a request. */
 export function createSeedingMethods(server) {
   const { db, sockets } = server;
@@ -23,9 +31,7 @@ export function createSeedingMethods(server) {
   function addMember(workspaceId, { role = 'member', ...fields } = {}) {
     const user = db.users.get(fields.id) ?? addUser({ displayName: 'Sam Lee', ...fields });
     db.memberships.push({ workspaceId, userId: user.id, role });
-    for (const project of listProjects(workspaceId)) {
-      commitVersion(server, project.id, [{ type: 'member', id: user.id }]);
-    }
+    commitMemberChange(server, workspaceId, user.id);
     return user;
   }
 
@@ -87,8 +93,8 @@ export function createSeedingMethods(server) {
       db.memberships = db.memberships.filter(
         (row) => row.workspaceId !== workspaceId || row.userId !== userId
       );
+      commitMemberChange(server, workspaceId, userId);
       for (const project of listProjects(workspaceId)) {
-        commitVersion(server, project.id, [{ type: 'member', id: userId }]);
         announceRemoval(userId, project.id, 'membership_ended');
       }
     },

@@ -5,6 +5,9 @@ const TOKEN_LIFETIME_SECONDS = 30 * 24 * 60 * 60;
 
 const encodePart = (part) => Buffer.from(JSON.stringify(part)).toString('base64url');
 
+/** Returns a new invite code or password reset code. */
+export const createCode = () => `AAAA-${createId().slice(-12).match(/.{4}/g).join('-')}`;
+
 /** Returns an unsigned JWT for a new session, or for `sessionId`. */
 export function issueToken({ db, clock }, userId, sessionId = createId()) {
   db.sessions.set(sessionId, userId);

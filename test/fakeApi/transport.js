@@ -38,7 +38,7 @@ function buildFaultResponse({ db }, request, { status, body, headers }) {
     updatedBy: { id: request.clientId, displayName: 'Sam Lee' },
   };
   const code = CODES_BY_STATUS[status] ?? 'internal';
-  return { status, body: new HttpError(status, code, { ...conflict, ...body }).body };
+  return { status, headers, body: new HttpError(status, code, { ...conflict, ...body }).body };
 }
 
 /** An axios adapter that reaches the routes without faults and without being logged. */
@@ -87,7 +87,7 @@ export function createTransport(server, isOffline) {
     listRequests: (route) => requests.filter((request) => request.route === route),
     /**
      * Makes the next request to `route` fail. Only with 'lostResponse' does the server process it.
-     * @param {{status: number, body?: object}|{kind: 'network'|'timeout'|'lostResponse'}} fault
+     * @param {{status: number, body?: object, headers?: object}|{kind: 'network'|'timeout'|'lostResponse'}} fault
      */
     failNext: (route, fault) => faults.push({ route, ...fault }),
     /** Delays each request on the fake API's clock. */

@@ -9,16 +9,17 @@ import { Icon, Text, Touchable } from '../ui';
 
 /**
  * The links under a sign-in form, then the server that it is sent to.
- * @param {{children: import('react').ReactNode}} props
+ * @param {{isSpread?: boolean, children: import('react').ReactNode}} props `isSpread` puts two links
+ *   at opposite edges.
  */
-export function AuthFooter({ children }) {
+export function AuthFooter({ isSpread, children }) {
   const { t } = useTranslation('auth');
   const navigation = useNavigation();
   const address = formatServerUrl(useSessionState((state) => state.serverUrl));
 
   return (
     <View style={styles.footer}>
-      <View style={styles.links}>{children}</View>
+      <View style={[styles.links, isSpread && styles.spread]}>{children}</View>
       <Touchable
         label={t('server.changeFrom', { address })}
         onPress={() => navigation.navigate('ServerAddress')}
@@ -44,6 +45,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     columnGap: spacing.xs,
   },
+  spread: { justifyContent: 'space-between', columnGap: spacing.lg },
   server: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',

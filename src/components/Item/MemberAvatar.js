@@ -1,5 +1,5 @@
-import { useMember } from '../../hooks/useProjectData';
-import { Avatar } from '../ui';
+import { useMember, useMembers } from '../../hooks/useProjectData';
+import { PersonAvatar } from '../Members/PersonAvatar';
 
 /**
  * A member's avatar, or the dashed outline when `userId` is null.
@@ -8,5 +8,7 @@ import { Avatar } from '../ui';
  */
 export function MemberAvatar({ userId, size, fallbackName }) {
   const member = useMember(userId);
-  return <Avatar name={member?.displayName ?? fallbackName} size={size} />;
+  const members = useMembers();
+  const person = member ?? { userId, displayName: fallbackName };
+  return <PersonAvatar person={person} team={members} size={size} />;
 }

@@ -1,30 +1,30 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useProfile } from '../../hooks/useAccount';
 import { useConfirmSignOut } from '../../hooks/useConfirmSignOut';
-import { useCurrentMember } from '../../hooks/useProjectData';
-import { useSession } from '../../hooks/useSession';
+import { useMembers } from '../../hooks/useProjectData';
 import { createStyles, spacing } from '../../theme';
-import { Avatar, IconButton, Text } from '../ui';
+import { PersonAvatar } from '../Members/PersonAvatar';
+import { IconButton, Text } from '../ui';
 
 /** The signed-in user and Sign out, at the bottom of the left menu. */
 export function MenuAccount() {
   const { t } = useTranslation('auth');
   const styles = useStyles();
-  const { user } = useSession();
-  const member = useCurrentMember();
+  const profile = useProfile();
+  const members = useMembers();
   const confirmSignOut = useConfirmSignOut();
-  const { displayName } = member ?? user;
 
   return (
     <View style={styles.account}>
-      <Avatar name={displayName} size={40} />
+      <PersonAvatar person={profile} team={members} size={40} />
       <View style={styles.texts}>
         <Text variant="cardTitle" numberOfLines={1}>
-          {displayName}
+          {profile.displayName}
         </Text>
         <Text variant="metadata" color="secondaryText" numberOfLines={1}>
-          {member ? t(`common:role.${member.role}`) : user.email}
+          {profile.role ? t(`common:role.${profile.role}`) : profile.email}
         </Text>
       </View>
       <IconButton

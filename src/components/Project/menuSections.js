@@ -9,7 +9,11 @@ export const MENU_SECTIONS = [
   },
   {
     key: 'team',
-    entries: [{ route: 'MyWork', icon: 'user-check' }],
+    entries: [
+      { route: 'MyWork', icon: 'user-check' },
+      { route: 'Members', icon: 'users' },
+      { route: 'Settings', icon: 'settings' },
+    ],
   },
 ];
 

@@ -1,13 +1,12 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { FlatList } from 'react-native-gesture-handler';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useIsOnline } from '../../hooks/useSyncState';
-import { sizes, spacing } from '../../theme';
-import { Button, EmptyState, ErrorState, SkeletonList, Text } from '../ui';
-import { useRefreshControl } from '../ui/useRefreshControl';
+import { spacing } from '../../theme';
+import { OfflineHint } from '../Form/OfflineHint';
+import { useColumnStyle } from '../Settings/useColumnStyle';
+import { Button, EmptyState, useRefreshControl } from '../ui';
+import { QueryPlaceholder } from './QueryPlaceholder';
 
 /**
  * The workspaces or projects of a query, with its loading, error and empty states.
@@ -17,24 +16,32 @@ import { useRefreshControl } from '../ui/useRefreshControl';
  * @param {{icon: string, title: string, message: string}} props.emptyState
  * @param {string} props.createLabel
  * @param {() => void} props.onCreate
+ * @param {{label: string, onPress: () => void}} [props.link] Needs a connection, like `onCreate`.
+ * @param {import('react').ReactElement | null} [props.header] Replaces the empty state.
+ * @param {() => Promise<unknown>} [props.onRefresh] Defaults to refetching `query`.
  */
-export function PickerList({ query, renderRecord, emptyState, createLabel, onCreate }) {
-  const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
-  const getErrorMessage = useErrorMessage();
+export function PickerList({
+  query,
+  renderRecord,
+  emptyState,
+  createLabel,
+  onCreate,
+  link,
+  header,
+  onRefresh = query.refetch,
+}) {
+  const columnStyle = useColumnStyle();
   const isOnline = useIsOnline();
-  const refreshControl = useRefreshControl(query.refetch);
+  const refreshControl = useRefreshControl(onRefresh);
+  if (!query.data) return <QueryPlaceholder query={query} />;
 
-  if (!query.data && query.isError) {
-    return <ErrorState message={getErrorMessage(query.error)} onRetry={() => query.refetch()} />;
-  }
-  if (!query.data) return <SkeletonList rowCount={3} style={styles.column} />;
-
+  const isEmpty = query.data.length === 0 && !header;
   const action = { label: createLabel, icon: 'plus', isDisabled: !isOnline, onPress: onCreate };
-  const offlineHint = !isOnline && (
-    <Text variant="metadata" color="secondaryText" style={styles.hint}>
-      {t('needsConnection')}
-    </Text>
+  const linkAndHint = (
+    <>
+      {link && <Button variant="link" isDisabled={!isOnline} {...link} />}
+      <OfflineHint />
+    </>
   );
 
   return (
@@ -42,32 +49,30 @@ export function PickerList({ query, renderRecord, emptyState, createLabel, onCre
       data={query.data}
       renderItem={({ item }) => renderRecord(item)}
       refreshControl={refreshControl}
-      contentContainerStyle={[
-        styles.column,
-        styles.content,
-        { paddingBottom: insets.bottom + spacing.lg },
-      ]}
+      contentContainerStyle={columnStyle}
+      ListHeaderComponentStyle={styles.header}
+      ListHeaderComponent={header}
       ListEmptyComponent={
-        <EmptyState {...emptyState} action={action}>
-          {offlineHint}
-        </EmptyState>
+        isEmpty ? (
+          <EmptyState {...emptyState} action={action}>
+            {linkAndHint}
+          </EmptyState>
+        ) : null
       }
       ListFooterComponentStyle={styles.footer}
       ListFooterComponent={
-        query.data.length > 0 ? (
+        isEmpty ? null : (
           <>
             <Button variant="secondary" {...action} />
-            {offlineHint}
+            {linkAndHint}
           </>
-        ) : null
+        )
       }
     />
   );
 }
 
 const styles = StyleSheet.create({
-  column: { width: '100%', maxWidth: sizes.contentWidth, alignSelf: 'center' },
-  content: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.screen },
+  header: { gap: spacing.sm },
   footer: { gap: spacing.sm, marginTop: spacing.sm },
-  hint: { textAlign: 'center' },
 });

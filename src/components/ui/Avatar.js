@@ -14,16 +14,11 @@ function getInitials(name) {
     .toUpperCase();
 }
 
-function selectColor(palette, colorKey) {
-  const sum = Array.from(colorKey).reduce((total, letter) => total + letter.codePointAt(0), 0);
-  return palette[sum % palette.length];
-}
-
 /**
  * A person's photo or initials, or a dashed outline when `name` is absent. It is decorative.
- * @param {{name?: string | null, size?: number, imageSource?: object | null}} props
+ * @param {{name?: string | null, size?: number, colorIndex?: number, imageSource?: object | null}} props
  */
-export function Avatar({ name, size = 28, imageSource }) {
+export function Avatar({ name, size = 28, colorIndex = 0, imageSource }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const dimensions = { width: size, height: size };
@@ -34,7 +29,7 @@ export function Avatar({ name, size = 28, imageSource }) {
       </View>
     );
   }
-  const backgroundColor = selectColor(colors.avatars, name);
+  const backgroundColor = colors.avatars[colorIndex];
   return (
     <View aria-hidden style={[styles.avatar, dimensions, { backgroundColor }]}>
       <Text
@@ -44,7 +39,13 @@ export function Avatar({ name, size = 28, imageSource }) {
         style={{ fontSize: size * 0.4, lineHeight: size * 0.56 }}>
         {getInitials(name)}
       </Text>
-      {imageSource && <Image source={imageSource} style={StyleSheet.absoluteFill} />}
+      {imageSource && (
+        <Image
+          source={imageSource}
+          recyclingKey={imageSource.uri}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
     </View>
   );
 }

@@ -2,7 +2,7 @@ import { validateEmail, validateName, validatePassword } from '../../../src/doma
 import { buildUser } from '../../builders';
 import { listRecords } from '../database';
 import { HttpError, requireValid } from '../HttpError';
-import { issueToken } from '../tokens';
+import { createCode, issueToken } from '../tokens';
 
 const normalizeEmail = (email) => email.trim().toLowerCase();
 const findUser = (db, email) =>
@@ -31,6 +31,23 @@ export const publicRoutes = {
     if (!user || db.passwordsByUserId.get(user.id) !== body.password) {
       throw new HttpError(401, 'invalid_credentials');
     }
+    return { body: { token: issueToken(request, user.id), user } };
+  },
+
+  'POST /auth/password-reset'({ db, body }) {
+    const user = findUser(db, body.email);
+    if (user) db.resetCodesByUserId.set(user.id, createCode());
+    return { status: 202, body: { isEmailEnabled: db.isEmailEnabled } };
+  },
+
+  'POST /auth/password-reset/confirm'(request) {
+    const { db, body } = request;
+    const user = findUser(db, body.email);
+    if (db.resetCodesByUserId.get(user?.id) !== body.code) {
+      throw new HttpError(422, 'invalid_code', { field: 'code' });
+    }
+    db.resetCodesByUserId.delete(user.id);
+    db.passwordsByUserId.set(user.id, body.password);
     return { body: { token: issueToken(request, user.id), user } };
   },
 };

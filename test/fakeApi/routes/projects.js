@@ -6,10 +6,13 @@ import {
   insertProject,
   listMembers,
   listRecords,
+  requireAdmin,
   requireProject,
 } from '../database';
 import { HttpError, requireFound, requireValid } from '../HttpError';
 import { respondWithList } from '../pagination';
+import { commitVersion } from '../projectWrite';
+import { createSeedingMethods } from '../seeding';
 
 function listWorkspaceProjects({ db, user }, workspaceId) {
   requireFound(findMembership(db, workspaceId, user.id));
@@ -51,6 +54,22 @@ export const projectRoutes = {
     }
     const project = insertProject(db, buildProject({ ...body, name: body.name.trim() }));
     return { status: 201, body: project };
+  },
+
+  'PATCH /projects/{id}'(request) {
+    const project = { ...requireProject(request, request.params.id), ...request.body };
+    const { id, workspaceId } = project;
+    requireAdmin(request, workspaceId);
+    request.db.projects.set(id, project);
+    commitVersion(request, id, [{ type: 'project', id, action: 'updated', data: project }]);
+    return { body: project };
+  },
+
+  'DELETE /projects/{id}'(request) {
+    const { id, workspaceId } = requireProject(request, request.params.id);
+    requireAdmin(request, workspaceId);
+    createSeedingMethods(request).deleteProject(id);
+    return { status: 204 };
   },
 
   'GET /projects/{id}/changes'(request) {

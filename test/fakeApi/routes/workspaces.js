@@ -1,10 +1,10 @@
 import { validateName } from '../../../src/domain/validation';
 import { createId } from '../../builders';
-import { findMembership, listMembers, listRecords } from '../database';
-import { requireValid } from '../HttpError';
+import { findMembership, listMembers, listRecords, requireAdmin } from '../database';
+import { requireFound, requireValid } from '../HttpError';
 import { respondWithList } from '../pagination';
 
-function describeWorkspace({ db, user }, workspace) {
+export function describeWorkspace({ db, user }, workspace) {
   return {
     ...workspace,
     role: findMembership(db, workspace.id, user.id).role,
@@ -19,6 +19,14 @@ export const workspaceRoutes = {
     const { db, user } = request;
     const workspaces = listRecords(db.workspaces, ({ id }) => findMembership(db, id, user.id));
     return respondWithList(workspaces.map((workspace) => describeWorkspace(request, workspace)));
+  },
+
+  'PATCH /workspaces/{id}'(request) {
+    const { db, params, body } = request;
+    const workspace = { ...requireFound(db.workspaces.get(params.id)), name: body.name };
+    requireAdmin(request, workspace.id);
+    db.workspaces.set(workspace.id, workspace);
+    return { body: describeWorkspace(request, workspace) };
   },
 
   'POST /workspaces'(request) {

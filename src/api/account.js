@@ -1,0 +1,22 @@
+// An upload outlasts the default timeout on a slow connection.
+const UPLOAD_TIMEOUT_MS = 60000;
+
+/** @param {import('./createHttpClient').HttpClient} http */
+export function createAccountApi(http) {
+  return {
+    /** @param {{displayName?: string, avatarUrl?: null}} changes */
+    update: (changes) => http.request('patch', '/me', changes),
+    /** @param {unknown} filePart The result of `device.files.toFormPart`. */
+    uploadAvatar(filePart) {
+      const form = new FormData();
+      form.append('file', filePart);
+      return http.request('put', '/me/avatar', form, {
+        headers: { 'Content-Type': 'multipart/form-data' },
+        timeout: UPLOAD_TIMEOUT_MS,
+      });
+    },
+    /** @param {{currentPassword: string, newPassword: string}} passwords */
+    changePassword: (passwords) => http.request('put', '/me/password', passwords),
+    delete: (password) => http.request('delete', '/me', { password }),
+  };
+}

@@ -1,0 +1,75 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { FlatList } from 'react-native-gesture-handler';
+
+import { useInvites } from '../../hooks/useInvites';
+import { useSession } from '../../hooks/useSession';
+import { useSocketEvent } from '../../hooks/useSocketEvent';
+import { spacing } from '../../theme';
+import { SectionHeading } from '../Settings/SectionHeading';
+import { SettingsSection } from '../Settings/SettingsSection';
+import { useColumnStyle } from '../Settings/useColumnStyle';
+import { WorkspaceNameRow } from '../Settings/WorkspaceNameRow';
+import { useRefreshControl } from '../ui';
+import { InviteBanner } from './InviteBanner';
+import { LeaveWorkspaceRow } from './LeaveWorkspaceRow';
+import { MemberRow } from './MemberRow';
+import { PendingInvites } from './PendingInvites';
+
+/**
+ * A workspace's people and invites. Only an admin can change them; anyone can leave.
+ * @param {{workspaceId: string, members: object[], onRefresh: () => Promise<unknown>}} props
+ */
+export function MemberList({ workspaceId, members, onRefresh }) {
+  const { t } = useTranslation('members');
+  const { user } = useSession();
+  const columnStyle = useColumnStyle();
+  const invitesQuery = useInvites(workspaceId);
+  const refreshControl = useRefreshControl(() =>
+    Promise.all([onRefresh(), invitesQuery.refetch()])
+  );
+  // An accepted invite has no event of its own. It arrives as a change of the project's members.
+  useSocketEvent('project.changed', () => invitesQuery.refetch());
+
+  const currentMember = members.find(({ userId }) => userId === user.id);
+  const isAdmin = currentMember?.role === 'admin';
+
+  return (
+    <FlatList
+      data={members}
+      keyExtractor={({ userId }) => userId}
+      renderItem={({ item }) => (
+        <MemberRow
+          member={item}
+          members={members}
+          isSelf={item === currentMember}
+          canManage={isAdmin}
+        />
+      )}
+      refreshControl={refreshControl}
+      contentContainerStyle={columnStyle}
+      ListHeaderComponentStyle={styles.group}
+      ListHeaderComponent={
+        <>
+          <InviteBanner
+            workspaceId={workspaceId}
+            memberCount={members.length}
+            canInvite={isAdmin}
+          />
+          <PendingInvites query={invitesQuery} canManage={isAdmin} />
+          <SectionHeading title={t('team')} />
+        </>
+      }
+      ListFooterComponent={
+        currentMember && (
+          <SettingsSection title={t('workspace')}>
+            {isAdmin && <WorkspaceNameRow workspaceId={workspaceId} />}
+            <LeaveWorkspaceRow member={currentMember} members={members} />
+          </SettingsSection>
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ group: { gap: spacing.sm } });

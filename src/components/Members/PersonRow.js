@@ -1,0 +1,38 @@
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../theme';
+import { Badge, Card, Icon, Text } from '../ui';
+
+/**
+ * A member or an invite. Without `onPress` it is read-only.
+ * @param {object} props
+ * @param {import('react').ReactNode} props.leading
+ * @param {string} props.title
+ * @param {string} props.subtitle
+ * @param {{label: string, tone: string}} props.badge
+ * @param {() => void} [props.onPress]
+ */
+export function PersonRow({ leading, title, subtitle, badge, onPress }) {
+  const label = [title, subtitle, badge.label].join(', ');
+  const accessibilityProps = onPress ? { label } : { accessible: true, 'aria-label': label };
+  return (
+    <Card onPress={onPress} style={styles.card} {...accessibilityProps}>
+      {leading}
+      <View style={styles.texts}>
+        <Text variant="cardTitle" numberOfLines={2}>
+          {title}
+        </Text>
+        <Text variant="metadata" color="secondaryText" numberOfLines={2}>
+          {subtitle}
+        </Text>
+      </View>
+      <Badge {...badge} />
+      {onPress && <Icon name="more-horizontal" size={18} color="secondaryText" />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
+  texts: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,65 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { usePreference } from '../../hooks/usePreference';
+import { createStyles, radius, sizes, spacing } from '../../theme';
+import { Icon, Text, Touchable } from '../ui';
+import { SectionHeading } from './SectionHeading';
+
+const ICONS_BY_APPEARANCE = { system: 'smartphone', light: 'sun', dark: 'moon' };
+
+export function AppearancePicker() {
+  const { t } = useTranslation('settings', { keyPrefix: 'appearance' });
+  const styles = useStyles();
+  const [appearance, setAppearance] = usePreference('appearance', 'system');
+
+  return (
+    <>
+      <SectionHeading title={t('title')} />
+      <View role="radiogroup" aria-label={t('title')} style={styles.group}>
+        {Object.entries(ICONS_BY_APPEARANCE).map(([value, icon]) => {
+          const isSelected = value === appearance;
+          const color = isSelected ? 'onPrimary' : 'text';
+          return (
+            <Touchable
+              key={value}
+              role="radio"
+              label={t(value)}
+              aria-checked={isSelected}
+              onPress={() => setAppearance(value)}
+              style={[styles.option, isSelected && styles.selected]}>
+              <Icon name={icon} size={16} color={color} />
+              <Text variant="control" color={color}>
+                {t(value)}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  group: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    padding: spacing.xs,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.card,
+    backgroundColor: colors.card,
+  },
+  option: {
+    flexGrow: 1,
+    minWidth: '33%',
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radius.card - spacing.xs,
+  },
+  selected: { backgroundColor: colors.primary },
+}));

@@ -1,0 +1,64 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAccountActions, useProfile } from '../../hooks/useAccount';
+import { useDevice } from '../../hooks/useDevice';
+import { useRunWithToast } from '../../hooks/useRunWithToast';
+import { MenuSheet, useOverlay } from '../ui';
+import { SettingsRow } from './SettingsRow';
+
+const MAX_PHOTO_BYTES = 5 * 1024 * 1024;
+
+/** Adds, replaces or removes the user's photo. */
+export function PhotoRow() {
+  const { t } = useTranslation('settings', { keyPrefix: 'photo' });
+  const { files, openSettings } = useDevice();
+  const { confirm, openSheet } = useOverlay();
+  const { avatarUrl } = useProfile();
+  const { uploadPhoto, removePhoto } = useAccountActions();
+  const runWithToast = useRunWithToast();
+  const [isSaving, setIsSaving] = useState(false);
+
+  async function trackSave(request, message) {
+    setIsSaving(true);
+    await request.finally(() => setIsSaving(false));
+    return message;
+  }
+
+  async function handlePickerError(error) {
+    if (error.code !== 'access_denied') throw error;
+    const shouldOpenSettings = await confirm({
+      title: t('deniedTitle'),
+      message: t('deniedMessage'),
+      confirmLabel: t('openSettings'),
+    });
+    if (shouldOpenSettings) await openSettings();
+    return [];
+  }
+
+  async function choosePhoto() {
+    const [photo] = await files.pickPhotos({ limit: 1, isSquare: true }).catch(handlePickerError);
+    if (!photo) return;
+    if (photo.sizeBytes > MAX_PHOTO_BYTES) return t('tooLarge');
+    return trackSave(uploadPhoto(photo), t('saved'));
+  }
+
+  const handleChoose = () => runWithToast(choosePhoto);
+  const handleRemove = () => runWithToast(() => trackSave(removePhoto(), t('removed')));
+  const options = [
+    { icon: 'image', title: t('choose'), onPress: handleChoose },
+    { icon: 'trash-2', title: t('remove'), isDestructive: true, onPress: handleRemove },
+  ];
+  const openMenu = () => openSheet(<MenuSheet title={t('title')} options={options} />);
+
+  return (
+    <SettingsRow
+      needsConnection
+      icon="camera"
+      title={t('title')}
+      subtitle={t(avatarUrl ? 'change' : 'add')}
+      isLoading={isSaving}
+      onPress={avatarUrl ? openMenu : handleChoose}
+    />
+  );
+}

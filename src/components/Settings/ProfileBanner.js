@@ -1,0 +1,40 @@
+import { View } from 'react-native';
+
+import { useProfile } from '../../hooks/useAccount';
+import { useMembers } from '../../hooks/useProjectData';
+import { createStyles, radius, spacing } from '../../theme';
+import { PersonAvatar } from '../Members/PersonAvatar';
+import { Gradient, Text } from '../ui';
+
+export function ProfileBanner() {
+  const styles = useStyles();
+  const profile = useProfile();
+  const members = useMembers();
+  return (
+    <Gradient name="banner" style={styles.banner}>
+      <View style={styles.ring}>
+        <PersonAvatar person={profile} team={members} size={56} />
+      </View>
+      <View style={styles.texts}>
+        <Text variant="title" color="onBanner" numberOfLines={2}>
+          {profile.displayName}
+        </Text>
+        <Text variant="smallCard" color="onBanner" numberOfLines={2}>
+          {profile.email}
+        </Text>
+      </View>
+    </Gradient>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.lg,
+    borderRadius: radius.banner,
+  },
+  ring: { padding: 3, borderRadius: radius.round, backgroundColor: colors.card },
+  texts: { flex: 1 },
+}));

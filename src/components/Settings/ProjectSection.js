@@ -1,0 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { useCurrentMember, useProject } from '../../hooks/useProjectData';
+import { SettingsRow } from './SettingsRow';
+import { SettingsSection } from './SettingsSection';
+import { WorkspaceNameRow } from './WorkspaceNameRow';
+
+/** The part of Settings that is about the open project and its workspace. */
+export function ProjectSection() {
+  const { t } = useTranslation('settings');
+  const navigation = useNavigation();
+  const project = useProject();
+  const isAdmin = useCurrentMember()?.role === 'admin';
+  if (!isAdmin) return null;
+
+  return (
+    <SettingsSection title={t('project.section')}>
+      <SettingsRow
+        icon="sliders"
+        title={t('project.title')}
+        subtitle={project.name}
+        onPress={() => navigation.navigate('ProjectSettings')}
+      />
+      <WorkspaceNameRow workspaceId={project.workspaceId} />
+    </SettingsSection>
+  );
+}

@@ -1,0 +1,14 @@
+import { useTranslation } from 'react-i18next';
+
+import { SettingsList } from '../components/Settings/SettingsList';
+import { StackScreen } from '../components/Settings/StackScreen';
+
+/** Settings, opened from the workspace picker: the user may have no project. */
+export function AccountSettingsScreen() {
+  const { t } = useTranslation('settings');
+  return (
+    <StackScreen title={t('title')}>
+      <SettingsList />
+    </StackScreen>
+  );
+}
