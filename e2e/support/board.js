@@ -10,6 +10,11 @@ export function getCell(page, story, column) {
   return page.getByTestId(`zone-${column}:${story.id}`);
 }
 
+/** Returns a column of the Release Board or the Issue Board. */
+export function getColumn(page, column) {
+  return page.getByTestId(`column-${column}`);
+}
+
 /** Returns the point in `column` that is level with `target`. */
 export async function getColumnPoint(page, column, target) {
   const { x } = await getCenter(page.getByTestId(`zone-${column}`));

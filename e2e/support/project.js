@@ -8,13 +8,14 @@ export function createUser(serverUrl, displayName) {
 }
 
 /** Creates the workspace Northwind and its project Web (WEB), with `account` as the admin. */
-export async function createProject(serverUrl, account) {
+export async function createProject(serverUrl, account, projectFields) {
   const workspace = await account.request('POST', '/workspaces', { name: 'Northwind' });
   const project = await account.request('POST', '/projects', {
     workspaceId: workspace.id,
     name: 'Web',
     key: 'WEB',
     timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+    ...projectFields,
   });
 
   return {
@@ -36,6 +37,17 @@ export async function createProject(serverUrl, account) {
       }),
 
     startSprint: (sprintId) => account.request('POST', `/sprints/${sprintId}/start`),
+
+    /** Creates an open release that starts today. */
+    createRelease: (fields) =>
+      account.request('POST', '/releases', {
+        projectId: project.id,
+        name: 'Release 1',
+        startDate: formatISO(new Date(), { representation: 'date' }),
+        ...fields,
+      }),
+
+    fetchItem: (itemId) => account.request('GET', `/items/${itemId}`),
 
     /** Returns the server's `{items, sprints, releases, members}`. */
     fetchRecords: () => account.request('GET', `/projects/${project.id}/changes?sinceVersion=0`),

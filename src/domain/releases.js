@@ -1,6 +1,8 @@
 import { addCalendarDays } from './dates';
+import { countUnresolvedIssues } from './issues';
 import { formatItemKey } from './itemKey';
 import { calculateReleaseProgress, calculateSprintProgress } from './progress';
+import { searchItems } from './search';
 import { isFinished } from './status';
 
 const SUGGESTED_LENGTH_DAYS = 28;
@@ -47,31 +49,25 @@ function calculatePercent({ doneCount, totalCount }) {
  */
 export function summarizeRelease(items) {
   const progress = calculateReleaseProgress(items);
-  const openIssues = items.filter((item) => item.type === 'issue' && !isFinished(item.status));
   return {
     ...progress,
     ...calculateSprintProgress(items),
     percent: calculatePercent(progress),
-    openIssueCount: openIssues.length,
+    openIssueCount: countUnresolvedIssues(items),
   };
 }
 
 /**
- * Returns the stories and issues that can be added to `releaseId` and match `query` by key or
- * title. Unfinished ones come first. An item that was already released is never offered.
- * @param {{items: object[], releases: object[], releaseId: string, projectKey: string, query: string}} options
+ * Returns the stories and issues that can be added to a release and match `query`.
+ * Unfinished ones come first. Work that has shipped in a release is never offered.
+ * @param {{items: object[], releases: object[], projectKey: string, query: string}} options
  */
-export function findAddableItems({ items, releases, releaseId, projectKey, query }) {
+export function findAddableItems({ items, releases, projectKey, query }) {
   const releasedIds = new Set(
     releases.filter((release) => release.state === 'released').map((release) => release.id)
   );
-  const searchText = query.trim().toLowerCase();
-  const matches = items.filter(
-    (item) =>
-      item.type !== 'task' &&
-      item.releaseId !== releaseId &&
-      !(releasedIds.has(item.releaseId) && isFinished(item.status)) &&
-      `${formatItemKey(projectKey, item.number)} ${item.title}`.toLowerCase().includes(searchText)
+  const matches = searchItems(items, query, projectKey).filter(
+    (item) => item.type !== 'task' && !(releasedIds.has(item.releaseId) && isFinished(item.status))
   );
   return [
     ...matches.filter((item) => !isFinished(item.status)),

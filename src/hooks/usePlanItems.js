@@ -25,10 +25,12 @@ export function usePlanItems() {
 
     items.forEach((item) => updateItem(item.id, target));
 
-    // A closed sprint accepts no items, and a deleted sprint or release cannot be restored.
+    // A sprint or release that has ended accepts no items, and a deleted one cannot be restored.
     function canRestore(item) {
       const container = getContainer(item[field]);
-      return item[field] === null || (container && container.state !== 'closed');
+      return (
+        item[field] === null || (container && !['closed', 'released'].includes(container.state))
+      );
     }
 
     // An item that was planned again, or deleted, since the toast appeared is left alone.

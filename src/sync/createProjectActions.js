@@ -75,5 +75,9 @@ export function createProjectActions({ api, store, createId, enqueue, runOnlineW
     createRelease: (fields) => enqueueCreate('createRelease', fields),
     updateRelease: (id, changes) =>
       enqueueUpdate({ kind: 'updateRelease', targetId: id }, 'releases', changes),
+    /** Unfinished items move to `options.targetReleaseId`, or stay when that key is absent. */
+    markReleased: (id, options) =>
+      runOnlineWrite((position) => api.releases.markReleased(id, options, position)),
+    deleteRelease: (id) => runOnlineWrite((position) => api.releases.delete(id, position)),
   };
 }

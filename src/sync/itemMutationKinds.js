@@ -72,6 +72,9 @@ export const ITEM_MUTATION_KINDS = {
       if (fields.sprintId && item.sprintId === null) {
         notify({ type: 'createdUnplanned', itemId: item.id, label: item.title });
       }
+      if (fields.releaseId && item.releaseId === null) {
+        notify({ type: 'createdWithoutRelease', itemId: item.id, label: item.title });
+      }
     },
   },
   updateItem: {

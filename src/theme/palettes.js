@@ -43,6 +43,7 @@ export const lightTheme = {
     onToast: '#F5F2EA',
     toastAction: '#FFB26B',
     onBanner: '#2A2A2A',
+    bannerFill: 'rgba(255, 255, 255, 0.45)',
   },
   tones: {
     neutral: { fill: '#EFE3C8', text: '#2A2A2A' },
@@ -79,6 +80,7 @@ export const darkTheme = {
     onToast: '#2A2A2A',
     toastAction: '#9E4600',
     onBanner: '#FFC98A',
+    bannerFill: 'rgba(255, 201, 138, 0.18)',
   },
   tones: {
     neutral: { fill: '#313131', text: '#F5F2EA' },

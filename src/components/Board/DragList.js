@@ -12,8 +12,9 @@ import { useRegistration } from './useRegistration';
  * @param {object} props
  * @param {object} props.scrollRef An animated ref.
  * @param {object} props.scrollOffset A shared value that the list keeps current.
+ * @param {boolean} [props.hasAutoScroll] Pass false when no drop zone scrolls with the list.
  */
-export function DragList({ scrollRef, scrollOffset, ...listProps }) {
+export function DragList({ scrollRef, scrollOffset, hasAutoScroll = true, ...listProps }) {
   const { lists } = useContext(DragControllerContext);
   const id = useId();
   const viewportRef = useAnimatedRef();
@@ -21,8 +22,8 @@ export function DragList({ scrollRef, scrollOffset, ...listProps }) {
   useRegistration(
     lists,
     useMemo(
-      () => ({ id, viewportRef, contentOriginRef, scrollRef, scrollOffset }),
-      [id, viewportRef, contentOriginRef, scrollRef, scrollOffset]
+      () => ({ id, viewportRef, contentOriginRef, scrollRef, scrollOffset, hasAutoScroll }),
+      [id, viewportRef, contentOriginRef, scrollRef, scrollOffset, hasAutoScroll]
     )
   );
 

@@ -71,7 +71,7 @@ export function advanceFrame(controller, frameDurationMs) {
   const seconds = Math.min(frameDurationMs, MAX_FRAME_DURATION_MS) / 1000;
   for (const { list, viewport } of Object.values(board.lists)) {
     const distance = Math.round(getAutoScrollSpeed(point, viewport) * seconds);
-    if (distance !== 0) {
+    if (list.hasAutoScroll && distance !== 0) {
       scrollTo(list.scrollRef, 0, Math.max(0, list.scrollOffset.get() + distance), false);
     }
   }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getFirstName } from '../../domain/names';
-import { useMember, useRelease, useReleases, useSprint } from '../../hooks/useProjectData';
+import { useMember, useRelease, useSprint } from '../../hooks/useProjectData';
 import { spacing } from '../../theme';
 import { AssigneePickerSheet } from '../Item/AssigneePickerSheet';
 import { SEVERITY_APPEARANCE, STATUS_APPEARANCE } from '../Item/itemAppearance';
@@ -35,7 +35,6 @@ export function ItemFieldPills({ item }) {
   const assigneeName = useAssigneeName(item);
   const sprint = useSprint(item.sprintId);
   const release = useRelease(item.releaseId);
-  const hasReleases = useReleases().length > 0;
   const isPlannable = item.type !== 'task';
   const planSheet = <PlanSheet itemIds={[item.id]} />;
 
@@ -81,7 +80,7 @@ export function ItemFieldPills({ item }) {
           sheet={planSheet}
         />
       )}
-      {isPlannable && hasReleases && (
+      {isPlannable && (
         <FieldPill
           field="release"
           icon="flag"

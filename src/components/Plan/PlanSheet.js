@@ -5,6 +5,7 @@ import { useDescribeItems } from '../../hooks/useDescribeItems';
 import { usePlanItems } from '../../hooks/usePlanItems';
 import { useItems } from '../../hooks/useProjectData';
 import { SheetContent, useOverlay } from '../ui';
+import { ReleaseSection } from './ReleaseSection';
 import { SprintSection } from './SprintSection';
 
 /**
@@ -36,6 +37,7 @@ export function PlanSheet({ itemIds, onPlanned }) {
       title={t('title')}
       subtitle={stories.length > 0 ? `${subject} · ${estimate}` : subject}>
       <SprintSection selectedItems={selectedItems} onSelect={handleSelect} />
+      <ReleaseSection selectedItems={selectedItems} onSelect={handleSelect} />
     </SheetContent>
   );
 }

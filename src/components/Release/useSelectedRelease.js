@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useCallback, useEffect } from 'react';
 
 import { sortReleases } from '../../domain/releases';
 import { useReleases } from '../../hooks/useProjectData';
@@ -14,5 +14,12 @@ export function useSelectedRelease(routeReleaseId) {
   const releases = useReleases();
   const selectRelease = useCallback((releaseId) => setParams({ releaseId }), [setParams]);
   const release = releases.find(({ id }) => id === routeReleaseId) ?? sortReleases(releases)[0];
+  const releaseId = release?.id;
+
+  // Fixes the default, so that a new date or a teammate's new release cannot switch the screen.
+  useEffect(() => {
+    if (releaseId && !routeReleaseId) selectRelease(releaseId);
+  }, [releaseId, routeReleaseId, selectRelease]);
+
   return { release: release ?? null, selectRelease };
 }

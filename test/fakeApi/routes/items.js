@@ -6,6 +6,7 @@ import { defineCreate, defineRecordWrite } from '../projectWrite';
 import { requireNoConflict, resolveRank, saveItemChanges, validateItemFields } from './itemRules';
 
 const isClosedSprint = (db, sprintId) => db.sprints.get(sprintId)?.state === 'closed';
+const isReleased = (db, releaseId) => db.releases.get(releaseId)?.state === 'released';
 
 function createItem({ db, user, body }, transaction, project) {
   validateItemFields(db, project, body.type, { parentId: null, ...body });
@@ -21,6 +22,7 @@ function createItem({ db, user, body }, transaction, project) {
   });
   item.rank = resolveRank(db, item, body.rank);
   if (isClosedSprint(db, item.sprintId)) item.sprintId = null;
+  if (isReleased(db, item.releaseId)) item.releaseId = null;
   if (item.type === 'task') item.sprintId = db.items.get(item.parentId).sprintId;
 
   db.projects.set(project.id, { ...project, nextNumber: project.nextNumber + 1 });
@@ -37,6 +39,7 @@ function updateItem(request, transaction, project, item) {
   validateItemFields(db, project, item.type, changes);
   requireNoConflict(request, item, Object.keys(changes));
   if (isClosedSprint(db, changes.sprintId)) throw new HttpError(422, 'sprint_closed');
+  if (isReleased(db, changes.releaseId)) throw new HttpError(422, 'release_released');
   if (Object.keys(changes).length === 0) return { body: item };
 
   const next = { ...item, ...changes };

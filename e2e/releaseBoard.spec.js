@@ -1,0 +1,122 @@
+import { expect, test } from './support';
+import { getCard, getColumn, getColumnPoint } from './support/board';
+import { getButton, tapButtons } from './support/buttons';
+
+async function createMixedRelease(project) {
+  const release = await project.createRelease();
+  const story = await project.createItem({ title: 'A', points: 5, releaseId: release.id });
+  const issue = await project.createItem({ type: 'issue', title: 'I', releaseId: release.id });
+  return { release, story, issue };
+}
+
+test('creates the first release under its prefilled name', async ({ page, project, openApp }) => {
+  await openApp({ project });
+  await tapButtons(page, 'Open menu', 'Release Board', 'New release');
+  await expect(page.getByLabel('Name')).toHaveValue('Release 1');
+  await tapButtons(page, 'Create release');
+
+  await expect(getButton(page, 'Release 1, No end date')).toBeVisible();
+  await expect(page.getByLabel('0%, 0 of 0 done')).toBeVisible();
+  await expect
+    .poll(async () => (await project.fetchRecords()).releases)
+    .toMatchObject([{ name: 'Release 1', dueDate: null }]);
+});
+
+test('shows a story and an issue with type icons, and fixes the issue by a drag to Done', async ({
+  page,
+  touch,
+  project,
+  openApp,
+}) => {
+  const { issue } = await createMixedRelease(project);
+  await openApp({ project, screen: 'ReleaseBoard' });
+  await expect(getCard(page, 'A').getByLabel('Story', { exact: true })).toBeVisible();
+  await expect(getCard(page, 'I').getByLabel('Issue', { exact: true })).toBeVisible();
+
+  await touch.drag(getCard(page, 'I'), await getColumnPoint(page, 'done', getCard(page, 'I')));
+
+  await expect(getCard(getColumn(page, 'done'), 'I')).toBeVisible();
+  await expect(page.getByLabel('50%, 1 of 2 done')).toBeVisible();
+  await expect
+    .poll(() => project.fetchItem(issue.id))
+    .toMatchObject({ status: 'fixed', rank: issue.rank });
+});
+
+test('scrolls a column from a card, then drags a card that has come into view', async ({
+  page,
+  touch,
+  project,
+  openApp,
+}) => {
+  const release = await project.createRelease();
+  for (let index = 0; index < 24; index += 1) {
+    await project.createItem({ title: `S${index}`, releaseId: release.id });
+  }
+  await openApp({ project, screen: 'ReleaseBoard' });
+
+  await touch.scroll(getCard(page, 'S8'), 400);
+  await expect(getButton(page, 'New release')).toBeHidden();
+  await getCard(page, 'S14').scrollIntoViewIfNeeded();
+  await touch.drag(
+    getCard(page, 'S14'),
+    await getColumnPoint(page, 'in_progress', getCard(page, 'S14'))
+  );
+
+  await expect(getCard(getColumn(page, 'in_progress'), 'S14')).toBeVisible();
+  await expect(page.getByLabel('To Do, 23 cards')).toBeVisible();
+});
+
+test('creates a release and works in it offline, across a restart', async ({
+  page,
+  touch,
+  backend,
+  project,
+  openApp,
+}) => {
+  await openApp({ project, screen: 'ReleaseBoard' });
+  await getButton(page, 'New release').waitFor();
+  await backend.stop();
+
+  await tapButtons(page, 'New release', 'Create release', 'Add to this release', 'New story');
+  await page.getByLabel('Story title').fill('A');
+  await tapButtons(page, 'Add', 'Close');
+  await touch.drag(getCard(page, 'A'), await getColumnPoint(page, 'done', getCard(page, 'A')));
+  await expect(page.getByLabel('100%, 1 of 1 done')).toBeVisible();
+  await page.reload();
+  await expect(getCard(getColumn(page, 'done'), 'A')).toBeVisible();
+  await backend.start();
+  await page.reload();
+
+  await expect
+    .poll(async () => (await project.fetchRecords()).items)
+    .toMatchObject([{ title: 'A', status: 'done', releaseId: expect.any(String) }]);
+});
+
+test('marks a release as released, moving unfinished work into a new one', async ({
+  page,
+  project,
+  openApp,
+}) => {
+  const { issue } = await createMixedRelease(project);
+  await project.admin.updateItem(issue.id, { status: 'fixed' });
+  await openApp({ project, screen: 'ReleaseBoard' });
+
+  await tapButtons(page, 'Release actions', /^Mark as released, /);
+  await page.getByText('Move 1 unfinished item to').waitFor();
+  await tapButtons(page, 'New release', 'Create release', 'Mark as released');
+
+  await expect(page.getByLabel('100%, 1 of 1 done')).toBeVisible();
+  await tapButtons(page, /^Release 1, Released/, /^Release 2, /);
+  await expect(getCard(page, 'A')).toBeVisible();
+});
+
+test('takes a story out of its release in Item Detail', async ({ page, project, openApp }) => {
+  const { story } = await createMixedRelease(project);
+  await openApp({ project, screen: 'ReleaseBoard' });
+
+  await getCard(page, 'A').getByText('A', { exact: true }).tap();
+  await tapButtons(page, 'Release: Release 1', /^No release, /, 'Back');
+
+  await expect(page.getByLabel('0%, 0 of 1 done')).toBeVisible();
+  await expect.poll(() => project.fetchItem(story.id)).toMatchObject({ releaseId: null });
+});

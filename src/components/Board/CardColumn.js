@@ -1,0 +1,57 @@
+import { useEffect } from 'react';
+import { View } from 'react-native';
+
+import { useSyncClient } from '../../hooks/useSyncClient';
+import { createStyles, radius, sizes } from '../../theme';
+import { useLaneReveal } from '../ScrumBoard/useLaneReveal';
+import { useLatestCallback, useRefreshControl } from '../ui';
+import { CARD_SPACING } from './dragGeometry';
+import { DragList } from './DragList';
+import { useFrozenDuringDrag } from './useFrozenDuringDrag';
+
+const INITIAL_ROW_COUNT = 10;
+
+/**
+ * A virtualized column that scrolls by itself. It holds still during a drag, because a drop on it
+ * sets no position. Other props go to the DragList.
+ *
+ * @param {object} props
+ * @param {{id: string}[]} props.rows Must be memoized.
+ * @param {string | null} props.revealedId A row to scroll to, such as a new card.
+ */
+export function CardColumn({ rows, revealedId, ...listProps }) {
+  const styles = useStyles();
+  const refreshControl = useRefreshControl(useSyncClient().refresh);
+  const displayedRows = useFrozenDuringDrag(rows);
+  const reveal = useLaneReveal(displayedRows);
+  const revealRow = useLatestCallback(reveal.revealLane);
+  useEffect(() => revealRow(revealedId), [revealRow, revealedId]);
+
+  return (
+    <View style={styles.column}>
+      <DragList
+        data={displayedRows}
+        hasAutoScroll={false}
+        initialNumToRender={INITIAL_ROW_COUNT}
+        maxToRenderPerBatch={INITIAL_ROW_COUNT}
+        keyboardShouldPersistTaps="handled"
+        showsVerticalScrollIndicator={false}
+        refreshControl={refreshControl}
+        contentContainerStyle={styles.content}
+        {...reveal.listProps}
+        {...listProps}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  column: {
+    flex: 1,
+    paddingTop: CARD_SPACING,
+    borderRadius: radius.control,
+    backgroundColor: colors.surface,
+    overflow: 'hidden',
+  },
+  content: { flexGrow: 1, paddingHorizontal: CARD_SPACING, paddingBottom: sizes.fabClearance },
+}));
