@@ -11,6 +11,7 @@ export const LIMITS = {
   passwordMin: 8,
   passwordMax: 128,
   sprintDays: 366,
+  releaseDays: 3650,
 };
 
 // PostgreSQL refuses NUL, and a lone surrogate has no UTF-8 encoding.

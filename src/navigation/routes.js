@@ -6,6 +6,7 @@ import { DeleteProjectScreen } from '../screens/DeleteProjectScreen';
 import { DisplayNameScreen } from '../screens/DisplayNameScreen';
 import { ForgotPasswordScreen } from '../screens/ForgotPasswordScreen';
 import { InviteFormScreen } from '../screens/InviteFormScreen';
+import { IssueBoardScreen } from '../screens/IssueBoardScreen';
 import { ItemDetailScreen } from '../screens/ItemDetailScreen';
 import { JoinWorkspaceScreen } from '../screens/JoinWorkspaceScreen';
 import { MembersScreen } from '../screens/MembersScreen';
@@ -15,6 +16,8 @@ import { ProjectListScreen } from '../screens/ProjectListScreen';
 import { ProjectNameScreen } from '../screens/ProjectNameScreen';
 import { ProjectSettingsScreen } from '../screens/ProjectSettingsScreen';
 import { ResetPasswordScreen } from '../screens/ResetPasswordScreen';
+import { ReleaseBoardScreen } from '../screens/ReleaseBoardScreen';
+import { ReleaseFormScreen } from '../screens/ReleaseFormScreen';
 import { ScrumBoardScreen } from '../screens/ScrumBoardScreen';
 import { SearchScreen } from '../screens/SearchScreen';
 import { ServerAddressScreen } from '../screens/ServerAddressScreen';
@@ -45,6 +48,7 @@ export const SIGNED_IN_ROUTES = {
   DeleteProject: DeleteProjectScreen,
   DisplayName: DisplayNameScreen,
   InviteForm: InviteFormScreen,
+  IssueBoard: IssueBoardScreen,
   ItemDetail: ItemDetailScreen,
   JoinWorkspace: JoinWorkspaceScreen,
   Members: MembersScreen,
@@ -53,6 +57,8 @@ export const SIGNED_IN_ROUTES = {
   ProjectList: ProjectListScreen,
   ProjectName: ProjectNameScreen,
   ProjectSettings: ProjectSettingsScreen,
+  ReleaseBoard: ReleaseBoardScreen,
+  ReleaseForm: ReleaseFormScreen,
   ScrumBoard: ScrumBoardScreen,
   Search: SearchScreen,
   Settings: SettingsScreen,

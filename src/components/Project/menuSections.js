@@ -5,6 +5,8 @@ export const MENU_SECTIONS = [
     entries: [
       { route: 'Backlog', icon: 'list' },
       { route: 'ScrumBoard', icon: 'columns' },
+      { route: 'ReleaseBoard', icon: 'flag' },
+      { route: 'IssueBoard', icon: 'alert-circle' },
     ],
   },
   {
