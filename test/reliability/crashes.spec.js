@@ -101,3 +101,23 @@ it.each([
   await waitUntil(() => reader.events.length > eventCount, 'an event on the socket');
   await expectEveryEditStoredOnce(setup);
 });
+
+it('delivers events again after the LISTEN connections go silent', async () => {
+  const setup = await startWriting();
+  const { reader, writers } = setup;
+  const listenerPids = deployment.cluster
+    .selectRows("SELECT pid FROM pg_stat_activity WHERE query ~ '^(LISTEN|SELECT .LISTEN)'")
+    .map(Number);
+  expect(listenerPids).toHaveLength(2);
+
+  listenerPids.forEach((pid) => process.kill(pid, 'SIGSTOP'));
+
+  try {
+    await waitForProgress(writers);
+    const { version } = await reader.fetchRecords();
+    await waitUntil(() => reader.events.at(-1).version > version, 'a later event on the socket');
+    await expectEveryEditStoredOnce(setup);
+  } finally {
+    listenerPids.forEach((pid) => process.kill(pid, 'SIGCONT'));
+  }
+});

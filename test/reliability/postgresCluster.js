@@ -73,8 +73,12 @@ export async function startCluster(settings = {}) {
   }
 
   await start();
+  const url = `postgres:///postgres?host=${directory}&port=5432&user=furlong`;
   return {
-    url: `postgres:///postgres?host=${directory}&port=5432&user=furlong`,
+    url,
+    /** Returns the rows of `sql`, each as a line of text. */
+    selectRows: (sql) =>
+      readOutput(path.join(binaryDirectory, 'psql'), '-XAtc', sql, url).split('\n'),
     directory,
     start,
     stop,

@@ -6,7 +6,11 @@ use std::{
     time::Duration,
 };
 
-use sqlx::postgres::{PgListener, PgNotification};
+use sqlx::{
+    Executor,
+    postgres::{PgListener, PgNotification},
+};
+use tokio::time::timeout;
 use uuid::Uuid;
 
 use super::{CHANNEL, ProjectSignal, Signal};
@@ -14,6 +18,8 @@ use crate::{database::PING_AFTER_IDLE, error::ApiResult, state::AppState};
 
 /// After this long, the pool pings its idle connections, and so hands out none that ended.
 const RECONNECT_DELAY: Duration = PING_AFTER_IDLE;
+const PROBE_INTERVAL: Duration = Duration::from_secs(5);
+const PROBE_TIMEOUT: Duration = Duration::from_secs(5);
 
 /// Subscribes, then delivers in a background task until shutdown.
 pub async fn start_listener(state: &AppState) -> sqlx::Result<()> {
@@ -32,8 +38,7 @@ async fn subscribe(state: &AppState) -> sqlx::Result<PgListener> {
 
 async fn deliver_signals(state: AppState, mut listener: PgListener) {
     loop {
-        // Unlike `recv`, `try_recv` reports a lost connection.
-        while let Ok(Some(first)) = listener.try_recv().await {
+        while let Some(first) = receive_notification(&mut listener).await {
             let batch =
                 iter::once(first).chain(iter::from_fn(|| listener.next_buffered())).collect();
             if deliver_batch(&state, batch).await.is_err() {
@@ -44,6 +49,18 @@ async fn deliver_signals(state: AppState, mut listener: PgListener) {
         listener = resubscribe(&state).await;
         // Signals were missed meanwhile. The versions in a heartbeat make the clients pull.
         state.sockets.request_heartbeats(None);
+    }
+}
+
+/// Returns `None` when the connection is lost. One that a failover or a firewall cut reports no
+/// error, so an idle one is probed.
+async fn receive_notification(listener: &mut PgListener) -> Option<PgNotification> {
+    loop {
+        // Unlike `recv`, `try_recv` reports a lost connection.
+        if let Ok(received) = timeout(PROBE_INTERVAL, listener.try_recv()).await {
+            return received.ok().flatten();
+        }
+        timeout(PROBE_TIMEOUT, listener.execute("SELECT 'LISTEN probe'")).await.ok()?.ok()?;
     }
 }
 
