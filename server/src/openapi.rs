@@ -8,7 +8,7 @@ use utoipa::{
     },
 };
 
-use crate::{error::ErrorBody, items::ItemConflict, router};
+use crate::{error::ErrorBody, import::ImportErrorDetails, items::ItemConflict, router};
 
 #[derive(OpenApi)]
 #[openapi(
@@ -17,7 +17,7 @@ use crate::{error::ErrorBody, items::ItemConflict, router};
         description = "A successful write to a project answers with a `Project-Version` header. \
                        In a PATCH, an absent field is unchanged and `null` clears it."
     ),
-    components(schemas(ErrorBody, ItemConflict)),
+    components(schemas(ErrorBody, ImportErrorDetails, ItemConflict)),
     security(("bearer" = []))
 )]
 struct BaseDocument;

@@ -6,7 +6,7 @@ use chrono::{Datelike, NaiveDate};
 
 use crate::error::{ApiError, ApiResult};
 
-const NAME_LENGTH: RangeInclusive<usize> = 1..=100;
+pub const NAME_LENGTH: RangeInclusive<usize> = 1..=100;
 const EMAIL_LENGTH: RangeInclusive<usize> = 1..=254;
 const YEARS: RangeInclusive<i32> = 1970..=9999;
 

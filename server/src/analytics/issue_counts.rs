@@ -57,9 +57,12 @@ pub async fn select_release_issue_counts(
     release_id: Uuid,
     period: &Period,
 ) -> sqlx::Result<Vec<IssueCountDay>> {
+    // An issue that was imported finished has no done_at.
     let issues = sqlx::query_as!(
         IssueHistory,
-        "SELECT created_at, done_at, imported_at FROM items WHERE release_id = $1 AND type = 'issue'",
+        "SELECT created_at, imported_at,
+                CASE WHEN is_finished(status) THEN coalesce(done_at, imported_at) END AS done_at
+         FROM items WHERE release_id = $1 AND type = 'issue'",
         release_id,
     )
     .fetch_all(connection)

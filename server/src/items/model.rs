@@ -12,9 +12,9 @@ use crate::{
     validation::validate_text,
 };
 
-const TITLE_LENGTH: RangeInclusive<usize> = 1..=200;
-const DESCRIPTION_LENGTH: RangeInclusive<usize> = 0..=20_000;
-const POINT_VALUES: [i32; 8] = [0, 1, 2, 3, 5, 8, 13, 21];
+pub const TITLE_LENGTH: RangeInclusive<usize> = 1..=200;
+pub const DESCRIPTION_LENGTH: RangeInclusive<usize> = 0..=20_000;
+pub const POINT_VALUES: [i32; 8] = [0, 1, 2, 3, 5, 8, 13, 21];
 
 #[derive(Clone, Copy, Debug, PartialEq, Serialize, Deserialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "snake_case")]

@@ -19,6 +19,18 @@ pub async fn generate_last_rank(transaction: &mut ProjectTransaction) -> ApiResu
     generate_rank(last_rank.as_deref(), None)
 }
 
+/// Returns `count` ascending ranks after every item of the project.
+pub async fn generate_last_ranks(
+    transaction: &mut ProjectTransaction,
+    count: usize,
+) -> ApiResult<Vec<String>> {
+    let mut ranks = vec![generate_last_rank(transaction).await?];
+    for index in 1..count {
+        ranks.push(generate_rank(Some(&ranks[index - 1]), None)?);
+    }
+    Ok(ranks)
+}
+
 /// Returns `rank`, or, when another item has it, a rank between it and the next greater one.
 pub async fn resolve_rank(
     transaction: &mut ProjectTransaction,

@@ -117,7 +117,10 @@ async fn apply_rules(
     before: &Item,
     after: &mut Item,
 ) -> ApiResult<()> {
-    after.done_at = after.status.resolve_done_at(before.done_at, transaction.now);
+    // An item that was imported finished has no `done_at`, and an edit must not give it one.
+    if !(before.status.is_finished() && after.status.is_finished()) {
+        after.done_at = after.status.resolve_done_at(before.done_at, transaction.now);
+    }
     if after.rank != before.rank {
         after.rank = ranking::resolve_rank(transaction, after.id, &after.rank).await?;
     }

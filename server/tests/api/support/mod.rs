@@ -4,11 +4,13 @@ mod app;
 mod client;
 mod clock;
 mod database;
+mod import;
 mod project;
 mod socket;
 
 pub use app::{PASSWORD, TestApp};
 pub use client::{TestClient, TestResponse};
+pub use import::{JIRA_CSV, LINEAR_CSV, list_reasons};
 pub use project::TestProject;
 pub use serde_json::{Value, json};
 pub use uuid::Uuid;

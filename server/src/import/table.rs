@@ -1,0 +1,134 @@
+//! Reads a file's bytes as a header and rows, whatever its separator and its lines above the header.
+
+use std::{cmp::Reverse, iter};
+
+use csv::{ReaderBuilder, StringRecord};
+
+use super::{
+    columns::{Field, Header},
+    file_error::FileError,
+    text::create_excerpt,
+};
+
+pub const MAX_ROWS: usize = 20_000;
+pub const MAX_COLUMNS: usize = 10_000;
+const MAX_HEADER_ROW: usize = 50;
+const MAX_REPORTED_COLUMNS: usize = 30;
+/// A one-column file matches them all. It gets the first, so that its commas stay text.
+const SEPARATORS: [u8; 4] = [b'\t', b',', b';', b'|'];
+
+pub struct Table {
+    pub header: Header,
+    pub rows: Vec<Row>,
+}
+
+pub struct Row {
+    /// As a spreadsheet numbers it: blank lines count, and line breaks inside a cell do not.
+    pub number: usize,
+    pub cells: StringRecord,
+    has_unclosed_quote: bool,
+}
+
+pub fn read_table(bytes: &[u8]) -> Result<Table, FileError> {
+    let text = std::str::from_utf8(bytes)
+        .map_err(|error| FileError::NotUtf8 { row: find_row_at(bytes, error.valid_up_to()) })?;
+    if let Some(offset) = text.find('\0') {
+        return Err(FileError::NulCharacter { row: find_row_at(bytes, offset) });
+    }
+    let text = text.trim_start_matches('\u{feff}').replace("\r\n", "\n").replace('\r', "\n") + "\n";
+
+    let (separator, header_row, header) = find_header(&text)?;
+    if let Some(duplicate) = header.list_columns(Field::Title).nth(1) {
+        let value = duplicate.name.clone();
+        return Err(FileError::DuplicateTitleColumn { row: header_row.number, value });
+    }
+    let mut rows = Vec::new();
+    for row in read_rows(&text, separator).filter(|row| row.number >= header_row.number) {
+        validate_row(&row, header.columns.len())?;
+        // The header repeats where several exports were joined.
+        if is_blank(&row) || row.cells == header_row.cells {
+            continue;
+        }
+        if rows.len() == MAX_ROWS {
+            return Err(FileError::TooManyRows);
+        }
+        rows.push(row);
+    }
+    if rows.is_empty() { Err(FileError::NoRows) } else { Ok(Table { header, rows }) }
+}
+
+fn find_row_at(bytes: &[u8], offset: usize) -> usize {
+    let unquoted_parts = bytes[..offset].split(|&byte| byte == b'"').step_by(2);
+    1 + unquoted_parts.flatten().filter(|&&byte| byte == b'\n').count()
+}
+
+fn read_rows(text: &str, separator: u8) -> impl Iterator<Item = Row> {
+    let mut reader = ReaderBuilder::new()
+        .delimiter(separator)
+        .has_headers(false)
+        .flexible(true)
+        .from_reader(text.as_bytes());
+    let mut number = 0;
+    let mut cells = StringRecord::new();
+    iter::from_fn(move || {
+        let start = reader.position().byte() as usize;
+        // A flexible reader of valid text in memory cannot fail.
+        reader.read_record(&mut cells).ok()?.then_some(())?;
+        let source = &text[start..reader.position().byte() as usize];
+        number += 1 + source.bytes().take_while(|&byte| byte == b'\n').count();
+        // The reader accepts an unclosed quote, and reads the following lines into the cell.
+        let has_unclosed_quote =
+            cells.as_slice().contains('\n') && source.matches('"').count() % 2 == 1;
+        Some(Row { number, cells: cells.clone(), has_unclosed_quote })
+    })
+}
+
+/// The header is the first row that has a title column and the most known columns.
+fn find_header(text: &str) -> Result<(u8, Row, Header), FileError> {
+    let mut candidates = Vec::new();
+    for separator in SEPARATORS {
+        for row in read_rows(text, separator).filter(|row| !is_blank(row)).take(MAX_HEADER_ROW) {
+            if row.cells.len() <= MAX_COLUMNS {
+                let header = Header::parse(&row.cells);
+                candidates.push((separator, row, header));
+            } else if row.number == 1 {
+                return Err(FileError::TooManyColumns);
+            }
+        }
+    }
+    let has_title = |header: &Header| header.list_columns(Field::Title).next().is_some();
+    let (separator, row, header) = candidates
+        .into_iter()
+        .min_by_key(|(_, row, header)| {
+            let width = if has_title(header) { 0 } else { list_filled_cells(row).count() };
+            (Reverse((has_title(header), header.count_known_columns(), width)), row.number)
+        })
+        .ok_or(FileError::NoRows)?;
+    if !has_title(&header) {
+        let names = list_filled_cells(&row).take(MAX_REPORTED_COLUMNS);
+        return Err(FileError::MissingTitleColumn { columns: names.map(create_excerpt).collect() });
+    }
+    Ok((separator, row, header))
+}
+
+fn validate_row(row: &Row, column_count: usize) -> Result<(), FileError> {
+    if row.has_unclosed_quote {
+        return Err(FileError::UnclosedQuote { row: row.number });
+    }
+    match row.cells.iter().skip(column_count).map(str::trim).find(|cell| !cell.is_empty()) {
+        Some(cell) => Err(FileError::ExtraCell { row: row.number, value: create_excerpt(cell) }),
+        None => Ok(()),
+    }
+}
+
+fn list_filled_cells(row: &Row) -> impl Iterator<Item = &str> {
+    row.cells.iter().map(str::trim).filter(|cell| !cell.is_empty())
+}
+
+/// A rule of dashes or a Markdown fence counts as blank.
+fn is_blank(row: &Row) -> bool {
+    row.cells
+        .as_slice()
+        .chars()
+        .all(|character| matches!(character, '-' | '`') || character.is_whitespace())
+}
