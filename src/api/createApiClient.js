@@ -2,10 +2,12 @@ import { createAccountApi } from './account';
 import { createActivityApi } from './activity';
 import { createAnalyticsApi } from './analytics';
 import { createAuthApi } from './auth';
+import { createCommentsApi } from './comments';
 import { createHttpClient } from './createHttpClient';
 import { createInvitesApi } from './invites';
 import { createItemsApi } from './items';
 import { createMembersApi } from './members';
+import { createNotificationsApi } from './notifications';
 import { createProjectsApi } from './projects';
 import { createReleasesApi } from './releases';
 import { createSprintsApi } from './sprints';
@@ -27,13 +29,20 @@ export function createApiClient(options) {
     baseUrl,
     getSocketUrl: () =>
       `${baseUrl.replace(/^http/, 'ws')}/ws?token=${encodeURIComponent(getToken())}`,
+    /** Returns what the device needs to download `path` itself. */
+    getDownloadRequest: (path) => ({
+      url: `${baseUrl}${path}`,
+      headers: { Authorization: `Bearer ${getToken()}` },
+    }),
     account: createAccountApi(http),
     activity: createActivityApi(http),
     analytics: createAnalyticsApi(http),
     auth: createAuthApi(http),
+    comments: createCommentsApi(http),
     invites: createInvitesApi(http),
     items: createItemsApi(http),
     members: createMembersApi(http),
+    notifications: createNotificationsApi(http),
     projects: createProjectsApi(http),
     releases: createReleasesApi(http),
     sprints: createSprintsApi(http),

@@ -44,6 +44,11 @@ export function validateDescription(description) {
   return validateText(description, LIMITS.description, 'descriptionTooLong');
 }
 
+/** Empty text is valid, because a comment can consist of files. */
+export function validateComment(body) {
+  return validateText(body.trim(), LIMITS.comment, 'commentTooLong');
+}
+
 export function validateGoal(goal) {
   return validateText(goal, LIMITS.goal, 'goalTooLong');
 }

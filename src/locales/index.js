@@ -5,12 +5,14 @@ import activity from './en/activity.json';
 import auth from './en/auth.json';
 import backlog from './en/backlog.json';
 import board from './en/board.json';
+import comments from './en/comments.json';
 import common from './en/common.json';
 import issues from './en/issues.json';
 import item from './en/item.json';
 import members from './en/members.json';
 import myWork from './en/myWork.json';
 import navigation from './en/navigation.json';
+import notifications from './en/notifications.json';
 import plan from './en/plan.json';
 import release from './en/release.json';
 import search from './en/search.json';
@@ -24,12 +26,14 @@ const en = {
   auth,
   backlog,
   board,
+  comments,
   common,
   issues,
   item,
   members,
   myWork,
   navigation,
+  notifications,
   plan,
   release,
   search,

@@ -8,6 +8,7 @@ import { usePreference } from '../hooks/usePreference';
 import { useSessionState } from '../hooks/useSession';
 import { useUserServices } from '../hooks/useUserServices';
 import { ThemeProvider } from '../theme';
+import { IncomingLinkNotice, IncomingLinkOpener, IncomingLinkProvider } from './IncomingLinks';
 import { SIGNED_IN_ROUTES, SIGNED_OUT_ROUTES } from './routes';
 import { StackNavigator } from './StackNavigator';
 
@@ -19,8 +20,9 @@ function SignedOutNavigator() {
       <ErrorBoundary>
         <StackNavigator
           routes={SIGNED_OUT_ROUTES}
-          initialRouteName={hasServer ? 'SignIn' : 'ServerAddress'}
-        />
+          initialRouteName={hasServer ? 'SignIn' : 'ServerAddress'}>
+          <IncomingLinkNotice />
+        </StackNavigator>
       </ErrorBoundary>
     </ThemeProvider>
   );
@@ -45,6 +47,7 @@ function SignedInNavigator() {
       <ErrorBoundary onError={() => setInitialRouteName('WorkspacePicker')}>
         <StackNavigator routes={SIGNED_IN_ROUTES} initialRouteName={initialRouteName}>
           <SyncNotices />
+          <IncomingLinkOpener />
         </StackNavigator>
       </ErrorBoundary>
     </ThemeProvider>
@@ -54,10 +57,15 @@ function SignedInNavigator() {
 /** Shows the sign-in screens, or the signed-in user's screens with their services. */
 export function RootNavigator() {
   const isSignedIn = useSessionState((state) => state.session !== null);
-  if (!isSignedIn) return <SignedOutNavigator />;
   return (
-    <UserServicesProvider>
-      <SignedInNavigator />
-    </UserServicesProvider>
+    <IncomingLinkProvider>
+      {isSignedIn ? (
+        <UserServicesProvider>
+          <SignedInNavigator />
+        </UserServicesProvider>
+      ) : (
+        <SignedOutNavigator />
+      )}
+    </IncomingLinkProvider>
   );
 }

@@ -7,10 +7,12 @@ import { DisplayNameScreen } from '../screens/DisplayNameScreen';
 import { ForgotPasswordScreen } from '../screens/ForgotPasswordScreen';
 import { InviteFormScreen } from '../screens/InviteFormScreen';
 import { IssueBoardScreen } from '../screens/IssueBoardScreen';
+import { ImageViewerScreen } from '../screens/ImageViewerScreen';
 import { ItemDetailScreen } from '../screens/ItemDetailScreen';
 import { JoinWorkspaceScreen } from '../screens/JoinWorkspaceScreen';
 import { MembersScreen } from '../screens/MembersScreen';
 import { MyWorkScreen } from '../screens/MyWorkScreen';
+import { NotificationsScreen } from '../screens/NotificationsScreen';
 import { ProjectFormScreen } from '../screens/ProjectFormScreen';
 import { ProjectListScreen } from '../screens/ProjectListScreen';
 import { ProjectNameScreen } from '../screens/ProjectNameScreen';
@@ -49,10 +51,12 @@ export const SIGNED_IN_ROUTES = {
   DisplayName: DisplayNameScreen,
   InviteForm: InviteFormScreen,
   IssueBoard: IssueBoardScreen,
+  ImageViewer: ImageViewerScreen,
   ItemDetail: ItemDetailScreen,
   JoinWorkspace: JoinWorkspaceScreen,
   Members: MembersScreen,
   MyWork: MyWorkScreen,
+  Notifications: NotificationsScreen,
   ProjectForm: ProjectFormScreen,
   ProjectList: ProjectListScreen,
   ProjectName: ProjectNameScreen,

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ItemDetailBody } from '../components/ItemDetail/ItemDetailBody';
 import { ItemMenuSheet } from '../components/ItemDetail/ItemMenuSheet';
 import { MissingItem } from '../components/ItemDetail/MissingItem';
+import { ShareItemButton } from '../components/ItemDetail/ShareItemButton';
 import { ConnectionRow } from '../components/Project/ConnectionBanner';
 import { IconButton, Screen, ScreenHeader, useOverlay } from '../components/ui';
 import { useItem, useItemKey } from '../hooks/useProjectData';
@@ -11,7 +12,7 @@ import { useItem, useItemKey } from '../hooks/useProjectData';
 export function ItemDetailScreen({ navigation, route }) {
   const { t } = useTranslation('item');
   const { openSheet } = useOverlay();
-  const { itemId } = route.params;
+  const { itemId, commentId } = route.params;
   const item = useItem(itemId);
   const itemKey = useItemKey(item);
   const goBack = () => navigation.goBack();
@@ -34,17 +35,20 @@ export function ItemDetailScreen({ navigation, route }) {
         onBack={goBack}
         actions={
           item && (
-            <IconButton
-              icon="more-horizontal"
-              label={t('common:more')}
-              onPress={() => openSheet(<ItemMenuSheet itemId={itemId} onDelete={goBack} />)}
-            />
+            <>
+              <ShareItemButton item={item} />
+              <IconButton
+                icon="more-horizontal"
+                label={t('common:more')}
+                onPress={() => openSheet(<ItemMenuSheet itemId={itemId} onDelete={goBack} />)}
+              />
+            </>
           )
         }
       />
       <ConnectionRow />
       {item ? (
-        <ItemDetailBody key={itemId} item={item} onOpenItem={openItem} />
+        <ItemDetailBody key={itemId} item={item} commentId={commentId} onOpenItem={openItem} />
       ) : (
         <MissingItem itemId={itemId} onBack={goBack} />
       )}

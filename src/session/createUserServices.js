@@ -1,12 +1,13 @@
 import { createApiClient } from '../api/createApiClient';
 import { createSyncClient } from '../sync/createSyncClient';
+import { createUploadQueue } from './createUploadQueue';
 import { createPreferenceStore } from './preferenceStore';
 import { createQueryCache } from './queryCache';
 import { shouldRefreshToken } from './token';
 
 /**
  * Builds everything that belongs to the current session's user on their server: the API client,
- * the sync client, the query cache and the preferences.
+ * the sync client, the uploads, the query cache and the preferences.
  * @param {{device: object, sessionStore: import('zustand').StoreApi<any>}} options
  */
 export async function createUserServices({ device, sessionStore }) {
@@ -40,11 +41,13 @@ export async function createUserServices({ device, sessionStore }) {
     queryClient,
     userId: user.id,
   });
+  const uploads = createUploadQueue({ api, sync, queryClient, preferenceStore, device });
 
   return {
     user,
     api,
     sync,
+    uploads,
     queryClient,
     preferenceStore,
 
@@ -52,10 +55,11 @@ export async function createUserServices({ device, sessionStore }) {
     start() {
       const stopPersisting = queryCache.startPersisting();
       const { lastProjectId } = preferenceStore.getState().values;
-      sync.start({ shouldReload: isNewSignIn });
+      uploads.start(sync.start({ shouldReload: isNewSignIn }));
       if (lastProjectId && !isNewSignIn) sync.openProject(lastProjectId);
       return () => {
         sync.stop();
+        uploads.stop();
         stopPersisting();
       };
     },
@@ -80,10 +84,12 @@ export async function createUserServices({ device, sessionStore }) {
     /** Does not wait for the server: offline, the token is deleted without being revoked. */
     async signOut() {
       api.auth.logOut().catch(() => {});
+      uploads.stop();
       await Promise.allSettled([
         endSession({ isExpired: false }),
         sync.clear(),
         queryCache.clear(),
+        device.files.clearDownloads(),
         preferenceStore.getState().clear(),
       ]);
     },

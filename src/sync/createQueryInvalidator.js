@@ -12,8 +12,16 @@ const STALE_RESOURCES = {
   release: ['analytics'],
   project: ['analytics', 'activity'],
   activity: ['activity'],
-  comment: ['comments'],
+  comment: ['comments', 'activity'],
 };
+
+/** Notifications quote their comment, and are removed or marked with it and with its item. */
+const NOTIFICATION_EVENTS = [
+  'notification.added',
+  'comment.updated',
+  'comment.deleted',
+  'item.deleted',
+];
 
 const BATCH_INTERVAL_MS = 200;
 
@@ -39,7 +47,7 @@ export function createQueryInvalidator({ queryClient, clock }) {
     handleEvent({ type, projectId }) {
       const [subject] = type.split('.');
       markStale(STALE_RESOURCES[subject] ?? [], projectId);
-      if (subject === 'notification') markStale(USER_RESOURCES);
+      if (NOTIFICATION_EVENTS.includes(type)) markStale(USER_RESOURCES);
       if (type === 'project.updated') markStale(LIST_RESOURCES);
     },
     invalidateAll: () => markStale([...PROJECT_RESOURCES, ...USER_RESOURCES, ...LIST_RESOURCES]),

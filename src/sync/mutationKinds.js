@@ -1,5 +1,7 @@
 import { getRecord } from '../store/sortedCollection';
+import { COMMENT_MUTATION_KINDS } from './commentMutationKinds';
 import { ITEM_MUTATION_KINDS } from './itemMutationKinds';
+import { NOTIFICATION_MUTATION_KINDS } from './notificationMutationKinds';
 
 /**
  * @typedef {object} MutationDraft
@@ -15,8 +17,8 @@ import { ITEM_MUTATION_KINDS } from './itemMutationKinds';
  * @typedef {object} MutationKind
  * @property {string} collection The records that it overlays.
  * @property {(api, mutation, position) => Promise<{data: any, version: number|null}>} send
- * @property {(record, mutation, context) => object|undefined} overlay Returns the record as the
- *   server will store it. Undefined, as argument or result, is a record that does not exist.
+ * @property {(record, mutation, context) => object|undefined} [overlay] Returns the record as
+ *   the server will store it. Undefined, as argument or result, is a record that does not exist.
  * @property {boolean} [isCreate] If it fails, so do the mutations that refer to its target.
  * @property {boolean} [isDelete] A 404 counts as success.
  * @property {string[]} [textFields] Typed text that is kept when the write fails.
@@ -25,7 +27,7 @@ import { ITEM_MUTATION_KINDS } from './itemMutationKinds';
  */
 
 /** The fields through which a mutation depends on the create of another record. */
-const REFERENCE_FIELDS = ['parentId', 'sprintId', 'releaseId'];
+const REFERENCE_FIELDS = ['parentId', 'itemId', 'sprintId', 'releaseId'];
 
 const SPRINT_DEFAULTS = {
   goal: '',
@@ -63,6 +65,8 @@ function defineUpdate(collection, textFields) {
 /** @type {Object<string, MutationKind>} */
 export const MUTATION_KINDS = {
   ...ITEM_MUTATION_KINDS,
+  ...COMMENT_MUTATION_KINDS,
+  ...NOTIFICATION_MUTATION_KINDS,
   createSprint: defineCreate('sprints', ['name', 'goal'], SPRINT_DEFAULTS),
   updateSprint: defineUpdate('sprints', ['name', 'goal']),
   createRelease: defineCreate('releases', ['name'], RELEASE_DEFAULTS),

@@ -21,6 +21,9 @@ export function createDatabase(clock) {
     items: new Map(),
     sprints: new Map(),
     releases: new Map(),
+    comments: new Map(),
+    /** Newest first. */
+    notifications: [],
     /** Newest first. */
     activity: [],
     /** By project id, `{version, type, id}` of every change. The last holds the project's version. */

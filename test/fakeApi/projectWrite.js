@@ -56,7 +56,7 @@ export function commitVersion({ db, sockets }, projectId, changes) {
  * Runs `write(transaction, project)`, which returns `{status?, body?}`. There is no rollback, so it
  * must validate before it saves. `transaction.events` takes events that carry no synced record.
  */
-function writeProject(request, projectId, write) {
+export function writeProject(request, projectId, write) {
   const { db, sockets } = request;
   const transaction = createTransaction(request, projectId);
   const response = write(transaction, requireProject(request, projectId));

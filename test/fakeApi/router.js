@@ -4,9 +4,11 @@ import { accountRoutes } from './routes/account';
 import { activityRoutes } from './routes/activity';
 import { analyticsRoutes } from './routes/analytics';
 import { authRoutes, publicRoutes } from './routes/auth';
+import { commentRoutes } from './routes/comments';
 import { inviteRoutes } from './routes/invites';
 import { itemRoutes } from './routes/items';
 import { memberRoutes } from './routes/members';
+import { notificationRoutes } from './routes/notifications';
 import { projectRoutes } from './routes/projects';
 import { releaseRoutes } from './routes/releases';
 import { sprintRoutes } from './routes/sprints';
@@ -21,9 +23,11 @@ const ROUTES = Object.entries({
   ...activityRoutes,
   ...analyticsRoutes,
   ...authRoutes,
+  ...commentRoutes,
   ...inviteRoutes,
   ...itemRoutes,
   ...memberRoutes,
+  ...notificationRoutes,
   ...projectRoutes,
   ...releaseRoutes,
   ...sprintRoutes,

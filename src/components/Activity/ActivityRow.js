@@ -1,15 +1,14 @@
-import { format } from 'date-fns';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getAgeToday } from '../../domain/activity';
 import { formatItemKey } from '../../domain/itemKey';
 import { getFirstName } from '../../domain/names';
 import { spacing } from '../../theme';
 import { MemberAvatar } from '../Item/MemberAvatar';
 import { Text, Touchable } from '../ui';
 import { ActivityChange, describeChange } from './ActivityChange';
+import { formatAge } from './formatAge';
 
 /**
  * @param {{activity: object, projectKey: string, now: number,
@@ -19,8 +18,7 @@ export const ActivityRow = memo(function ActivityRow({ activity, projectKey, now
   const { t } = useTranslation('activity');
   const { kind, actorName, itemTitle, at } = activity;
   const verb = t(`verb.${kind}`);
-  const age = getAgeToday(at, now);
-  const time = age ? t(`age.${age.unit}`, { count: age.count }) : format(at, 'HH:mm');
+  const time = formatAge(t, at, now);
   const change = describeChange(t, activity);
   const note =
     kind === 'commented' && activity.to

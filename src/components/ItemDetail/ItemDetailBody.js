@@ -1,12 +1,14 @@
 import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useProjectActions } from '../../hooks/useProjectActions';
 import { useTasks } from '../../hooks/useProjectData';
 import { useSyncClient } from '../../hooks/useSyncClient';
 import { sizes, spacing } from '../../theme';
+import { CommentComposer } from '../Comments/CommentComposer';
+import { CommentThread } from '../Comments/CommentThread';
+import { useThreadScroll } from '../Comments/useThreadScroll';
 import { ReorderableList } from '../Reorder/ReorderableList';
 import { Button, KeyboardBar } from '../ui';
 import { AddTaskBar } from './AddTaskBar';
@@ -18,16 +20,18 @@ import { TaskRow } from './TaskRow';
 const renderTaskListGap = () => <TaskListGap />;
 
 /**
- * One virtualized list: the item's fields are its header, and a story's tasks are its rows.
- * @param {{item: object, onOpenItem: (itemId: string) => void}} props
+ * One virtualized list: the item's fields are its header, a story's tasks are its rows, and the
+ * comments are its footer.
+ * @param {{item: object, commentId?: string, onOpenItem: (itemId: string) => void}} props
+ *   `commentId` is a comment to scroll to.
  */
-export function ItemDetailBody({ item, onOpenItem }) {
+export function ItemDetailBody({ item, commentId, onOpenItem }) {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
   const sync = useSyncClient();
   const { moveItem } = useProjectActions();
   const tasks = useTasks(item.id);
   const listRef = useRef(null);
+  const { frameProps, targetRef, scrollToAnchor, followEnd } = useThreadScroll(listRef);
   const [isAddingTask, setIsAddingTask] = useState(false);
   const [isEditingText, setIsEditingText] = useState(false);
   const isStory = item.type === 'story';
@@ -37,36 +41,53 @@ export function ItemDetailBody({ item, onOpenItem }) {
     [onOpenItem]
   );
 
-  function scrollToNewTask() {
-    if (isAddingTask && !isEditingText) listRef.current?.scrollToEnd();
+  function handleResize() {
+    if (isEditingText) return;
+    if (isAddingTask) listRef.current?.scrollToEnd();
+    else scrollToAnchor();
   }
 
   return (
     <>
-      <ReorderableList
-        ref={listRef}
-        data={tasks}
-        renderItem={renderTask}
-        renderPlaceholder={renderTaskListGap}
-        onMove={moveItem}
-        onRefresh={() => sync.refresh()}
-        onContentSizeChange={scrollToNewTask}
-        onContainerLayout={scrollToNewTask}
-        keyboardShouldPersistTaps="handled"
-        // Android blurs a focused input in the header when the list detaches it.
-        removeClippedSubviews={false}
-        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
-        ListHeaderComponent={
-          <View style={styles.header}>
-            <ItemSummary item={item} onFocusChange={setIsEditingText} />
-            {item.type === 'task' && <ParentStoryCard task={item} onOpenItem={onOpenItem} />}
-            {isStory && <TaskListHeader tasks={tasks} />}
-          </View>
-        }
-        ListFooterComponent={
-          isStory ? <TaskListFooter onAdd={() => setIsAddingTask(true)} /> : null
-        }
-      />
+      <View style={styles.frame} {...frameProps}>
+        <ReorderableList
+          ref={listRef}
+          data={tasks}
+          renderItem={renderTask}
+          renderPlaceholder={renderTaskListGap}
+          onMove={moveItem}
+          onRefresh={() => sync.refresh()}
+          onContentSizeChange={handleResize}
+          onContainerLayout={handleResize}
+          keyboardShouldPersistTaps="handled"
+          // Android blurs a focused input in the header when the list detaches it.
+          removeClippedSubviews={false}
+          contentContainerStyle={styles.content}
+          ListHeaderComponent={
+            <View style={styles.header}>
+              <ItemSummary item={item} onFocusChange={setIsEditingText} />
+              {item.type === 'task' && <ParentStoryCard task={item} onOpenItem={onOpenItem} />}
+              {isStory && <TaskListHeader tasks={tasks} />}
+            </View>
+          }
+          ListFooterComponent={
+            <>
+              {isStory && <TaskListFooter onAdd={() => setIsAddingTask(true)} />}
+              {!isAddingTask && (
+                <CommentThread
+                  item={item}
+                  targetId={commentId}
+                  targetRef={targetRef}
+                  onOpenItem={onOpenItem}
+                />
+              )}
+            </>
+          }
+        />
+      </View>
+      {!isAddingTask && !isEditingText && (
+        <CommentComposer itemId={item.id} onCompose={followEnd} />
+      )}
       {isAddingTask && <AddTaskBar storyId={item.id} onClose={() => setIsAddingTask(false)} />}
       {isEditingText && !isAddingTask && (
         <KeyboardBar>
@@ -83,7 +104,13 @@ export function ItemDetailBody({ item, onOpenItem }) {
 }
 
 const styles = StyleSheet.create({
-  content: { width: '100%', maxWidth: sizes.tabletBreakpoint, alignSelf: 'center' },
+  frame: { flex: 1 },
+  content: {
+    width: '100%',
+    maxWidth: sizes.tabletBreakpoint,
+    alignSelf: 'center',
+    paddingBottom: spacing.lg,
+  },
   header: { gap: spacing.md, paddingHorizontal: spacing.screen },
   done: { alignSelf: 'flex-end' },
 });

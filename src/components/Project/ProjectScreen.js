@@ -6,6 +6,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { usePreference } from '../../hooks/usePreference';
 import { useProjectStatus } from '../../hooks/useProjectData';
 import { createStyles, sizes } from '../../theme';
+import { NotificationBell } from '../Notifications/NotificationBell';
 import { IconButton, Screen, ScreenHeader, SidePanel } from '../ui';
 import { ActivityPanel } from './ActivityPanel';
 import { ConnectionBanner } from './ConnectionBanner';
@@ -58,6 +59,7 @@ export function ProjectScreen({ title, subtitle, onTitlePress, actions, activity
                 {hasActivity && !isActivityDocked && (
                   <IconButton icon="activity" label={t('activity.title')} onPress={showActivity} />
                 )}
+                <NotificationBell />
               </>
             }
           />

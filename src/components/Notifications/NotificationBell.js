@@ -1,0 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { useNotifications } from '../../hooks/useNotifications';
+import { IconButton } from '../ui';
+
+export function NotificationBell() {
+  const { t } = useTranslation('notifications');
+  const navigation = useNavigation();
+  const { unreadCount } = useNotifications();
+  return (
+    <IconButton
+      icon="bell"
+      label={t('bell', { count: unreadCount })}
+      hasIndicator={unreadCount > 0}
+      onPress={() => navigation.navigate('Notifications')}
+    />
+  );
+}

@@ -1,0 +1,36 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { getMediaLibraryPermissionsAsync, launchImageLibraryAsync } from 'expo-image-picker';
+
+import { files } from './files';
+
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-image-picker', () => ({
+  ...jest.requireActual('expo-image-picker'),
+  getMediaLibraryPermissionsAsync: jest.fn(),
+  launchImageLibraryAsync: jest.fn(),
+}));
+
+it('names and types a photo that the picker leaves undescribed', async () => {
+  const uri = 'file:///cache/my%20photo.jpg';
+  launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri, fileName: null, fileSize: 9 }] });
+
+  expect(await files.pickPhotos({ limit: 5 })).toEqual([
+    { uri, name: 'my photo.jpg', mimeType: 'application/octet-stream', sizeBytes: 9 },
+  ]);
+});
+
+it('resolves with no files when the picker is cancelled', async () => {
+  getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
+
+  expect(await files.pickDocuments()).toEqual([]);
+});
+
+it.each([
+  ['denied', 'access_denied'],
+  ['undetermined', 'picker_failed'],
+])('reports a failure while the photo permission is %s as %s', async (status, code) => {
+  launchImageLibraryAsync.mockRejectedValue(new Error('Failed to read picked image'));
+  getMediaLibraryPermissionsAsync.mockResolvedValue({ status });
+
+  await expect(files.pickPhotos({ limit: 1 })).rejects.toMatchObject({ code });
+});
