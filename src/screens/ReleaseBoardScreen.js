@@ -38,7 +38,7 @@ export function ReleaseBoardScreen({ route }) {
       onTitlePress={openSwitcher}
       actions={<IconButton icon="more-horizontal" label={t('menu.open')} onPress={openMenu} />}
       activity={{ filter: activityFilter, subtitle: release.name }}>
-      <ReleaseBoard key={releaseId} release={release} />
+      <ReleaseBoard release={release} />
     </ProjectScreen>
   );
 }

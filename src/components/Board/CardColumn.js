@@ -1,13 +1,14 @@
-import { useEffect } from 'react';
+import { useContext, useEffect } from 'react';
 import { View } from 'react-native';
 
 import { useSyncClient } from '../../hooks/useSyncClient';
 import { createStyles, radius, sizes } from '../../theme';
-import { useLaneReveal } from '../ScrumBoard/useLaneReveal';
 import { useLatestCallback, useRefreshControl } from '../ui';
+import { IsDraggingContext } from './dragContexts';
 import { CARD_SPACING } from './dragGeometry';
 import { DragList } from './DragList';
 import { useFrozenDuringDrag } from './useFrozenDuringDrag';
+import { useRowReveal } from './useRowReveal';
 
 const INITIAL_ROW_COUNT = 10;
 
@@ -18,19 +19,24 @@ const INITIAL_ROW_COUNT = 10;
  * @param {object} props
  * @param {{id: string}[]} props.rows Must be memoized.
  * @param {string | null} props.revealedId A row to scroll to, such as a new card.
+ * @param {object} props.scrollOffset A shared value that the column keeps current.
  */
-export function CardColumn({ rows, revealedId, ...listProps }) {
+export function CardColumn({ rows, revealedId, scrollOffset, ...listProps }) {
   const styles = useStyles();
-  const refreshControl = useRefreshControl(useSyncClient().refresh);
+  const isDragging = useContext(IsDraggingContext);
+  const refreshControl = useRefreshControl(useSyncClient().refresh, !isDragging);
   const displayedRows = useFrozenDuringDrag(rows);
-  const reveal = useLaneReveal(displayedRows);
-  const revealRow = useLatestCallback(reveal.revealLane);
+  const reveal = useRowReveal(displayedRows);
+  const revealRow = useLatestCallback(reveal.revealRow);
   useEffect(() => revealRow(revealedId), [revealRow, revealedId]);
+  // A column mounts at its top, whatever an earlier one left in the shared value.
+  useEffect(() => scrollOffset.set(0), [scrollOffset]);
 
   return (
     <View style={styles.column}>
       <DragList
         data={displayedRows}
+        scrollOffset={scrollOffset}
         hasAutoScroll={false}
         initialNumToRender={INITIAL_ROW_COUNT}
         maxToRenderPerBatch={INITIAL_ROW_COUNT}

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '../../theme';
-import { CELL_GAP } from '../ScrumBoard/laneMetrics';
+import { COLUMN_GAP } from './boardColumns';
 
 /**
  * Lays out CardColumns side by side. An absolute child covers exactly the columns.
@@ -15,5 +15,5 @@ export function ColumnRow({ hasBottomInset, children }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flex: 1, flexDirection: 'row', gap: CELL_GAP, marginHorizontal: spacing.screen },
+  row: { flex: 1, flexDirection: 'row', gap: COLUMN_GAP, marginHorizontal: spacing.screen },
 });

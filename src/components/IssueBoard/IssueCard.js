@@ -103,6 +103,7 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'center',
     columnGap: 6,
     paddingRight: CONTROL_SIZE + spacing.xs,
   },

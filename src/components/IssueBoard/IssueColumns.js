@@ -5,11 +5,11 @@ import { useSharedValue } from 'react-native-reanimated';
 
 import { buildIssueColumn, ISSUE_COLUMNS } from '../../domain/issues';
 import { spacing } from '../../theme';
+import { COLUMN_GAP } from '../Board/boardColumns';
 import { CardColumn } from '../Board/CardColumn';
 import { ColumnRow } from '../Board/ColumnRow';
 import { createActionProps } from '../Board/createActionProps';
 import { Draggable } from '../Board/Draggable';
-import { CELL_GAP } from '../ScrumBoard/laneMetrics';
 import { useOpenItem } from '../ScrumBoard/useOpenItem';
 import { Icon, Text } from '../ui';
 import { IssueCard } from './IssueCard';
@@ -116,7 +116,7 @@ export function IssueColumns({
 const styles = StyleSheet.create({
   headings: {
     flexDirection: 'row',
-    gap: CELL_GAP,
+    gap: COLUMN_GAP,
     paddingBottom: spacing.sm,
     paddingHorizontal: spacing.screen,
   },

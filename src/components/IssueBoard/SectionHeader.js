@@ -15,6 +15,7 @@ export function SectionHeader({ section: { status, issueCount, isCollapsed }, on
     <Touchable
       label={t('heading', { name, count: issueCount })}
       aria-expanded={!isCollapsed}
+      disabled={issueCount === 0}
       hitSlop={(sizes.touchTarget - sizes.pill) / 2}
       onPress={() => onToggle(status)}
       style={styles.header}>

@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { ISSUE_COLUMNS } from '../../domain/issues';
 import { createStyles, radius, spacing } from '../../theme';
+import { COLUMN_GAP } from '../Board/boardColumns';
 import { IsDraggingContext } from '../Board/dragContexts';
 import { DropZone } from '../Board/DropZone';
 import { STATUS_APPEARANCE } from '../Item/itemAppearance';
 import { ToneTile } from '../Item/ToneTile';
-import { CELL_GAP } from '../ScrumBoard/laneMetrics';
 import { Text } from '../ui';
 
 export const STATUS_GROUP = 'status';
@@ -52,9 +52,9 @@ export function StatusZones() {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  row: { flexDirection: 'row', gap: CELL_GAP, pointerEvents: 'none' },
+  row: { flexDirection: 'row', gap: COLUMN_GAP, pointerEvents: 'none' },
   cover: { backgroundColor: colors.background },
-  column: { flex: 1, gap: CELL_GAP },
+  column: { flex: 1, gap: COLUMN_GAP },
   fill: { flex: 1 },
   panel: {
     alignItems: 'center',

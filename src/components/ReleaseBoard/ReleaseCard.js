@@ -1,10 +1,10 @@
 import { memo } from 'react';
 
 import { BoardCard, CARD_ACCESSORY_SIZE } from '../Board/BoardCard';
+import { COLUMN_GROUP } from '../Board/boardZones';
 import { Draggable } from '../Board/Draggable';
+import { useCardProps } from '../Board/useCardProps';
 import { AssigneeButton } from '../Item/AssigneeButton';
-import { COLUMN_GROUP } from '../ScrumBoard/boardZones';
-import { useCardProps } from '../ScrumBoard/useCardProps';
 
 /** Takes the props of BoardCard. */
 export function ReleaseCard({ item, ...props }) {

@@ -3,12 +3,11 @@ import { StyleSheet } from 'react-native';
 
 import { groupByColumn } from '../../domain/sprintLanes';
 import { spacing } from '../../theme';
-import { BOARD_COLUMNS } from '../Board/boardColumns';
+import { BOARD_COLUMNS, COLUMN_GAP } from '../Board/boardColumns';
 import { CardColumn } from '../Board/CardColumn';
 import { ColumnHeadings } from '../Board/ColumnHeadings';
 import { ColumnRow } from '../Board/ColumnRow';
-import { CELL_GAP } from '../ScrumBoard/laneMetrics';
-import { ZoneOverlay } from '../ScrumBoard/ZoneOverlay';
+import { ZoneOverlay } from '../Board/ZoneOverlay';
 import { DraggableReleaseCard } from './ReleaseCard';
 
 const renderCard = ({ item }) => <DraggableReleaseCard item={item} />;
@@ -44,7 +43,7 @@ export function ReleaseColumns({ items, scrollOffsets, addedItemId, hasBottomIns
 
 const styles = StyleSheet.create({
   headings: {
-    gap: CELL_GAP,
+    gap: COLUMN_GAP,
     paddingTop: spacing.md,
     paddingBottom: spacing.sm,
     paddingHorizontal: spacing.screen,

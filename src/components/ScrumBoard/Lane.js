@@ -4,13 +4,13 @@ import { StyleSheet } from 'react-native';
 import { areLanesEqual } from '../../domain/sprintLanes';
 import { isFinished } from '../../domain/status';
 import { sizes } from '../../theme';
+import { ZoneOverlay } from '../Board/ZoneOverlay';
 import { Card } from '../ui';
 import { LaneCells } from './LaneCells';
 import { IssuesLaneHeader, StoryLaneHeader } from './LaneHeader';
 import { LaneMenuButton } from './LaneMenuButton';
 import { LANE_PADDING } from './laneMetrics';
 import { useLaneStyles } from './useLaneStyles';
-import { ZoneOverlay } from './ZoneOverlay';
 
 function arePropsEqual(previous, next) {
   return previous.isCollapsed === next.isCollapsed && areLanesEqual(previous.lane, next.lane);

@@ -1,10 +1,10 @@
 import { memo } from 'react';
 
 import { BoardCard } from '../Board/BoardCard';
+import { CELL_GROUP, COLUMN_GROUP } from '../Board/boardZones';
 import { Draggable } from '../Board/Draggable';
-import { CELL_GROUP, COLUMN_GROUP } from './boardZones';
+import { useCardProps } from '../Board/useCardProps';
 import { CardAccessory } from './CardAccessory';
-import { useCardProps } from './useCardProps';
 
 /** @param {{item: object, index: number, previousId?: string, nextId?: string}} props */
 export const LaneCard = memo(function LaneCard({ item, index, previousId, nextId }) {

@@ -2,8 +2,8 @@ import { View } from 'react-native';
 
 import { groupByColumn } from '../../domain/sprintLanes';
 import { BOARD_COLUMNS } from '../Board/boardColumns';
+import { CELL_GROUP, formatZoneId } from '../Board/boardZones';
 import { DropZone } from '../Board/DropZone';
-import { CELL_GROUP, formatZoneId } from './boardZones';
 import { LaneCard } from './LaneCard';
 import { useLaneStyles } from './useLaneStyles';
 

@@ -4,8 +4,11 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import { useItemKey } from '../../hooks/useProjectData';
 import { sizes, spacing } from '../../theme';
+import { BoardActionsContext } from '../Board/BoardActionsContext';
 import { CARD_ACCESSORY_SIZE } from '../Board/BoardCard';
+import { COLUMN_GROUP } from '../Board/boardZones';
 import { Draggable } from '../Board/Draggable';
+import { useCardProps } from '../Board/useCardProps';
 import { useIsNarrowerThan } from '../Board/useIsNarrowerThan';
 import { useItemLabel } from '../Board/useItemLabel';
 import { AssigneeButton } from '../Item/AssigneeButton';
@@ -14,10 +17,7 @@ import { PointsChip } from '../Item/PointsChip';
 import { StatusBadge } from '../Item/StatusBadge';
 import { TypeIcon } from '../Item/TypeIcon';
 import { Icon, IconButton, Text, Touchable } from '../ui';
-import { BoardActionsContext } from './BoardActionsContext';
-import { COLUMN_GROUP } from './boardZones';
 import { LaneMenuButton } from './LaneMenuButton';
-import { useCardProps } from './useCardProps';
 import { useLaneStyles } from './useLaneStyles';
 
 // Below this width the avatar would take a line of its own. The lane's menu still assigns.

@@ -6,11 +6,11 @@ import { useSyncClient } from '../../hooks/useSyncClient';
 import { sizes, spacing } from '../../theme';
 import { DragList } from '../Board/DragList';
 import { useFrozenDuringDrag } from '../Board/useFrozenDuringDrag';
+import { ZoneOverlay } from '../Board/ZoneOverlay';
 import { useRefreshControl } from '../ui';
 import { Lane } from './Lane';
 import { COLUMN_INSET } from './laneMetrics';
 import { useLaneStyles } from './useLaneStyles';
-import { ZoneOverlay } from './ZoneOverlay';
 
 const INITIAL_LANE_COUNT = 6;
 

@@ -1,8 +1,8 @@
 import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BoardActionsContext } from '../Board/BoardActionsContext';
 import { IconButton } from '../ui';
-import { BoardActionsContext } from './BoardActionsContext';
 
 export function LaneMenuButton({ story, style }) {
   const { t } = useTranslation('board');

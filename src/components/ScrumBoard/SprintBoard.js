@@ -3,21 +3,21 @@ import { useTranslation } from 'react-i18next';
 import { useSharedValue } from 'react-native-reanimated';
 
 import { buildSprintLanes } from '../../domain/sprintLanes';
+import { BoardActionsContext } from '../Board/BoardActionsContext';
 import { BoardCard } from '../Board/BoardCard';
+import { parseZoneId } from '../Board/boardZones';
 import { DragBoard } from '../Board/DragBoard';
+import { useRowReveal } from '../Board/useRowReveal';
 import { useSprintItems } from '../Sprint/useSprintProgress';
 import { Fab } from '../ui';
-import { BoardActionsContext } from './BoardActionsContext';
 import { BoardEmptyState } from './BoardEmptyState';
 import { BoardHeadings } from './BoardHeadings';
 import { BoardQuickAdd } from './BoardQuickAdd';
-import { parseZoneId } from './boardZones';
 import { CardAccessory } from './CardAccessory';
 import { CollapsingBanner } from './CollapsingBanner';
 import { LaneList } from './LaneList';
 import { useBoardActions } from './useBoardActions';
 import { useCollapsedLanes } from './useCollapsedLanes';
-import { useLaneReveal } from './useLaneReveal';
 
 function renderPreview(item) {
   return <BoardCard isLifted item={item} accessory={<CardAccessory item={item} />} />;
@@ -32,7 +32,7 @@ export function SprintBoard({ sprint }) {
   const scrollOffset = useSharedValue(0);
   const lanes = useMemo(() => buildSprintLanes(items, assigneeFilter), [items, assigneeFilter]);
   const { isLaneCollapsed, setLaneCollapsed } = useCollapsedLanes();
-  const { revealLane, listProps } = useLaneReveal(lanes);
+  const { revealRow: revealLane, listProps } = useRowReveal(lanes);
 
   function openQuickAdd(story) {
     // A filter or a collapsed lane would hide the new item.

@@ -1,6 +1,7 @@
 import { spacing } from '../../theme';
+import { COLUMN_GAP } from '../Board/boardColumns';
 
-export const CELL_GAP = spacing.xs;
+export const CELL_GAP = COLUMN_GAP;
 
 /** From a lane's inner edge to its cells. */
 export const LANE_PADDING = spacing.xs;

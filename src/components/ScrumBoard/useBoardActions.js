@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 
+import { useMoveCard } from '../Board/useMoveCard';
 import { useLatestCallback, useOverlay } from '../ui';
 import { LaneMenuSheet } from './LaneMenuSheet';
-import { useMoveCard } from './useMoveCard';
 import { useOpenItem } from './useOpenItem';
 
 /**

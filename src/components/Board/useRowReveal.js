@@ -6,32 +6,32 @@ import { useLatestCallback } from '../ui';
 const LAYOUT_DELAY_MS = 50;
 
 /**
- * Keeps one lane's bottom edge in view while the lane grows and the keyboard opens, until the user
- * touches the list. Spread `listProps` on the DragList of `lanes`.
+ * Keeps one row's bottom edge in view while the row grows and the keyboard opens, until the user
+ * touches the list. Spread `listProps` on the DragList of `rows`.
  */
-export function useLaneReveal(lanes) {
+export function useRowReveal(rows) {
   const scrollRef = useAnimatedRef();
-  const revealedLaneId = useRef(null);
+  const revealedRowId = useRef(null);
   const scrollTimeout = useRef(null);
   useEffect(() => () => clearTimeout(scrollTimeout.current), []);
 
-  const scrollToRevealedLane = useLatestCallback(() => {
-    const index = lanes.findIndex((lane) => lane.id === revealedLaneId.current);
+  const scrollToRevealedRow = useLatestCallback(() => {
+    const index = rows.findIndex((row) => row.id === revealedRowId.current);
     if (index !== -1) scrollRef.current.scrollToIndex({ index, viewPosition: 1, animated: false });
   });
 
   function scheduleScroll() {
-    if (revealedLaneId.current === null) return;
+    if (revealedRowId.current === null) return;
     clearTimeout(scrollTimeout.current);
-    scrollTimeout.current = setTimeout(scrollToRevealedLane, LAYOUT_DELAY_MS);
+    scrollTimeout.current = setTimeout(scrollToRevealedRow, LAYOUT_DELAY_MS);
   }
 
-  function revealLane(laneId) {
-    revealedLaneId.current = laneId;
+  function revealRow(rowId) {
+    revealedRowId.current = rowId;
     scheduleScroll();
   }
 
-  // Lanes differ in height, so the list reaches a distant lane only by mounting those before it.
+  // Rows differ in height, so the list reaches a distant row only by mounting those before it.
   function handleScrollToIndexFailed() {
     scrollRef.current.scrollToEnd({ animated: false });
     scheduleScroll();
@@ -39,10 +39,10 @@ export function useLaneReveal(lanes) {
 
   const listProps = {
     scrollRef,
-    onLayout: scrollToRevealedLane,
+    onLayout: scrollToRevealedRow,
     onContentSizeChange: scheduleScroll,
     onScrollToIndexFailed: handleScrollToIndexFailed,
-    onTouchStart: () => revealLane(null),
+    onTouchStart: () => revealRow(null),
   };
-  return { revealLane, listProps };
+  return { revealRow, listProps };
 }

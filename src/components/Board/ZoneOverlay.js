@@ -1,9 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { BOARD_COLUMNS } from '../Board/boardColumns';
-import { DropZone } from '../Board/DropZone';
+import { BOARD_COLUMNS, COLUMN_GAP } from './boardColumns';
 import { CELL_GROUP, COLUMN_GROUP, formatZoneId } from './boardZones';
-import { CELL_GAP } from './laneMetrics';
+import { DropZone } from './DropZone';
 
 /**
  * Three drop zones over the parent view, invisible until one is the target. With `storyId` they
@@ -27,6 +26,6 @@ export function ZoneOverlay({ storyId, style }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: CELL_GAP, pointerEvents: 'none' },
+  row: { flexDirection: 'row', gap: COLUMN_GAP, pointerEvents: 'none' },
   zone: { flex: 1 },
 });

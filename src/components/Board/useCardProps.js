@@ -2,11 +2,11 @@ import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getBoardColumn } from '../../domain/status';
-import { BOARD_COLUMNS } from '../Board/boardColumns';
-import { createActionProps } from '../Board/createActionProps';
 import { StoryPickerSheet } from '../ItemDetail/StoryPickerSheet';
 import { useOverlay } from '../ui';
 import { BoardActionsContext } from './BoardActionsContext';
+import { BOARD_COLUMNS } from './boardColumns';
+import { createActionProps } from './createActionProps';
 
 /**
  * Returns the Touchable props of a card or a lane header: a press opens the item, and each move
