@@ -15,6 +15,7 @@ use crate::{
 };
 
 const GOAL_LENGTH: RangeInclusive<usize> = 0..=200;
+/// Counts the start date and the end date, as the app does.
 const MAX_SPRINT_DAYS: i64 = 366;
 
 #[derive(Clone, Copy, PartialEq, Serialize, ToSchema, sqlx::Type)]
@@ -82,11 +83,11 @@ pub fn parse_goal(goal: Option<String>) -> ApiResult<String> {
 pub fn validate_dates(start_date: NaiveDate, end_date: NaiveDate) -> ApiResult<()> {
     validate_date("startDate", start_date)?;
     validate_date("endDate", end_date)?;
-    let day_count = (end_date - start_date).num_days();
-    if (1..=MAX_SPRINT_DAYS).contains(&day_count) {
+    let day_count = (end_date - start_date).num_days() + 1;
+    if (2..=MAX_SPRINT_DAYS).contains(&day_count) {
         return Ok(());
     }
     let message =
-        format!("endDate must be 1 to {MAX_SPRINT_DAYS} days after startDate, got {day_count}");
+        format!("startDate to endDate must span 2 to {MAX_SPRINT_DAYS} days, got {day_count}");
     Err(ApiError::unprocessable("invalid_dates", message).with_field("endDate"))
 }

@@ -1,4 +1,4 @@
-import { getDaysBetween } from '../../../src/domain/dates';
+import { validateDateRange } from '../../../src/domain/dateRange';
 import { calculateSprintProgress } from '../../../src/domain/progress';
 import { isFinished } from '../../../src/domain/status';
 import { LIMITS, validateName } from '../../../src/domain/validation';
@@ -18,8 +18,7 @@ function requireNotClosed(sprint) {
 
 function saveSprint(transaction, sprint) {
   requireValid('name', !validateName(sprint.name));
-  const dayCount = getDaysBetween(sprint.startDate, sprint.endDate);
-  if (dayCount < 1 || dayCount > LIMITS.sprintDays) {
+  if (validateDateRange(sprint, LIMITS.sprintDays)) {
     throw new HttpError(422, 'invalid_dates', { field: 'endDate' });
   }
   return transaction.save('sprint', sprint);
