@@ -10,6 +10,9 @@ describe('createRowLayout', () => {
     ['Email a receipt after checkout', 1],
     ['Show stock level on the product page', 2],
     ['W'.repeat(200), 2],
+    ['o'.repeat(25), 2],
+    ['Ж'.repeat(18), 2],
+    ['⏰'.repeat(13), 2],
     ['保存したカードで支払えるようにしてください', 2],
   ])('gives "%s" %i title lines on a phone', (title, expectedLineCount) => {
     expect(getLineCount(title)).toBe(expectedLineCount);
@@ -22,6 +25,10 @@ describe('createRowLayout', () => {
   it('makes room for text at 200% font scale', () => {
     const { getRowSize } = createRowLayout({ ...PHONE, fontScale: 2 });
     expect(getRowSize(buildRow('Pay with a saved card'))).toEqual({ height: 152, lineCount: 2 });
+  });
+
+  it('gives a long title four lines at 200% font scale', () => {
+    expect(getLineCount('word '.repeat(40), { ...PHONE, fontScale: 2 })).toBe(4);
   });
 
   it('offsets a row by the heights of the rows before it', () => {
