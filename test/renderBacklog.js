@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildItem } from './builders';
 import { swipe } from './gestures';
+import { pressButton } from './interactions';
 import { renderApp } from './renderApp';
 
 /** Mounts the app on the Backlog and waits for the project. Takes the options of `renderApp`. */
@@ -21,10 +22,6 @@ export function listRowTitles() {
 
 export function waitForRowTitles(expectedTitles) {
   return waitFor(() => expect(listRowTitles()).toEqual(expectedTitles));
-}
-
-export async function pressButton(name) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 export async function pressSwipeAction(title, actionName) {

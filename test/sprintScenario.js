@@ -1,4 +1,3 @@
-import { screen, userEvent } from '@testing-library/react-native';
 import { addCalendarDays, getTodayInZone } from '../src/domain/dates';
 import { buildItem, buildSprint } from './builders';
 import { renderApp } from './renderApp';
@@ -23,10 +22,3 @@ export function buildActiveSprint(fields) {
 }
 
 export const renderScrumBoard = (options) => renderApp({ screen: 'ScrumBoard', ...options });
-
-export const findButton = (name) => screen.findByRole('button', { name });
-
-/** Waits for each named button in turn and presses it. */
-export async function pressButtons(...names) {
-  for (const name of names) await userEvent.press(await findButton(name));
-}

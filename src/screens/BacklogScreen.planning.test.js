@@ -1,9 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildItem, buildSprint } from '../../test/builders';
+import { pressButton } from '../../test/interactions';
 import {
   listRowTitles,
-  pressButton,
   pressSwipeAction,
   renderBacklog,
   waitForRowTitles,

@@ -2,15 +2,16 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildItem, buildSprint } from '../../test/builders';
 import { dragRow, liftRow, startPan, touchDown } from '../../test/gestures';
+import { pressButton } from '../../test/interactions';
 import {
   buildStories,
   listRowTitles,
-  pressButton,
   pressSwipeAction,
   renderBacklog,
   submitTitle,
   waitForRowTitles,
 } from '../../test/renderBacklog';
+import { getRankBetween } from '../domain/rank';
 
 function waitForStoredTitles({ listStoredItems }, expectedTitles) {
   return waitFor(() => expect(listStoredItems().map((item) => item.title)).toEqual(expectedTitles));
@@ -134,10 +135,25 @@ describe('moving without a drag', () => {
     await waitForRowTitles(['A', 'B', 'C']);
   });
 
+  it("leaves a teammate's later ranking alone on Undo", async () => {
+    const items = buildStories('A', 'B', 'C');
+    const { fakeApi, user, listStoredItems } = await renderBacklog({ items });
+    await pressSwipeAction('B', 'More');
+    await pressButton('Move to bottom');
+    await waitForStoredTitles({ listStoredItems }, ['A', 'C', 'B']);
+    const rank = getRankBetween(null, listStoredItems()[0].rank);
+    await act(() => fakeApi.connectAs(user).updateItem(items[1].id, { rank }));
+    await waitForRowTitles(['B', 'A', 'C']);
+
+    await pressButton('Undo');
+
+    expect(listRowTitles()).toEqual(['B', 'A', 'C']);
+  });
+
   it('moves a story by an accessibility action and reports its position', async () => {
     await renderBacklog({ items: buildStories('A', 'B', 'C') });
 
-    await fireEvent(screen.getByText('A'), 'accessibilityAction', {
+    await fireEvent(screen.getByLabelText('A, WEB-1'), 'accessibilityAction', {
       nativeEvent: { actionName: 'down' },
     });
 

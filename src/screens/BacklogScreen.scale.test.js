@@ -3,7 +3,8 @@ import { ScrollView } from 'react-native';
 
 import { buildItem } from '../../test/builders';
 import { liftRow } from '../../test/gestures';
-import { listRowTitles, pressButton, renderBacklog, submitTitle } from '../../test/renderBacklog';
+import { pressButton } from '../../test/interactions';
+import { listRowTitles, renderBacklog, submitTitle } from '../../test/renderBacklog';
 
 const STORY_COUNT = 2000;
 const ROW_HEIGHT = 72;

@@ -1,10 +1,10 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildItem, buildRelease, buildSprint } from '../../test/builders';
+import { pressButton } from '../../test/interactions';
 import {
   buildStories,
   listRowTitles,
-  pressButton,
   pressSwipeAction,
   renderBacklog,
   submitTitle,

@@ -5,13 +5,8 @@ import { Platform } from 'react-native';
 
 import { buildItem, buildSprint } from '../../test/builders';
 import { renderApp } from '../../test/renderApp';
-import {
-  buildActiveSprint,
-  findButton,
-  getRelativeDate,
-  pressButtons,
-  renderScrumBoard,
-} from '../../test/sprintScenario';
+import { findButton, pressButtons } from '../../test/interactions';
+import { buildActiveSprint, getRelativeDate, renderScrumBoard } from '../../test/sprintScenario';
 
 const listSprints = (fakeApi) => [...fakeApi.db.sprints.values()];
 const fillField = async (label, text) =>

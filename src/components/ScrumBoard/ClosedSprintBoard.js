@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { buildSprintLanes, groupByColumn } from '../../domain/sprintLanes';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useIsOnline } from '../../hooks/useSyncState';
 import { spacing } from '../../theme';
 import { ColumnHeadings } from '../Board/ColumnHeadings';
 import { useSprintResult } from '../Sprint/useSprintResult';
@@ -38,15 +39,16 @@ function StoredLanes({ sprintId, scrollOffset }) {
   const laneStyles = useLaneStyles();
   const insets = useSafeAreaInsets();
   const getErrorMessage = useErrorMessage();
+  const isOnline = useIsOnline();
   const openItem = useOpenItem();
-  const { data, error, isPaused, refetch } = useSprintResult(sprintId);
+  const { data, error, refetch } = useSprintResult(sprintId);
   const lanes = useMemo(() => data && buildSprintLanes(data.items, null), [data]);
   const handleScroll = useAnimatedScrollHandler(({ contentOffset }) => {
     scrollOffset.set(contentOffset.y);
   });
 
-  if (!lanes && (error || isPaused)) {
-    const message = isPaused ? t('closed.offline') : getErrorMessage(error);
+  if (!lanes && error) {
+    const message = isOnline ? getErrorMessage(error) : t('closed.offline');
     return <ErrorState message={message} onRetry={() => refetch()} />;
   }
   if (!lanes) return <SkeletonList style={styles.skeleton} />;

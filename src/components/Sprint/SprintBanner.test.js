@@ -1,12 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { buildItem, buildSprint } from '../../../test/builders';
-import {
-  buildActiveSprint,
-  getRelativeDate,
-  pressButtons,
-  renderScrumBoard,
-} from '../../../test/sprintScenario';
+import { pressButtons } from '../../../test/interactions';
+import { buildActiveSprint, getRelativeDate, renderScrumBoard } from '../../../test/sprintScenario';
 
 const findChart = (name) => screen.findByRole('img', { name });
 

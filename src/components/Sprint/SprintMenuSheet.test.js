@@ -1,12 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildItem, buildSprint } from '../../../test/builders';
-import {
-  buildActiveSprint,
-  findButton,
-  pressButtons,
-  renderScrumBoard,
-} from '../../../test/sprintScenario';
+import { findButton, pressButtons } from '../../../test/interactions';
+import { buildActiveSprint, renderScrumBoard } from '../../../test/sprintScenario';
 
 async function openMenu({ otherSprints = [], ...options } = {}) {
   const { sprint, items } = buildActiveSprint();

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildSprint } from '../../../test/builders';
-import { findButton, pressButtons, renderScrumBoard } from '../../../test/sprintScenario';
+import { findButton, pressButtons } from '../../../test/interactions';
+import { renderScrumBoard } from '../../../test/sprintScenario';
 
 const listOptionNames = () =>
   screen.getAllByText(/^Sprint \d+$/).map((text) => text.props.children);
