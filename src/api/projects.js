@@ -10,10 +10,10 @@ export function createProjectsApi(http) {
     /** @param {{name?: string, timeZone?: string}} changes */
     update: (id, changes) => http.write('patch', `/projects/${id}`, changes),
     delete: (id) => http.write('delete', `/projects/${id}`),
-    fetchChanges: (projectId, sinceVersion) =>
+    fetchChanges: (projectId, sinceVersion, { isLarge = false } = {}) =>
       http.request('get', `/projects/${projectId}/changes`, undefined, {
         params: { sinceVersion },
-        ...(sinceVersion === 0 && { timeout: FULL_LOAD_TIMEOUT_MS }),
+        ...((sinceVersion === 0 || isLarge) && { timeout: FULL_LOAD_TIMEOUT_MS }),
       }),
   };
 }

@@ -44,9 +44,9 @@ export function createReplicator(context) {
     }
   }
 
-  async function fetchChanges(projectId, sinceVersion) {
+  async function fetchChanges(projectId, sinceVersion, options) {
     try {
-      const changes = await api.projects.fetchChanges(projectId, sinceVersion);
+      const changes = await api.projects.fetchChanges(projectId, sinceVersion, options);
       if (typeof changes?.version !== 'number') {
         throw new ApiError({ kind: 'network', message: 'changes response has no version' });
       }
@@ -59,7 +59,11 @@ export function createReplicator(context) {
   }
 
   async function pullChanges(current, sinceVersion) {
-    const { changes, error } = await fetchChanges(current.projectId, sinceVersion);
+    const { changes, error } = await fetchChanges(current.projectId, sinceVersion, {
+      isLarge: current.hasTimedOut,
+    });
+    // After an import or a long absence, the changes can be as large as a full load.
+    current.hasTimedOut = error?.kind === 'timeout';
     if (current !== subscription || !isRunning()) return;
     if (error && isNotFound(error)) return removeProject(current.projectId);
     if (error) {

@@ -129,3 +129,16 @@ describe('a removed project', () => {
     expect(phone.getState().projectStatus).toBe('ready');
   });
 });
+
+it('gives a pull that follows a timeout as long as a full load', async () => {
+  const { fakeApi, addPhone, clock } = await setUpSync();
+  const httpAdapter = jest.spyOn(fakeApi, 'httpAdapter');
+  const phone = await addPhone();
+  httpAdapter.mockClear();
+  fakeApi.failNext(GET_CHANGES, { kind: 'timeout' });
+
+  await phone.sync.refresh();
+  await clock.advance(1000);
+
+  expect(httpAdapter.mock.calls.map(([{ timeout }]) => timeout)).toEqual([10000, 60000]);
+});
