@@ -1,11 +1,12 @@
 async function sendRequest(serverUrl, token, method, route, body) {
+  const isForm = body instanceof FormData;
   const response = await fetch(`${serverUrl}${route}`, {
     method,
     headers: {
-      'Content-Type': 'application/json',
+      ...(!isForm && { 'Content-Type': 'application/json' }),
       ...(token && { Authorization: `Bearer ${token}` }),
     },
-    body: body && JSON.stringify(body),
+    body: isForm ? body : body && JSON.stringify(body),
   });
   const result = response.status === 204 ? null : await response.json();
   if (response.ok) return result;

@@ -1,4 +1,5 @@
 const { createBacklog } = require('./backlog');
+const { createComments } = require('./comments');
 const { createHistory } = require('./history');
 const { createProject } = require('./project');
 const { createTeam } = require('./team');
@@ -12,6 +13,7 @@ async function loadDemoData(serverUrl, databaseUrl) {
   const project = await createProject({ accounts, workspace });
   const { sprints, releases } = await createHistory({ accounts, project, databaseUrl });
   await createBacklog({ accounts, project });
+  await createComments({ accounts, project });
   return { accounts, workspace, project, sprints, releases };
 }
 

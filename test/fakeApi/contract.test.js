@@ -9,6 +9,7 @@ const ajv = addFormats(new Ajv({ strict: false })).addSchema(openApi, 'openapi')
 const SPRINT_FIELDS = { name: 'Sprint 3', startDate: '2027-03-08', endDate: '2027-03-19' };
 
 function listViolations(content, value) {
+  if (value instanceof FormData) return 'multipart/form-data' in content ? [] : ['a form'];
   const reference = content?.['application/json'].schema.$ref;
   if (!reference) return value === undefined ? [] : ['a body that is not documented'];
   const validate = ajv.getSchema(`openapi${reference}`);
@@ -66,6 +67,20 @@ const SCENARIOS = {
     await api.analytics.fetchSprint(active.id);
     await api.sprints.delete(planned.id);
   },
+  async 'comments and notifications'({ api, fakeApi, workspace, user, story }) {
+    const teammate = fakeApi.connectAs(fakeApi.addMember(workspace.id));
+    await teammate.comments.create({ itemId: story.id, body: `@${user.displayName}` });
+    const { data: comment } = await api.comments.create({ itemId: story.id, body: 'A' });
+    await api.comments.update(comment.id, { body: 'B', mentions: [] });
+    const filePart = new File(['a'], 'a.txt', { type: 'text/plain' });
+    await api.comments.uploadAttachment(comment.id, { attachmentId: story.id, filePart });
+    await api.comments.list(story.id);
+    await api.comments.delete(comment.id);
+    const { data: notifications } = await api.notifications.list();
+    await api.notifications.markRead(notifications[0].id);
+    await api.notifications.markAllRead();
+  },
+
   async errors({ api, story, planned }) {
     await api.items.update(story.id, { points: 5, updatedAt: null });
     await Promise.allSettled([
