@@ -46,9 +46,9 @@ pub async fn confirm_password(
     address: ClientAddress,
     field: &str,
     password: String,
-) -> ApiResult<()> {
+) -> ApiResult<Credentials> {
     let email = fetch_user(&state.pool, caller.user_id).await?.email;
-    verify_credentials(state, address, &email, password).await?.map(drop).ok_or_else(|| {
+    verify_credentials(state, address, &email, password).await?.ok_or_else(|| {
         ApiError::unprocessable("incorrect_password", format!("{field} is incorrect"))
             .with_field(field)
     })

@@ -60,11 +60,22 @@ pub async fn change_password(
     address: ClientAddress,
     Json(request): Json<ChangePasswordRequest>,
 ) -> ApiResult<StatusCode> {
-    confirm_password(&state, caller, address, "currentPassword", request.current_password).await?;
+    let current =
+        confirm_password(&state, caller, address, "currentPassword", request.current_password)
+            .await?;
     let password_hash =
         state.password_hasher.hash_password("newPassword", request.new_password).await?;
     let credentials = Credentials { user_id: caller.user_id, password_hash };
     let mut transaction = state.pool.begin().await?;
+    // A reset that committed during the hashing has ended this session, and must stand.
+    sqlx::query!(
+        "SELECT id FROM users WHERE id = $1 AND password_hash = $2 FOR NO KEY UPDATE",
+        current.user_id,
+        current.password_hash,
+    )
+    .fetch_optional(&mut *transaction)
+    .await?
+    .ok_or_else(ApiError::unauthorized)?;
     replace_password(&mut transaction, &credentials, Some(caller.session_id)).await?;
     transaction.commit().await?;
     state.publisher.publish([Signal::SessionRevoked { user_id: caller.user_id }]);
