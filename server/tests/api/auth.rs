@@ -1,9 +1,5 @@
 use crate::support::*;
 
-async fn log_in(app: &TestApp, email: &str, password: &str) -> TestResponse {
-    app.anonymous().post("/auth/login", json!({ "email": email, "password": password })).await
-}
-
 #[tokio::test]
 async fn sign_up_returns_a_token_for_the_new_account() {
     let app = TestApp::start().await;
@@ -48,7 +44,7 @@ async fn login_ignores_case_and_spaces_in_the_email() {
     let app = TestApp::start().await;
     let ada = app.sign_up("Ada").await;
 
-    let session = log_in(&app, " Ada@Example.com ", PASSWORD).await.expect(200);
+    let session = app.anonymous().log_in(" Ada@Example.com ", PASSWORD).await.expect(200);
 
     assert_eq!(session["user"]["id"], ada.user_id);
 }
@@ -58,8 +54,8 @@ async fn login_answers_alike_for_a_wrong_password_and_an_unknown_email() {
     let app = TestApp::start().await;
     app.sign_up("Ada").await;
 
-    let wrong_password = log_in(&app, "ada@example.com", "wrong password").await;
-    let unknown_email = log_in(&app, "nobody@example.com", PASSWORD).await;
+    let wrong_password = app.anonymous().log_in("ada@example.com", "wrong password").await;
+    let unknown_email = app.anonymous().log_in("nobody@example.com", PASSWORD).await;
 
     assert_eq!(wrong_password.expect_error(401, "invalid_credentials"), unknown_email.expect(401));
 }
@@ -68,7 +64,8 @@ async fn login_answers_alike_for_a_wrong_password_and_an_unknown_email() {
 async fn logout_revokes_only_its_own_session() {
     let app = TestApp::start().await;
     let phone = app.sign_up("Ada").await;
-    let tablet = phone.with_session(log_in(&app, "ada@example.com", PASSWORD).await.expect(200));
+    let tablet =
+        phone.with_session(app.anonymous().log_in("ada@example.com", PASSWORD).await.expect(200));
 
     phone.post("/auth/logout", json!({})).await.expect(204);
 

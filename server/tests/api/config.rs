@@ -5,16 +5,18 @@ fn parse_with(variable: &str, value: &str) -> Result<Config, ConfigError> {
         _ if name == variable => Some(value.to_owned()),
         "DATABASE_URL" => Some("postgres:///furlong".to_owned()),
         "JWT_SECRET" => Some("x".repeat(32)),
+        "SMTP_URL" if variable == "MAIL_FROM" => Some("smtp://localhost".to_owned()),
         _ => None,
     })
 }
 
 #[test]
-fn defaults_bind_to_loopback_and_allow_no_origin() {
+fn defaults_bind_to_loopback_and_trust_no_origin_or_proxy() {
     let config = parse_with("BIND_ADDRESS", "").unwrap();
 
     assert_eq!(config.bind_address.to_string(), "127.0.0.1:3000");
     assert!(config.cors_origins.is_empty());
+    assert!(config.trusted_proxies.is_empty());
 }
 
 #[test]
@@ -33,6 +35,10 @@ fn error_names_the_missing_or_invalid_variable() {
         ("JWT_SECRET", ""),
         ("JWT_SECRET", "too short"),
         ("BIND_ADDRESS", "3000"),
+        ("SMTP_URL", "https://example.com"),
+        ("MAIL_FROM", ""),
+        ("MAIL_FROM", "Furlong"),
+        ("TRUSTED_PROXIES", "proxy"),
         ("CORS_ORIGINS", "*"),
         ("CORS_ORIGINS", "https://example.com/"),
     ] {

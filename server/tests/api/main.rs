@@ -2,12 +2,16 @@
 
 mod support;
 
+mod account;
 mod activity;
 mod analytics;
+mod attachments;
 mod auth;
 mod changes;
+mod comments;
 mod config;
 mod conflicts;
+mod email;
 mod export;
 mod http;
 mod import;
@@ -19,16 +23,21 @@ mod item_create;
 mod item_delete;
 mod item_update;
 mod members;
+mod mentions;
+mod notifications;
 mod openapi;
+mod password_reset;
 mod projects;
 mod ranking;
 mod release_analytics;
 mod releases;
 mod replay;
+mod routes;
 mod rules;
 mod snapshots;
 mod sockets;
 mod sprint_close;
 mod sprint_report;
 mod sprints;
+mod throttle;
 mod workspaces;

@@ -15,7 +15,11 @@ pub struct TestProject {
 
 impl TestProject {
     pub async fn start() -> Self {
-        let app = Arc::new(TestApp::start().await);
+        Self::start_on(TestApp::start().await).await
+    }
+
+    pub async fn start_on(app: TestApp) -> Self {
+        let app = Arc::new(app);
         let admin = app.sign_up("Ada").await;
         let workspace_id = get_id(&admin.create_workspace("Acme").await).to_owned();
         Self::create(app, admin, workspace_id, "WEB").await
@@ -33,7 +37,12 @@ impl TestProject {
         Self::create(self.app.clone(), admin, workspace_id, "WEB").await
     }
 
-    async fn create(app: Arc<TestApp>, admin: TestClient, workspace_id: String, key: &str) -> Self {
+    pub async fn create(
+        app: Arc<TestApp>,
+        admin: TestClient,
+        workspace_id: String,
+        key: &str,
+    ) -> Self {
         let body = json!({ "workspaceId": workspace_id, "name": key, "key": key });
         let id = get_id(&admin.post("/projects", body).await.expect(201)).to_owned();
         Self { app, admin, workspace_id, id }
