@@ -2,5 +2,6 @@
 export function createAnalyticsApi(http) {
   return {
     fetchSprint: (sprintId) => http.request('get', `/analytics/sprints/${sprintId}`),
+    fetchRelease: (releaseId) => http.request('get', `/analytics/releases/${releaseId}`),
   };
 }

@@ -1,4 +1,4 @@
-import { addCalendarDays, getDaysBetween } from './dates';
+import { addCalendarDays, getDaysBetween, getTodayInZone } from './dates';
 
 /**
  * @typedef {object} BurndownDay
@@ -15,7 +15,8 @@ const UNKNOWN_POINTS = { remainingPoints: null, totalPoints: null };
  * A day missing from `history` carries the previous value. Before the start date, `progress`
  * is shown on the first day.
  * @param {object} options
- * @param {{startDate: string, endDate: string, committedPoints: number}} options.period
+ * @param {{startDate: string, endDate: string|null, committedPoints: number}} options.period
+ *   Without `endDate` there is no ideal line.
  * @param {BurndownDay[]} options.history The server's series, possibly stale or empty.
  * @param {{donePoints: number, totalPoints: number}} options.progress
  * @param {string} options.today For a closed sprint, its closing day.
@@ -23,7 +24,7 @@ const UNKNOWN_POINTS = { remainingPoints: null, totalPoints: null };
  */
 export function buildBurndown({ period, history, progress, today }) {
   const { startDate, endDate, committedPoints } = period;
-  const endIndex = Math.max(getDaysBetween(startDate, endDate), 1);
+  const endIndex = getDaysBetween(startDate, endDate ?? startDate);
   const todayIndex = Math.max(getDaysBetween(startDate, today), 0);
   const recordedDays = new Map(getRecordedDays(history).map((day) => [day.date, day]));
   const livePoints = {
@@ -40,7 +41,8 @@ export function buildBurndown({ period, history, progress, today }) {
       date,
       remainingPoints: points.remainingPoints,
       totalPoints: points.totalPoints,
-      idealPoints: (committedPoints * Math.max(endIndex - index, 0)) / endIndex,
+      idealPoints:
+        endDate && (committedPoints * Math.max(endIndex - index, 0)) / Math.max(endIndex, 1),
     };
   });
 }
@@ -48,6 +50,19 @@ export function buildBurndown({ period, history, progress, today }) {
 /** Returns the days of `burndown` that have a value. The last one is today or the closing day. */
 export function getRecordedDays(burndown) {
   return burndown.filter((day) => day.remainingPoints !== null);
+}
+
+/**
+ * Returns the day on which a sprint closed or a release was released, with its points if `history`
+ * has them. The server's date comes first, since a later change of time zone does not move it.
+ * @param {BurndownDay[]|undefined} history Loaded after `closedAt`.
+ * @returns {{date: string, progress?: {donePoints: number, totalPoints: number}}}
+ */
+export function findClosingDay(history, closedAt, timeZone) {
+  const day = getRecordedDays(history ?? []).at(-1);
+  if (!day) return { date: getTodayInZone(timeZone, closedAt) };
+  const { date, remainingPoints, totalPoints } = day;
+  return { date, progress: { donePoints: totalPoints - remainingPoints, totalPoints } };
 }
 
 /**

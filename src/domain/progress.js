@@ -22,12 +22,23 @@ export function calculateReleaseProgress(items) {
   };
 }
 
+/** Sums the points of the stories among `items` for each status. */
+export function sumPointsByStatus(items) {
+  const sumStatus = (status) => sumPoints(items.filter((item) => item.status === status));
+  return { todo: sumStatus('todo'), inProgress: sumStatus('in_progress'), done: sumStatus('done') };
+}
+
+/** Returns the last six closed sprints, oldest first. */
+export function getVelocitySprints(sprints) {
+  return sprints
+    .filter((sprint) => sprint.state === 'closed')
+    .sort((first, second) => Date.parse(first.closedAt) - Date.parse(second.closedAt))
+    .slice(-VELOCITY_SPRINT_COUNT);
+}
+
 /** Returns the unrounded mean of the last six closed sprints' done points, or null without one. */
 export function calculateAverageVelocity(sprints) {
-  const recentSprints = sprints
-    .filter((sprint) => sprint.state === 'closed')
-    .sort((first, second) => Date.parse(second.closedAt) - Date.parse(first.closedAt))
-    .slice(0, VELOCITY_SPRINT_COUNT);
+  const recentSprints = getVelocitySprints(sprints);
   if (recentSprints.length === 0) return null;
   return recentSprints.reduce((sum, sprint) => sum + sprint.donePoints, 0) / recentSprints.length;
 }

@@ -2,6 +2,7 @@ import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
 import activity from './en/activity.json';
+import analytics from './en/analytics.json';
 import auth from './en/auth.json';
 import backlog from './en/backlog.json';
 import board from './en/board.json';
@@ -23,6 +24,7 @@ import workspaces from './en/workspaces.json';
 
 const en = {
   activity,
+  analytics,
   auth,
   backlog,
   board,

@@ -18,6 +18,7 @@ import { ProjectListScreen } from '../screens/ProjectListScreen';
 import { ProjectNameScreen } from '../screens/ProjectNameScreen';
 import { ProjectSettingsScreen } from '../screens/ProjectSettingsScreen';
 import { ResetPasswordScreen } from '../screens/ResetPasswordScreen';
+import { ReleaseAnalyticsScreen } from '../screens/ReleaseAnalyticsScreen';
 import { ReleaseBoardScreen } from '../screens/ReleaseBoardScreen';
 import { ReleaseFormScreen } from '../screens/ReleaseFormScreen';
 import { ScrumBoardScreen } from '../screens/ScrumBoardScreen';
@@ -26,6 +27,7 @@ import { ServerAddressScreen } from '../screens/ServerAddressScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { SignInScreen } from '../screens/SignInScreen';
 import { SignUpScreen } from '../screens/SignUpScreen';
+import { SprintAnalyticsScreen } from '../screens/SprintAnalyticsScreen';
 import { SprintFormScreen } from '../screens/SprintFormScreen';
 import { TimeZoneScreen } from '../screens/TimeZoneScreen';
 import { WorkspaceFormScreen } from '../screens/WorkspaceFormScreen';
@@ -61,11 +63,13 @@ export const SIGNED_IN_ROUTES = {
   ProjectList: ProjectListScreen,
   ProjectName: ProjectNameScreen,
   ProjectSettings: ProjectSettingsScreen,
+  ReleaseAnalytics: ReleaseAnalyticsScreen,
   ReleaseBoard: ReleaseBoardScreen,
   ReleaseForm: ReleaseFormScreen,
   ScrumBoard: ScrumBoardScreen,
   Search: SearchScreen,
   Settings: SettingsScreen,
+  SprintAnalytics: SprintAnalyticsScreen,
   SprintForm: SprintFormScreen,
   TimeZone: TimeZoneScreen,
   WorkspaceForm: WorkspaceFormScreen,

@@ -81,6 +81,10 @@ const SCENARIOS = {
     await api.notifications.markAllRead();
   },
 
+  async 'release analytics'({ api, projectId }) {
+    const { id } = await api.releases.create({ projectId, name: '2.0', startDate: '2027-03-08' });
+    await api.analytics.fetchRelease(id);
+  },
   async errors({ api, story, planned }) {
     await api.items.update(story.id, { points: 5, updatedAt: null });
     await Promise.allSettled([

@@ -32,6 +32,8 @@ export function createDatabase(clock) {
     fieldChanges: new Map(),
     /** By client id, `{sequence, response}` of the last write. */
     clients: new Map(),
+    /** By sprint id, the stories that it held when it started. */
+    sprintCommitments: new Map(),
     /** By sprint id, the items that it held when it closed. */
     sprintResults: new Map(),
     /** Returns the current instant, strictly later than the last one returned. */

@@ -62,6 +62,10 @@ export function createSeedingMethods(server) {
         sprintId: sprintIdsByItemId.get(item.parentId ?? item.id),
       })
     );
+    for (const { id } of sprints) {
+      const isCommitted = (item) => item.sprintId === id && item.type === 'story';
+      db.sprintCommitments.set(id, listRecords(db.items, isCommitted));
+    }
     return project;
   }
 

@@ -19,11 +19,22 @@ import { ProjectStatusGate } from './ProjectStatusGate';
  * @param {string} props.title
  * @param {string} [props.subtitle]
  * @param {() => void} [props.onTitlePress]
+ * @param {() => void} [props.onSubtitlePress]
+ * @param {() => void} [props.onBack] Replaces the menu button, on a screen opened over another.
  * @param {import('react').ReactNode} [props.actions] Icon buttons before the activity button.
  * @param {{filter: object, subtitle?: string}} [props.activity] Adds the activity panel.
  * @param {import('react').ReactNode} props.children Mounted only while the project is ready.
  */
-export function ProjectScreen({ title, subtitle, onTitlePress, actions, activity, children }) {
+export function ProjectScreen({
+  title,
+  subtitle,
+  onTitlePress,
+  onSubtitlePress,
+  onBack,
+  actions,
+  activity,
+  children,
+}) {
   const { t } = useTranslation('navigation');
   const styles = useStyles();
   const isReady = useProjectStatus() === 'ready';
@@ -33,7 +44,10 @@ export function ProjectScreen({ title, subtitle, onTitlePress, actions, activity
 
   const routeName = useRoute().name;
   const [, setLastBoard] = usePreference('lastBoard', null);
-  useEffect(() => setLastBoard(routeName), [routeName, setLastBoard]);
+  const isFirstScreen = !onBack;
+  useEffect(() => {
+    if (isFirstScreen) setLastBoard(routeName);
+  }, [isFirstScreen, routeName, setLastBoard]);
 
   const hasActivity = isReady && Boolean(activity);
   const isActivityDocked = hasActivity && isWide && prefersDocked;
@@ -50,8 +64,16 @@ export function ProjectScreen({ title, subtitle, onTitlePress, actions, activity
             title={title}
             subtitle={isReady ? subtitle : undefined}
             onTitlePress={isReady ? onTitlePress : undefined}
+            onSubtitlePress={isReady ? onSubtitlePress : undefined}
+            onBack={onBack}
             leading={
-              <IconButton icon="menu" label={t('openMenu')} onPress={() => setOpenPanel('menu')} />
+              !onBack && (
+                <IconButton
+                  icon="menu"
+                  label={t('openMenu')}
+                  onPress={() => setOpenPanel('menu')}
+                />
+              )
             }
             actions={
               <>

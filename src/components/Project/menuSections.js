@@ -10,6 +10,13 @@ export const MENU_SECTIONS = [
     ],
   },
   {
+    key: 'analytics',
+    entries: [
+      { route: 'SprintAnalytics', icon: 'trending-down' },
+      { route: 'ReleaseAnalytics', icon: 'bar-chart-2' },
+    ],
+  },
+  {
     key: 'team',
     entries: [
       { route: 'MyWork', icon: 'user-check' },

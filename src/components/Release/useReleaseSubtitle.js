@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { formatCalendarDate, getDaysBetween, getTodayInZone } from '../../domain/dates';
+import { getDaysBetween, getTodayInZone } from '../../domain/dates';
+import { useFormatDate } from '../../hooks/useFormatDate';
 import { useProject, useToday } from '../../hooks/useProjectData';
 
 /** Returns "Due 12 Feb", "Released 5 Feb" or the like, or undefined without a release. */
@@ -8,10 +9,9 @@ export function useReleaseSubtitle(release) {
   const { t } = useTranslation('release');
   const project = useProject();
   const today = useToday();
+  const formatDate = useFormatDate();
   if (!release || !project) return undefined;
 
-  const formatDate = (date) =>
-    formatCalendarDate(date, date.startsWith(today.slice(0, 4)) ? 'd MMM' : 'd MMM yyyy');
   const { state, dueDate, releasedAt } = release;
   if (state === 'released') {
     return t('subtitle.released', {

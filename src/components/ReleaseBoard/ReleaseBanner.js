@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useForecastLabel } from '../../hooks/useForecast';
 import { createStyles, radius, sizes, spacing, useTheme } from '../../theme';
 import { useCollapseOnScroll } from '../Board/useCollapseOnScroll';
 import { useReleaseSummary } from '../Release/useReleaseItems';
@@ -48,7 +49,7 @@ function AnalyticsLink({ releaseId, summary }) {
   const { t } = useTranslation('release');
   const styles = useStyles();
   const navigation = useNavigation();
-  const forecast = null;
+  const forecast = useForecastLabel(releaseId);
   const figures = [
     t('banner.points', { done: summary.donePoints, total: summary.totalPoints }),
     summary.openIssueCount > 0 && t('banner.openIssues', { count: summary.openIssueCount }),

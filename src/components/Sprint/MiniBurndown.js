@@ -2,22 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Circle, Polyline } from 'react-native-svg';
 
-import { getRecordedDays, plotBurndown } from '../../domain/burndown';
+import { plotBurndown } from '../../domain/burndown';
+import { formatPolyline } from '../../domain/chartGeometry';
 import { useTheme } from '../../theme';
+import { describeBurndown } from '../Analytics/describeBurndown';
 import { useSprintBurndown } from './useSprintBurndown';
 
 const MARKER_RADIUS = 4.5;
 const INSET = 6;
-
-const formatPoints = (points) => points.map(({ x, y }) => `${x},${y}`).join(' ');
-
-function describeBurndown(burndown, t) {
-  const { remainingPoints, idealPoints } = getRecordedDays(burndown).at(-1);
-  const difference = remainingPoints - Math.round(idealPoints);
-  const paceKey = difference > 0 ? 'burndown.behind' : 'burndown.ahead';
-  const pace = t(difference === 0 ? 'burndown.onTrack' : paceKey, { count: Math.abs(difference) });
-  return t('burndown.summary', { count: remainingPoints, pace });
-}
 
 /**
  * The banner's chart: remaining points against the ideal line, with a marker on the latest day.
@@ -41,12 +33,12 @@ export function MiniBurndown({ sprint, progress, width, height }) {
       <Svg width={width} height={height} viewBox={`${-INSET} ${-INSET} ${width} ${height}`}>
         <Polyline
           {...line}
-          points={formatPoints(ideal)}
+          points={formatPolyline(ideal)}
           strokeWidth={1.25}
           strokeDasharray="3 4"
           strokeOpacity={0.6}
         />
-        <Polyline {...line} points={formatPoints(remaining)} strokeWidth={2.5} />
+        <Polyline {...line} points={formatPolyline(remaining)} strokeWidth={2.5} />
         <Circle
           cx={marker.x}
           cy={marker.y}

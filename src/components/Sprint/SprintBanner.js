@@ -1,17 +1,18 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { formatCalendarDate, getTodayInZone } from '../../domain/dates';
 import { getSprintCountdown } from '../../domain/sprints';
 import { useProject, useSprint, useToday } from '../../hooks/useProjectData';
 import { useIsOnline } from '../../hooks/useSyncState';
 import { createStyles, radius, sizes, spacing, typography, useTheme } from '../../theme';
-import { Button, Gradient, Text, useOverlay } from '../ui';
+import { Button, Gradient, Icon, Text, Touchable, useOverlay } from '../ui';
 import { MiniBurndown } from './MiniBurndown';
 import { StartSprintSheet } from './StartSprintSheet';
 import { useSprintProgress } from './useSprintProgress';
 
-const CHART_WIDTH_RATIO = 0.32;
+const CHART_WIDTH_RATIO = 0.28;
 const CHART_HEIGHT = 56;
 const COLLAPSED_CHART = { width: 64, height: 32 };
 const MAX_FONT_SCALE = 1.4;
@@ -53,6 +54,7 @@ function BannerContent({ sprint, isCollapsed }) {
   const { t } = useTranslation('sprint');
   const styles = useStyles();
   const { isDark } = useTheme();
+  const navigation = useNavigation();
   const { openSheet } = useOverlay();
   const { width } = useWindowDimensions();
   const isOnline = useIsOnline();
@@ -71,7 +73,18 @@ function BannerContent({ sprint, isCollapsed }) {
     : { width: Math.min(width, sizes.tabletBreakpoint) * CHART_WIDTH_RATIO, height: CHART_HEIGHT };
 
   return (
-    <Gradient name="banner" style={[styles.banner, isCollapsed && styles.collapsedBanner]}>
+    <View style={[styles.banner, isCollapsed && styles.collapsedBanner]}>
+      {/* The background is the link, so that the summary, chart and Start stay separate controls. */}
+      <Touchable
+        label={t('analytics:openSprint')}
+        hitSlop={spacing.xs}
+        onPress={() => navigation.navigate('SprintAnalytics', { sprintId: sprint.id })}
+        style={StyleSheet.absoluteFill}>
+        <Gradient
+          name="banner"
+          style={[styles.background, isCollapsed && styles.collapsedBackground]}
+        />
+      </Touchable>
       <View
         accessible
         role="summary"
@@ -83,7 +96,12 @@ function BannerContent({ sprint, isCollapsed }) {
         </BannerText>
         {isPlanned && !isOnline && !isCollapsed && <BannerText>{t('start.offline')}</BannerText>}
       </View>
-      {!isPlanned && <MiniBurndown sprint={sprint} progress={progress} {...chartSize} />}
+      {!isPlanned && (
+        <View style={styles.chart}>
+          <MiniBurndown sprint={sprint} progress={progress} {...chartSize} />
+          <Icon name="chevron-right" size={16} color="onBanner" />
+        </View>
+      )}
       {isPlanned && !isCollapsed && (
         <Button
           isCompact
@@ -95,12 +113,13 @@ function BannerContent({ sprint, isCollapsed }) {
           style={styles.startButton}
         />
       )}
-    </Gradient>
+    </View>
   );
 }
 
 /**
  * The board's header strip: points done, days left, the goal, and the burndown or Start.
+ * It opens Sprint Analytics.
  * @param {{sprintId: string, isCollapsed?: boolean}} props `isCollapsed` draws it as one line.
  */
 export function SprintBanner({ sprintId, isCollapsed = false }) {
@@ -117,10 +136,12 @@ const useStyles = createStyles(({ colors }) => ({
     paddingVertical: spacing.sm,
     paddingLeft: spacing.lg,
     paddingRight: spacing.sm,
-    borderRadius: radius.banner,
   },
-  collapsedBanner: { minHeight: sizes.pill, paddingVertical: 2, borderRadius: radius.control },
-  texts: { flex: 1, paddingBottom: spacing.xs },
+  background: { flex: 1, borderRadius: radius.banner },
+  collapsedBackground: { borderRadius: radius.control },
+  chart: { flexDirection: 'row', alignItems: 'center', pointerEvents: 'none' },
+  collapsedBanner: { minHeight: sizes.pill, paddingVertical: 2 },
+  texts: { flex: 1, paddingBottom: spacing.xs, pointerEvents: 'none' },
   collapsedTexts: {
     flexDirection: 'row',
     alignItems: 'baseline',

@@ -14,10 +14,20 @@ import { Touchable } from './Touchable';
  * @param {() => void} [props.onBack] Adds the Back button.
  * @param {import('react').ReactNode} [props.leading] Drawn before the title.
  * @param {() => void} [props.onTitlePress] Makes the title a button with a chevron.
+ * @param {() => void} [props.onSubtitlePress] The same, with the chevron after the subtitle.
  * @param {import('react').ReactNode} [props.actions] Icon buttons after the title.
  */
-export function ScreenHeader({ title, subtitle, onBack, leading, onTitlePress, actions }) {
+export function ScreenHeader({
+  title,
+  subtitle,
+  onBack,
+  leading,
+  onTitlePress,
+  onSubtitlePress,
+  actions,
+}) {
   const { t } = useTranslation();
+  const onPress = onTitlePress ?? onSubtitlePress;
   const titles = (
     <>
       <View style={styles.titleRow}>
@@ -32,13 +42,17 @@ export function ScreenHeader({ title, subtitle, onBack, leading, onTitlePress, a
         {onTitlePress && <Icon name="chevron-down" size={18} />}
       </View>
       {subtitle ? (
-        <Text
-          variant="metadata"
-          color="secondaryText"
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.4}>
-          {subtitle}
-        </Text>
+        <View style={styles.titleRow}>
+          <Text
+            style={styles.title}
+            variant="metadata"
+            color="secondaryText"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.4}>
+            {subtitle}
+          </Text>
+          {onSubtitlePress && <Icon name="chevron-down" size={14} color="secondaryText" />}
+        </View>
       ) : null}
     </>
   );
@@ -46,10 +60,10 @@ export function ScreenHeader({ title, subtitle, onBack, leading, onTitlePress, a
     <View style={styles.header}>
       {onBack && <IconButton icon="chevron-left" label={t('back')} onPress={onBack} />}
       {leading}
-      {onTitlePress ? (
+      {onPress ? (
         <Touchable
           label={[title, subtitle].filter(Boolean).join(', ')}
-          onPress={onTitlePress}
+          onPress={onPress}
           style={styles.titles}>
           {titles}
         </Touchable>

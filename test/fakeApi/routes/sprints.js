@@ -37,7 +37,9 @@ function startSprint({ db }, transaction, project, sprint) {
   if (listRecords(db.sprints, isActive).length > 0) {
     throw new HttpError(409, 'sprint_already_active');
   }
-  const committedPoints = calculateSprintProgress(listSprintItems(db, sprint)).totalPoints;
+  const stories = listSprintItems(db, sprint).filter((item) => item.type === 'story');
+  db.sprintCommitments.set(sprint.id, stories);
+  const committedPoints = calculateSprintProgress(stories).totalPoints;
   const changes = { state: 'active', startedAt: db.getInstant(), committedPoints };
   return { body: saveSprint(transaction, { ...sprint, ...changes }) };
 }

@@ -1,0 +1,49 @@
+import { addDays, formatISO } from 'date-fns';
+import { tapButtons } from '../support/buttons';
+import { createProject } from '../support/project';
+import { defineScene } from '../support/scene';
+
+const getChart = (page, name) => page.getByRole('img', { name });
+const formatDayOffset = (dayCount) =>
+  formatISO(addDays(new Date(), dayCount), { representation: 'date' });
+
+defineScene('sprint-analytics', async ({ page, openDemo }) => {
+  await openDemo('SprintAnalytics');
+  await getChart(page, /^Burndown/).waitFor();
+});
+
+defineScene('sprint-analytics-closed', async ({ page, openDemo }) => {
+  await openDemo('SprintAnalytics');
+  await tapButtons(page, /^Sprint Analytics, /);
+  await tapButtons(page, /^Sprint 6,/);
+  await page.getByText('Carried over').waitFor();
+  await getChart(page, /^Velocity/).tap({ position: { x: 70, y: 80 } });
+  await page.getByText('Carried over').scrollIntoViewIfNeeded();
+});
+
+defineScene('sprint-analytics-stories', async ({ page, openDemo }) => {
+  await openDemo('SprintAnalytics');
+  await tapButtons(page, /^Committed, /);
+  await page.getByText('Guest checkout').waitFor();
+});
+
+defineScene('sprint-analytics-empty', async ({ page, backend, demo, openApp }) => {
+  const project = await createProject(backend.url, demo.accounts.maya);
+  await project.createSprint();
+  await openApp({ project, screen: 'SprintAnalytics' });
+  await getChart(page, /^Burndown/).waitFor();
+});
+
+defineScene('release-analytics', async ({ page, openDemo }) => {
+  await openDemo('ReleaseAnalytics');
+  await getChart(page, /^Burndown/).waitFor();
+});
+
+defineScene('release-analytics-year', async ({ page, demo, openDemo }) => {
+  await demo.accounts.maya.request('PATCH', `/releases/${demo.releases.open.id}`, {
+    startDate: formatDayOffset(-360),
+    dueDate: formatDayOffset(5),
+  });
+  await openDemo('ReleaseAnalytics');
+  await getChart(page, /^Burndown/).tap({ position: { x: 245, y: 80 } });
+});

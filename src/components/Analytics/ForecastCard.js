@@ -1,0 +1,102 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { getDaysBetween } from '../../domain/dates';
+import { compareForecast, MIN_FORECAST_SPRINT_COUNT } from '../../domain/forecast';
+import { getVelocitySprints } from '../../domain/progress';
+import { useForecast, useForecastLabel } from '../../hooks/useForecast';
+import { useFormatDate } from '../../hooks/useFormatDate';
+import { useSprints } from '../../hooks/useProjectData';
+import { createStyles, radius, spacing } from '../../theme';
+import { Badge, Text } from '../ui';
+import { AnalyticsCard, CardNote } from './AnalyticsCard';
+import { ForecastTimeline } from './ForecastTimeline';
+
+const VERDICT_APPEARANCE = {
+  onTrack: { tone: 'green', icon: 'check-circle' },
+  atRisk: { tone: 'amber', icon: 'alert-triangle' },
+  late: { tone: 'red', icon: 'alert-circle' },
+};
+
+function describeMargin(likelyDate, dueDate, t) {
+  if (dueDate === null) return t('forecast.margin.none');
+  const dayCount = getDaysBetween(likelyDate, dueDate);
+  if (dayCount === 0) return t('forecast.margin.same');
+  return t(`forecast.margin.${dayCount > 0 ? 'before' : 'after'}`, { count: Math.abs(dayCount) });
+}
+
+function PaceDates({ forecast }) {
+  const { t } = useTranslation('analytics');
+  const styles = useStyles();
+  const formatDate = useFormatDate();
+  return (
+    <View style={styles.paces}>
+      {['earliestDate', 'likelyDate', 'latestDate'].map((field) => (
+        <View key={field} accessible style={styles.pace}>
+          <CardNote>{t(`forecast.${field}`)}</CardNote>
+          <Text variant="control">
+            {forecast[field] ? formatDate(forecast[field]) : t('forecast.noDate')}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+/** @param {{release: object, summary: object}} props `summary` is from `summarizeRelease`. */
+export function ForecastCard({ release, summary }) {
+  const { t } = useTranslation('analytics');
+  const forecast = useForecast(release.id);
+  const headline = useForecastLabel(release.id);
+  const sprintCount = getVelocitySprints(useSprints()).length;
+  const title = t('forecast.title');
+  if (forecast.status !== 'available') {
+    return (
+      <AnalyticsCard title={title}>
+        <CardNote>
+          {t(`forecast.unavailable.${forecast.status}`, {
+            sprintCount,
+            minCount: MIN_FORECAST_SPRINT_COUNT,
+          })}
+        </CardNote>
+      </AnalyticsCard>
+    );
+  }
+
+  const { dueDate } = release;
+  const verdict = dueDate && compareForecast(forecast, dueDate);
+  const margin = describeMargin(forecast.likelyDate, dueDate, t);
+  const basis = [
+    t('forecast.basis', { count: summary.totalPoints - summary.donePoints, sprintCount }),
+    summary.unestimatedCount > 0 && t('unestimated', { count: summary.unestimatedCount }),
+  ];
+  return (
+    <AnalyticsCard
+      title={title}
+      accessory={
+        verdict && <Badge label={t(`forecast.${verdict}`)} {...VERDICT_APPEARANCE[verdict]} />
+      }>
+      <View>
+        <Text variant="title">{headline}</Text>
+        <CardNote>{margin}</CardNote>
+      </View>
+      <ForecastTimeline
+        forecast={forecast}
+        dueDate={dueDate}
+        summary={t('forecast.summary', { headline, margin })}
+      />
+      <PaceDates forecast={forecast} />
+      <CardNote>{basis.filter(Boolean).join(' ')}</CardNote>
+    </AnalyticsCard>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  paces: { flexDirection: 'row', gap: spacing.sm },
+  pace: {
+    flex: 1,
+    padding: spacing.sm,
+    borderRadius: radius.smallCard,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+
+import { useToday } from '../../hooks/useProjectData';
+import { useTheme } from '../../theme';
+import { ChartLegend } from '../Chart/ChartLegend';
+import { LineChart } from '../Chart/LineChart';
+import { AnalyticsCard, CardNote, UnloadedCard } from './AnalyticsCard';
+
+const HEIGHT = 140;
+
+/** @param {{issueCounts?: object[], emptyMessage: string, query: object}} props */
+export function IssuesCard({ issueCounts, emptyMessage, query }) {
+  const { t } = useTranslation('analytics');
+  const { colors } = useTheme();
+  const today = useToday();
+  const title = t('issues.title');
+  if (!issueCounts) return <UnloadedCard title={title} query={query} height={HEIGHT} />;
+
+  const latestDay = issueCounts.findLast((day) => day.openedCount !== null);
+  if (!latestDay || latestDay.openedCount + latestDay.fixedCount === 0) {
+    return (
+      <AnalyticsCard title={title}>
+        <CardNote>{emptyMessage}</CardNote>
+      </AnalyticsCard>
+    );
+  }
+
+  const buildSeries = (key, color) => ({
+    name: t(`issues.${key}`),
+    values: issueCounts.map((day) => day[`${key}Count`]),
+    formatValue: (total) => t(`issues.${key}Value`, { total }),
+    color,
+    strokeWidth: 2.5,
+  });
+  const opened = buildSeries('opened', colors.chart.opened);
+  const fixed = buildSeries('fixed', colors.chart.done);
+  return (
+    <AnalyticsCard title={title} accessory={<ChartLegend entries={[opened, fixed]} />}>
+      <LineChart
+        dates={issueCounts.map((day) => day.date)}
+        series={[fixed, opened]}
+        today={today}
+        unit={t('unit.issues')}
+        summary={t('issues.summary', latestDay)}
+        height={HEIGHT}
+      />
+    </AnalyticsCard>
+  );
+}
