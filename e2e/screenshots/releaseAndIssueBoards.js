@@ -32,7 +32,7 @@ defineReleaseScene('');
 defineReleaseScene('-drag', async ({ page, touch }) => {
   const { x, y } = await getColumnPoint(page, 'in_progress', getCard(page, ISSUE_TITLE));
   await touch.hold(getCard(page, ISSUE_TITLE));
-  await touch.moveTo({ x: x - 16, y: y + 120 });
+  await touch.moveTo({ x: x - 16, y: y - 60 });
 });
 defineReleaseScene('-scrolled', ({ touch }) => touch.scroll({ x: 290, y: 600 }, 240));
 defineReleaseScene('-switcher', openByTaps([/^Release 2, /], 'Releases'));

@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
 import { buildIssueColumn, ISSUE_COLUMNS } from '../../domain/issues';
+import { useOpenItem } from '../../hooks/useOpenItem';
 import { spacing } from '../../theme';
 import { COLUMN_GAP } from '../Board/boardColumns';
 import { CardColumn } from '../Board/CardColumn';
 import { ColumnRow } from '../Board/ColumnRow';
 import { createActionProps } from '../Board/createActionProps';
 import { Draggable } from '../Board/Draggable';
-import { useOpenItem } from '../ScrumBoard/useOpenItem';
 import { Icon, Text } from '../ui';
 import { IssueCard } from './IssueCard';
 import { SectionHeader } from './SectionHeader';

@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
 import { useDerivedValue, useSharedValue } from 'react-native-reanimated';
 
+import { useOpenItem } from '../../hooks/useOpenItem';
 import { BoardActionsContext } from '../Board/BoardActionsContext';
 import { DragBoard } from '../Board/DragBoard';
 import { useMoveCard } from '../Board/useMoveCard';
 import { useReleaseItems } from '../Release/useReleaseItems';
-import { useOpenItem } from '../ScrumBoard/useOpenItem';
 import { EmptyReleaseState } from './EmptyReleaseState';
 import { ReleaseBanner } from './ReleaseBanner';
 import { ReleaseCard } from './ReleaseCard';

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { buildSprintLanes, groupByColumn } from '../../domain/sprintLanes';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useOpenItem } from '../../hooks/useOpenItem';
 import { useIsOnline } from '../../hooks/useSyncState';
 import { spacing } from '../../theme';
 import { ColumnHeadings } from '../Board/ColumnHeadings';
@@ -14,7 +15,6 @@ import { EmptyState, ErrorState, Icon, SkeletonList, Text } from '../ui';
 import { ClosedLane } from './ClosedLane';
 import { CollapsingBanner } from './CollapsingBanner';
 import { useLaneStyles } from './useLaneStyles';
-import { useOpenItem } from './useOpenItem';
 
 /** The read-only board of a closed sprint, drawn from the result that the server stored. */
 export function ClosedSprintBoard({ sprint }) {

@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 
+import { useOpenItem } from '../../hooks/useOpenItem';
 import { useMoveCard } from '../Board/useMoveCard';
 import { useLatestCallback, useOverlay } from '../ui';
 import { LaneMenuSheet } from './LaneMenuSheet';
-import { useOpenItem } from './useOpenItem';
 
 /**
  * Builds the value of BoardActionsContext.
