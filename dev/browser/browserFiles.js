@@ -27,9 +27,11 @@ export const browserFiles = {
   pickDocuments: ({ type = [], multiple = false } = {}) =>
     pickFiles({ accept: [type].flat().join(), multiple }),
 
-  // React Native percent-encodes the file name, and the server decodes it.
-  toFormPart: ({ uri, name, mimeType }) =>
-    new File([filesByUri.get(uri)], encodeURIComponent(name), { type: mimeType }),
+  toFormPart({ uri, name, mimeType }) {
+    if (!filesByUri.has(uri)) throw new Error(`file ${name} was picked before the page reloaded`);
+    // React Native percent-encodes the file name, and the server decodes it.
+    return new File([filesByUri.get(uri)], encodeURIComponent(name), { type: mimeType });
+  },
 
   async shareDownload({ url, headers, fileName }) {
     const response = await fetch(url, { headers });

@@ -8,7 +8,7 @@ function listComments(getKey) {
     {
       title: 'Filter products by allergen',
       author: 'ada',
-      body: '@Maya should "may contain" count as a match? I would hide those products too.',
+      body: '@Maya do traces of nuts count as a match? I would hide those products too.',
       isRead: true,
     },
     {

@@ -2,18 +2,20 @@ import { useTranslation } from 'react-i18next';
 
 import { useOverlay } from '../components/ui';
 import { useSession } from './useSession';
-import { useSyncClient, useSyncStore } from './useSyncClient';
+import { useSyncStore } from './useSyncClient';
+import { useUserServices } from './useUserServices';
 
 /** Returns a function that says what signing out would lose, and signs out if confirmed. */
 export function useConfirmSignOut() {
   const { t } = useTranslation('auth', { keyPrefix: 'signOut' });
   const { confirm } = useOverlay();
   const { signOut } = useSession();
-  const sync = useSyncClient();
+  const { sync, uploads } = useUserServices();
   const unsavedTextCount = useSyncStore((state) => state.unsavedTexts.length);
 
   return async () => {
-    const count = sync.getPendingCount() + unsavedTextCount;
+    const uploadCount = uploads.store.getState().uploads.length;
+    const count = sync.getPendingCount() + unsavedTextCount + uploadCount;
     const isConfirmed = await confirm(
       count === 0
         ? { title: t('title'), message: t('message'), confirmLabel: t('action') }

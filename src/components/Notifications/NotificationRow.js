@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { getFirstName } from '../../domain/names';
+import { useMembers } from '../../hooks/useProjectData';
 import { createStyles, radius, spacing, useTheme } from '../../theme';
 import { formatAge } from '../Activity/formatAge';
-import { MemberAvatar } from '../Item/MemberAvatar';
+import { PersonAvatar } from '../Members/PersonAvatar';
 import { Badge, Card, Icon, Text } from '../ui';
 
 const KIND_APPEARANCE = {
@@ -19,6 +20,12 @@ export const NotificationRow = memo(function NotificationRow({ notification, now
   const styles = useStyles();
   const { tones } = useTheme();
   const { kind, read, actorName, itemKey, itemTitle, isItemDeleted, excerpt } = notification;
+  const members = useMembers();
+  const actor = {
+    userId: notification.actorId,
+    displayName: actorName,
+    avatarUrl: notification.actorAvatarUrl,
+  };
   const { icon, tone } = KIND_APPEARANCE[kind];
   const verb = t(`verb.${kind}`);
   const details = [itemKey, notification.projectName, formatAge(t, notification.at, now)];
@@ -36,7 +43,7 @@ export const NotificationRow = memo(function NotificationRow({ notification, now
       onPress={() => onOpen(notification)}
       style={[styles.card, read && styles.read]}>
       <View style={styles.avatar}>
-        <MemberAvatar userId={notification.actorId} fallbackName={actorName} size={40} />
+        <PersonAvatar person={actor} team={members} size={40} />
         <View style={[styles.kind, { backgroundColor: tones[tone].fill }]}>
           <Icon name={icon} size={11} tone={tone} />
         </View>
@@ -69,8 +76,8 @@ const useStyles = createStyles(({ colors }) => ({
   avatar: { alignSelf: 'flex-start' },
   kind: {
     position: 'absolute',
-    right: -6,
-    bottom: -6,
+    right: -7,
+    bottom: -10,
     width: 22,
     height: 22,
     alignItems: 'center',
