@@ -82,8 +82,8 @@ const SCENARIOS = {
   },
 
   async 'release analytics'({ api, projectId }) {
-    const { id } = await api.releases.create({ projectId, name: '2.0', startDate: '2027-03-08' });
-    await api.analytics.fetchRelease(id);
+    const { releases } = await api.projects.fetchChanges(projectId, 0);
+    await api.analytics.fetchRelease(releases[0].id);
   },
   async errors({ api, story, planned }) {
     await api.items.update(story.id, { points: 5, updatedAt: null });
