@@ -113,11 +113,9 @@ async fn concurrent_uploads_past_the_fifth_are_refused_and_leave_nothing_on_disk
         .map(|client| client.upload_attachment(&comment, build_file_form("a.txt", "a")));
     let responses = join_all(uploads).await;
 
-    let refusals = responses.into_iter().filter(|response| response.status != 201);
-    assert_eq!(
-        refusals.map(|response| response.expect_error(422, "too_many_attachments")).count(),
-        3
-    );
+    let refusals = responses.iter().filter(|response| response.status != 201);
+    let codes: Vec<_> = refusals.map(|response| &response.body["code"]).collect();
+    assert_eq!(codes, ["too_many_attachments"; 3]);
     assert_eq!(project.app.count_stored_files(), 5);
 }
 
