@@ -25,20 +25,21 @@ export function IssuesCard({ issueCounts, emptyMessage, query }) {
     );
   }
 
-  const buildSeries = (key, color) => ({
+  const buildSeries = (key, color, strokeWidth) => ({
     name: t(`issues.${key}`),
     values: issueCounts.map((day) => day[`${key}Count`]),
     formatValue: (total) => t(`issues.${key}Value`, { total }),
     color,
-    strokeWidth: 2.5,
+    strokeWidth,
   });
-  const opened = buildSeries('opened', colors.chart.opened);
-  const fixed = buildSeries('fixed', colors.chart.done);
+  // The widths differ so that both lines show where their totals are equal.
+  const opened = buildSeries('opened', colors.chart.opened, 3.5);
+  const fixed = buildSeries('fixed', colors.chart.done, 2);
   return (
     <AnalyticsCard title={title} accessory={<ChartLegend entries={[opened, fixed]} />}>
       <LineChart
         dates={issueCounts.map((day) => day.date)}
-        series={[fixed, opened]}
+        series={[opened, fixed]}
         today={today}
         unit={t('unit.issues')}
         summary={t('issues.summary', latestDay)}
