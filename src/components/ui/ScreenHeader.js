@@ -1,11 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { sizes, spacing } from '../../theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+// Below this width, four buttons leave too little room for a full-size title.
+const REGULAR_MIN_WIDTH = 375;
 
 /**
  * @param {object} props
@@ -27,13 +30,15 @@ export function ScreenHeader({
   actions,
 }) {
   const { t } = useTranslation();
+  const isCompact = useWindowDimensions().width < REGULAR_MIN_WIDTH;
   const onPress = onTitlePress ?? onSubtitlePress;
   const titles = (
     <>
       <View style={styles.titleRow}>
         <Text
           role="heading"
-          variant="title"
+          variant={isCompact ? 'section' : 'title'}
+          weight="extrabold"
           numberOfLines={1}
           maxFontSizeMultiplier={1.4}
           style={styles.title}>
@@ -57,7 +62,7 @@ export function ScreenHeader({
     </>
   );
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, isCompact && styles.compactHeader]}>
       {onBack && <IconButton icon="chevron-left" label={t('back')} onPress={onBack} />}
       {leading}
       {onPress ? (
@@ -70,7 +75,7 @@ export function ScreenHeader({
       ) : (
         <View style={styles.titles}>{titles}</View>
       )}
-      <View style={styles.actions}>{actions}</View>
+      <View style={[styles.actions, isCompact && styles.compactActions]}>{actions}</View>
     </View>
   );
 }
@@ -84,8 +89,10 @@ const styles = StyleSheet.create({
     paddingTop: spacing.sm,
     paddingBottom: spacing.md,
   },
+  compactHeader: { gap: spacing.sm, paddingHorizontal: spacing.md },
   titles: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center', marginRight: -6 },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   title: { flexShrink: 1 },
   actions: { flexDirection: 'row', gap: spacing.sm },
+  compactActions: { gap: spacing.xs },
 });
