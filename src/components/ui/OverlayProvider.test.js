@@ -1,5 +1,5 @@
 import { act, render, screen, waitFor } from '@testing-library/react-native';
-import { useImperativeHandle, createRef } from 'react';
+import { createRef, useImperativeHandle } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -71,6 +71,13 @@ it.each([
   await openDialog();
   await pressButton(label);
   await waitFor(() => expect(onAnswer).toHaveBeenCalledWith(expectedAnswer));
+});
+
+it('mounts no toast before the first message', async () => {
+  await renderOverlay();
+  expect(
+    screen.queryByTestId('toastTouchableContainer', { includeHiddenElements: true })
+  ).toBeNull();
 });
 
 it("removes a toast's action once it has run", async () => {

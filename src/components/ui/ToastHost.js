@@ -16,7 +16,6 @@ const SLIDE_DURATION_MS = 180;
 export function showToast(options) {
   AccessibilityInfo.announceForAccessibility(options.message);
   Toast.show({
-    type: 'message',
     visibilityTime: options.onAction ? ACTION_DURATION_MS : MESSAGE_DURATION_MS,
     props: options,
   });
@@ -68,7 +67,9 @@ export function ToastHost() {
   const bottom = Math.max(keyboardHeight, insets.bottom) + sizes.fabClearance;
   return (
     <View style={[StyleSheet.absoluteFill, styles.host, { bottom }]}>
+      {/* Without `type`, the library's own 340 dp toast is mounted until the first message. */}
       <Toast
+        type="message"
         config={TOAST_TYPES}
         position="bottom"
         bottomOffset={0}
