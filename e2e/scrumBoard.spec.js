@@ -156,7 +156,7 @@ test('returns a card that is dropped outside the lanes', async ({
 test('finds the target after scrolling', async ({ page, touch, project, openApp }) => {
   const { S7 } = await startSprint(project, buildStories(12));
   await openApp({ project, screen: 'ScrumBoard' });
-  await touch.scroll(getCard(page, 'T5'), 400);
+  await touch.scroll(getCard(page, 'T4'), 450);
 
   await touch.drag(getCard(page, 'T6'), getCell(page, S7, 'done'));
 
@@ -204,7 +204,7 @@ test('scrolls at the edge until a distant lane takes the card', async ({
   await openApp({ project, screen: 'ScrumBoard' });
   const list = page.getByTestId('lane-list');
   // The list never unmounts its first lanes, so the drag starts below them.
-  await touch.scroll(getCard(page, 'T5'), 550);
+  await touch.scroll(getCard(page, 'T4'), 550);
 
   await touch.hold(getCard(page, 'T8'));
   await touch.moveTo({ x: 300, y: page.viewportSize().height - 10 });
@@ -244,8 +244,8 @@ test('mounts only the lanes near the viewport', async ({ page, touch, project, o
   await startSprint(project, buildStories(100));
   await openApp({ project, screen: 'ScrumBoard' });
 
-  await touch.scroll(getCard(page, 'T5'), 550);
-  await getCard(page, 'T18').waitFor();
+  await touch.scroll(getCard(page, 'T4'), 550);
+  await getCard(page, 'T16').waitFor();
 
   expect(await page.getByTestId(/^lane-(?!list)/).count()).toBeLessThan(35);
 });
