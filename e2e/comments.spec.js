@@ -48,6 +48,7 @@ test('marks an edited comment, and refuses a 30 MB file', async ({
   await sendComment(page, 'Frist');
 
   await touch.hold(getComment(page, 'Now, Frist'));
+  await getButton(page, 'Edit').waitFor();
   await touch.release();
   await tapButtons(page, 'Edit');
   await expect(getCommentInput(page)).toHaveValue('Frist');

@@ -42,11 +42,20 @@ export function installTouchHandling() {
     if (isGesture && event.cancelable) event.preventDefault();
   }
 
+  // A browser clicks whatever is under the finger at release, such as the backdrop of the sheet
+  // that the long press opened. On a phone, a touch belongs to the view that it started on.
+  function handleTouchEnd(event) {
+    if (event.timeStamp - startTime < LONG_PRESS_MS || !event.cancelable) return;
+    const { clientX, clientY } = event.changedTouches[0];
+    if (document.elementFromPoint(clientX, clientY) !== event.target) event.preventDefault();
+  }
+
   function handleContextMenu(event) {
     if (event.pointerType === 'touch') event.preventDefault();
   }
 
   document.addEventListener('touchstart', handleTouchStart, { capture: true });
   document.addEventListener('touchmove', handleTouchMove, { capture: true, passive: false });
+  document.addEventListener('touchend', handleTouchEnd, { capture: true });
   document.addEventListener('contextmenu', handleContextMenu);
 }

@@ -31,8 +31,8 @@ async function openEmptyThread({ page, openDemo }) {
 async function openMenu(fixtures) {
   await openMention(fixtures);
   await fixtures.touch.hold(fixtures.page.getByText(/^Maya · /));
-  await fixtures.touch.release();
   await getButton(fixtures.page, 'Edit').waitFor();
+  await fixtures.touch.release();
 }
 
 defineScene('notifications', openNotifications);

@@ -1,7 +1,7 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useOverlay } from '../ui';
+import { useLatestCallback, useOverlay } from '../ui';
 
 /**
  * Loads earlier pages until the comment `commentId` is in the thread, and tells the user if the
@@ -17,11 +17,11 @@ export function useTargetComment(commentId, { comments, query }) {
   // A cached thread can be older than the comment, so only a fresh one shows that it is missing.
   const isFresh = query.isFetchedAfterMount && query.isSuccess && !query.isFetching;
 
-  const continueSearch = useEffectEvent(() => {
+  const continueSearch = useLatestCallback(() => {
     if (!commentId || isSettledRef.current || !(isFound || isFresh)) return;
     isSettledRef.current = isFound || !query.hasNextPage;
     if (!isSettledRef.current) query.fetchNextPage();
     else if (!isFound) showToast({ message: t('targetDeleted') });
   });
-  useEffect(() => continueSearch(), [isFound, isFresh, query.data]);
+  useEffect(() => continueSearch(), [continueSearch, isFound, isFresh, query.dataUpdatedAt]);
 }

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAccountActions, useProfile } from '../../hooks/useAccount';
-import { useDevice } from '../../hooks/useDevice';
+import { usePickFiles } from '../../hooks/usePickFiles';
 import { useRunWithToast } from '../../hooks/useRunWithToast';
 import { MenuSheet, useOverlay } from '../ui';
 import { SettingsRow } from './SettingsRow';
@@ -12,8 +12,8 @@ const MAX_PHOTO_BYTES = 5 * 1024 * 1024;
 /** Adds, replaces or removes the user's photo. */
 export function PhotoRow() {
   const { t } = useTranslation('settings', { keyPrefix: 'photo' });
-  const { files, openSettings } = useDevice();
-  const { confirm, openSheet } = useOverlay();
+  const { pickPhotos } = usePickFiles();
+  const { openSheet } = useOverlay();
   const { avatarUrl } = useProfile();
   const { uploadPhoto, removePhoto } = useAccountActions();
   const runWithToast = useRunWithToast();
@@ -25,19 +25,8 @@ export function PhotoRow() {
     return message;
   }
 
-  async function handlePickerError(error) {
-    if (error.code !== 'access_denied') throw error;
-    const shouldOpenSettings = await confirm({
-      title: t('deniedTitle'),
-      message: t('deniedMessage'),
-      confirmLabel: t('openSettings'),
-    });
-    if (shouldOpenSettings) await openSettings();
-    return [];
-  }
-
   async function choosePhoto() {
-    const [photo] = await files.pickPhotos({ limit: 1, isSquare: true }).catch(handlePickerError);
+    const [photo] = await pickPhotos({ limit: 1, isSquare: true });
     if (!photo) return;
     if (photo.sizeBytes > MAX_PHOTO_BYTES) return t('tooLarge');
     return trackSave(uploadPhoto(photo), t('saved'));
