@@ -85,6 +85,34 @@ const SCENARIOS = {
     const { releases } = await api.projects.fetchChanges(projectId, 0);
     await api.analytics.fetchRelease(releases[0].id);
   },
+  async 'members and invites'({ api, fakeApi, user, workspace }) {
+    const workspaceId = workspace.id;
+    const member = { workspaceId, userId: fakeApi.addMember(workspaceId).id };
+    await api.members.updateRole(member, 'admin');
+    await api.members.list(workspaceId);
+    await api.members.remove(member);
+    const { id } = await api.invites.create(workspaceId, 'new@example.com');
+    await api.invites.resend(id);
+    await api.invites.list(workspaceId);
+    await api.invites.delete(id);
+    const other = fakeApi.seedProject({ user: { displayName: 'Ada' } });
+    const otherApi = fakeApi.connectAs(other.user);
+    const { code } = await otherApi.invites.create(other.workspace.id, user.email);
+    await api.invites.listReceived();
+    await api.invites.accept(code);
+  },
+  async settings({ api, fakeApi, user: { id, email }, workspace, projectId }) {
+    await api.workspaces.rename(workspace.id, 'Labs');
+    await api.projects.update(projectId, { name: 'App', timeZone: 'Asia/Tokyo' });
+    await api.projects.delete(projectId);
+    await api.account.uploadAvatar(new Blob(['photo']));
+    await api.account.update({ displayName: 'Al', avatarUrl: null });
+    await api.account.changePassword({ currentPassword: PASSWORD, newPassword: 'battery staple' });
+    await api.auth.requestPasswordReset(email);
+    const code = fakeApi.db.resetCodesByUserId.get(id);
+    await api.auth.resetPassword({ email, code, password: PASSWORD });
+    await api.account.delete(PASSWORD);
+  },
   async errors({ api, story, planned }) {
     await api.items.update(story.id, { points: 5, updatedAt: null });
     await Promise.allSettled([

@@ -17,11 +17,7 @@ export function InviteRow({ invite, canManage }) {
       leading={<InviteTile />}
       title={invite.email}
       subtitle={expiry}
-      badge={
-        invite.isExpired
-          ? { label: t('expired'), tone: 'red' }
-          : { label: t('invited'), tone: 'blue' }
-      }
+      badge={invite.isExpired ? { label: t('expired'), tone: 'red' } : undefined}
       onPress={canManage ? () => openSheet(<InviteSheet invite={invite} />) : undefined}
     />
   );

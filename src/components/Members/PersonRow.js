@@ -9,11 +9,11 @@ import { Badge, Card, Icon, Text } from '../ui';
  * @param {import('react').ReactNode} props.leading
  * @param {string} props.title
  * @param {string} props.subtitle
- * @param {{label: string, tone: string}} props.badge
+ * @param {{label: string, tone: string}} [props.badge]
  * @param {() => void} [props.onPress]
  */
 export function PersonRow({ leading, title, subtitle, badge, onPress }) {
-  const label = [title, subtitle, badge.label].join(', ');
+  const label = [title, subtitle, badge?.label].filter(Boolean).join(', ');
   const accessibilityProps = onPress ? { label } : { accessible: true, 'aria-label': label };
   return (
     <Card onPress={onPress} style={styles.card} {...accessibilityProps}>
@@ -26,7 +26,7 @@ export function PersonRow({ leading, title, subtitle, badge, onPress }) {
           {subtitle}
         </Text>
       </View>
-      <Badge {...badge} />
+      {badge && <Badge {...badge} />}
       {onPress && <Icon name="more-horizontal" size={18} color="secondaryText" />}
     </Card>
   );

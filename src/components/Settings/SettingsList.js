@@ -46,8 +46,13 @@ export function SettingsList({ children }) {
       </SettingsSection>
       <AppearancePicker />
       {children}
-      <SettingsSection title={t('signedInTo', { address: formatServerUrl(baseUrl) })}>
-        <SettingsRow icon="log-out" title={t('auth:signOut.action')} onPress={confirmSignOut} />
+      <SettingsSection title={t('session')}>
+        <SettingsRow
+          icon="log-out"
+          title={t('auth:signOut.action')}
+          subtitle={t('signedInTo', { address: formatServerUrl(baseUrl) })}
+          onPress={confirmSignOut}
+        />
         <SettingsRow
           isDestructive
           needsConnection

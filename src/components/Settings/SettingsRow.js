@@ -51,7 +51,11 @@ export function SettingsRow({
           {title}
         </Text>
         {details.map((detail) => (
-          <Text key={detail} variant="metadata" color="secondaryText">
+          <Text
+            key={detail}
+            variant="metadata"
+            color="secondaryText"
+            style={detail !== reason && dimmedStyle}>
             {detail}
           </Text>
         ))}

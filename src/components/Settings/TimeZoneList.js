@@ -54,6 +54,7 @@ export function TimeZoneList({ query, selectedId, savingId, isDisabled, onSelect
       data={zones}
       renderItem={renderZone}
       windowSize={5}
+      automaticallyAdjustKeyboardInsets
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={columnStyle}
