@@ -12,7 +12,7 @@ use super::{
 
 pub const MAX_ROWS: usize = 20_000;
 pub const MAX_COLUMNS: usize = 10_000;
-const MAX_HEADER_ROW: usize = 50;
+const MAX_HEADER_ROW: usize = 100;
 const MAX_REPORTED_COLUMNS: usize = 30;
 /// A one-column file matches them all. It gets the first, so that its commas stay text.
 const SEPARATORS: [u8; 4] = [b'\t', b',', b';', b'|'];
@@ -79,7 +79,9 @@ fn read_rows(text: &str, separator: u8) -> impl Iterator<Item = Row> {
         // The reader accepts an unclosed quote, and reads the following lines into the cell.
         let has_unclosed_quote =
             cells.as_slice().contains('\n') && source.matches('"').count() % 2 == 1;
-        Some(Row { number, cells: cells.clone(), has_unclosed_quote })
+        // `clone` would copy the whole buffer, which is as large as the longest row so far.
+        let cells = cells.iter().take(MAX_COLUMNS + 1).collect();
+        Some(Row { number, cells, has_unclosed_quote })
     })
 }
 
@@ -87,13 +89,9 @@ fn read_rows(text: &str, separator: u8) -> impl Iterator<Item = Row> {
 fn find_header(text: &str) -> Result<(u8, Row, Header), FileError> {
     let mut candidates = Vec::new();
     for separator in SEPARATORS {
-        for row in read_rows(text, separator).filter(|row| !is_blank(row)).take(MAX_HEADER_ROW) {
-            if row.cells.len() <= MAX_COLUMNS {
-                let header = Header::parse(&row.cells);
-                candidates.push((separator, row, header));
-            } else if row.number == 1 {
-                return Err(FileError::TooManyColumns);
-            }
+        for row in read_rows(text, separator).take(MAX_HEADER_ROW).filter(|row| !is_blank(row)) {
+            let header = Header::parse(&row.cells);
+            candidates.push((separator, row, header));
         }
     }
     let has_title = |header: &Header| header.list_columns(Field::Title).next().is_some();
@@ -112,6 +110,9 @@ fn find_header(text: &str) -> Result<(u8, Row, Header), FileError> {
 }
 
 fn validate_row(row: &Row, column_count: usize) -> Result<(), FileError> {
+    if row.cells.len() > MAX_COLUMNS {
+        return Err(FileError::TooManyColumns);
+    }
     if row.has_unclosed_quote {
         return Err(FileError::UnclosedQuote { row: row.number });
     }

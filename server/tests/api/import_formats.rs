@@ -61,6 +61,8 @@ test_refusals! {
     refuses_an_ambiguous_parent: "Title,Parent\nA,\nA,\nB,A\n"
         => "ambiguous_parent", { "row": 4, "value": "A" },
     refuses_a_header_alone: "Title,Points\n" => "no_rows", { "field": "file" },
+    refuses_more_than_10000_columns: format!("Title,Points\nA{}\n", ",".repeat(10_000))
+        => "too_many_columns", { "field": "file" },
     refuses_more_than_20000_rows: format!("Title\n{}", "A\n".repeat(20_001))
         => "too_many_rows", { "field": "file" },
 }
