@@ -4,6 +4,7 @@ import { createAnalyticsApi } from './analytics';
 import { createAuthApi } from './auth';
 import { createCommentsApi } from './comments';
 import { createHttpClient } from './createHttpClient';
+import { createImportsApi } from './imports';
 import { createInvitesApi } from './invites';
 import { createItemsApi } from './items';
 import { createMembersApi } from './members';
@@ -39,6 +40,7 @@ export function createApiClient(options) {
     analytics: createAnalyticsApi(http),
     auth: createAuthApi(http),
     comments: createCommentsApi(http),
+    imports: createImportsApi(http),
     invites: createInvitesApi(http),
     items: createItemsApi(http),
     members: createMembersApi(http),

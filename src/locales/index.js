@@ -8,6 +8,7 @@ import backlog from './en/backlog.json';
 import board from './en/board.json';
 import comments from './en/comments.json';
 import common from './en/common.json';
+import importTexts from './en/import.json';
 import issues from './en/issues.json';
 import item from './en/item.json';
 import members from './en/members.json';
@@ -30,6 +31,7 @@ const en = {
   board,
   comments,
   common,
+  import: importTexts,
   issues,
   item,
   members,

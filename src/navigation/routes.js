@@ -6,6 +6,7 @@ import { DeleteProjectScreen } from '../screens/DeleteProjectScreen';
 import { DisplayNameScreen } from '../screens/DisplayNameScreen';
 import { ForgotPasswordScreen } from '../screens/ForgotPasswordScreen';
 import { InviteFormScreen } from '../screens/InviteFormScreen';
+import { ImportScreen } from '../screens/ImportScreen';
 import { IssueBoardScreen } from '../screens/IssueBoardScreen';
 import { ImageViewerScreen } from '../screens/ImageViewerScreen';
 import { ItemDetailScreen } from '../screens/ItemDetailScreen';
@@ -52,6 +53,7 @@ export const SIGNED_IN_ROUTES = {
   DeleteProject: DeleteProjectScreen,
   DisplayName: DisplayNameScreen,
   InviteForm: InviteFormScreen,
+  Import: ImportScreen,
   IssueBoard: IssueBoardScreen,
   ImageViewer: ImageViewerScreen,
   ItemDetail: ItemDetailScreen,

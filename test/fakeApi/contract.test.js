@@ -113,6 +113,12 @@ const SCENARIOS = {
     await api.auth.resetPassword({ email, code, password: PASSWORD });
     await api.account.delete(PASSWORD);
   },
+  async imports({ api, projectId }) {
+    await api.imports.upload(projectId, {
+      filePart: new File(['Title'], 'backlog.csv'),
+      onProgress: () => {},
+    });
+  },
   async errors({ api, story, planned }) {
     await api.items.update(story.id, { points: 5, updatedAt: null });
     await Promise.allSettled([

@@ -5,6 +5,7 @@ import { activityRoutes } from './routes/activity';
 import { analyticsRoutes } from './routes/analytics';
 import { authRoutes, publicRoutes } from './routes/auth';
 import { commentRoutes } from './routes/comments';
+import { importRoutes } from './routes/imports';
 import { inviteRoutes } from './routes/invites';
 import { itemRoutes } from './routes/items';
 import { memberRoutes } from './routes/members';
@@ -24,6 +25,7 @@ const ROUTES = Object.entries({
   ...analyticsRoutes,
   ...authRoutes,
   ...commentRoutes,
+  ...importRoutes,
   ...inviteRoutes,
   ...itemRoutes,
   ...memberRoutes,

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { hasActiveFilter, NO_FILTERS } from '../../domain/backlog';
+import { ImportLink } from '../Import/ImportLink';
 import { EmptyState } from '../ui';
 import { useFilterNames } from './useFilterNames';
 
@@ -32,7 +33,8 @@ export function BacklogEmptyState({ backlog: { filters, setFilters, hasStories }
       icon={hasStories ? 'check-circle' : 'list'}
       title={t(`${reason}.title`)}
       message={t(`${reason}.message`)}
-      action={{ label: t('empty.action'), icon: 'plus', onPress: onAddPress }}
-    />
+      action={{ label: t('empty.action'), icon: 'plus', onPress: onAddPress }}>
+      {!hasStories && <ImportLink />}
+    </EmptyState>
   );
 }

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useCurrentMember, useProject } from '../../hooks/useProjectData';
+import { ExportProjectRow } from '../Import/ExportProjectRow';
 import { SettingsRow } from './SettingsRow';
 import { SettingsSection } from './SettingsSection';
 import { WorkspaceNameRow } from './WorkspaceNameRow';
@@ -12,17 +13,19 @@ export function ProjectSection() {
   const navigation = useNavigation();
   const project = useProject();
   const isAdmin = useCurrentMember()?.role === 'admin';
-  if (!isAdmin) return null;
 
   return (
     <SettingsSection title={t('project.section')}>
-      <SettingsRow
-        icon="sliders"
-        title={t('project.title')}
-        subtitle={project.name}
-        onPress={() => navigation.navigate('ProjectSettings')}
-      />
-      <WorkspaceNameRow workspaceId={project.workspaceId} />
+      {isAdmin && (
+        <SettingsRow
+          icon="sliders"
+          title={t('project.title')}
+          subtitle={project.name}
+          onPress={() => navigation.navigate('ProjectSettings')}
+        />
+      )}
+      {isAdmin && <WorkspaceNameRow workspaceId={project.workspaceId} />}
+      <ExportProjectRow />
     </SettingsSection>
   );
 }

@@ -4,6 +4,8 @@ import { ScrollView } from 'react-native';
 
 import { describeTimeZone } from '../../domain/timeZones';
 import { useCurrentMember } from '../../hooks/useProjectData';
+import { ExportProjectRow } from '../Import/ExportProjectRow';
+import { ImportProjectRow } from '../Import/ImportProjectRow';
 import { EmptyState } from '../ui';
 import { SettingsRow } from './SettingsRow';
 import { SettingsSection } from './SettingsSection';
@@ -40,6 +42,10 @@ export function ProjectSettingsList({ project }) {
           subtitle={[city, region].filter(Boolean).join(' · ')}
           onPress={() => openForm('TimeZone')}
         />
+      </SettingsSection>
+      <SettingsSection title={t('import:section')}>
+        <ImportProjectRow />
+        <ExportProjectRow />
       </SettingsSection>
       <SettingsSection title={t('project.permanent')}>
         <SettingsRow

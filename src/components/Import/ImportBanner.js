@@ -1,0 +1,43 @@
+import { View } from 'react-native';
+
+import { createStyles, radius, sizes, spacing } from '../../theme';
+import { Gradient, Icon, Text } from '../ui';
+
+/** @param {{icon: string, title: string, message: string}} props */
+export function ImportBanner({ icon, title, message }) {
+  const styles = useStyles();
+  return (
+    <Gradient name="banner" style={styles.banner}>
+      <View style={styles.texts}>
+        <Text role="heading" variant="title" color="onBanner">
+          {title}
+        </Text>
+        <Text variant="control" weight="semibold" color="onBanner" numberOfLines={3}>
+          {message}
+        </Text>
+      </View>
+      <View style={styles.circle}>
+        <Icon name={icon} size={24} color="accent" />
+      </View>
+    </Gradient>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.lg,
+    borderRadius: radius.banner,
+  },
+  texts: { flex: 1, gap: spacing.xs },
+  circle: {
+    width: sizes.control,
+    height: sizes.control,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+    backgroundColor: colors.card,
+  },
+}));

@@ -1,0 +1,69 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { countImportedItems, groupReportRows } from '../../domain/importReport';
+import { spacing } from '../../theme';
+import { useColumnStyle } from '../Settings/useColumnStyle';
+import { Pill, Text } from '../ui';
+import { ImportBanner } from './ImportBanner';
+import { ImportCounts } from './ImportCounts';
+import { LeftOutSection } from './LeftOutSection';
+import { ReportRow } from './ReportRow';
+import { useAnnouncement } from './useAnnouncement';
+
+const getRowKey = ({ row }) => String(row);
+const renderRow = ({ item }) => <ReportRow row={item} />;
+
+/**
+ * The preview of an import or, with `isDone`, its result.
+ * @param {{report: import('../../api/imports').ImportReport, fileName: string, isDone: boolean}} props
+ */
+export function ImportReportList({ report, fileName, isDone }) {
+  const { t } = useTranslation('import');
+  const columnStyle = useColumnStyle();
+  const groups = useMemo(() => groupReportRows(report), [report]);
+  const groupNames = Object.keys(groups).filter((name) => groups[name].length > 0);
+  const [selectedName, setSelectedName] = useState(groupNames[0]);
+  const title = t(isDone ? 'summary.done' : 'summary.preview', {
+    count: countImportedItems(report),
+  });
+  useAnnouncement(title);
+
+  const header = (
+    <View style={styles.header}>
+      <ImportBanner
+        icon={isDone ? 'check' : 'file-text'}
+        title={title}
+        message={`${t(`source.${report.source}`)} · ${fileName}`}
+      />
+      <ImportCounts counts={report.counts} />
+      <LeftOutSection leftOut={report.leftOut} />
+      <View style={styles.pills}>
+        {groupNames.map((name) => (
+          <Pill
+            key={name}
+            label={t(`rows.${name}`, { count: groups[name].length })}
+            isSelected={name === selectedName}
+            onPress={() => setSelectedName(name)}
+          />
+        ))}
+        {groupNames.length === 0 && <Text color="secondaryText">{t('rows.none')}</Text>}
+      </View>
+    </View>
+  );
+  return (
+    <FlatList
+      data={groups[selectedName]}
+      keyExtractor={getRowKey}
+      renderItem={renderRow}
+      ListHeaderComponent={header}
+      contentContainerStyle={columnStyle}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.sm },
+  pills: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.md },
+});
