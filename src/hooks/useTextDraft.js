@@ -19,7 +19,7 @@ const AUTOSAVE_DELAY_MS = 1000;
 export function useTextDraft(item, field) {
   const { t } = useTranslation('item');
   const { showToast } = useOverlay();
-  const { getItemKey, updateItem } = useProjectActions();
+  const { getEditBase, getItemKey, updateItem } = useProjectActions();
   const sync = useSyncClient();
   const { normalize, validate } = TEXT_FIELD_RULES[field];
   const [draft, setDraft] = useState(null);
@@ -28,7 +28,7 @@ export function useTextDraft(item, field) {
 
   function changeText(text) {
     if (!draft) savedTextRef.current = normalize(item[field]);
-    const base = draft?.base ?? { text: item[field], updatedAt: item.updatedAt };
+    const base = draft?.base ?? { text: item[field], updatedAt: getEditBase(item, field) };
     setDraft({ text, base });
   }
 

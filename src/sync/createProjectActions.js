@@ -1,5 +1,6 @@
 import { calculateMoveRanks, getRankBetween } from '../domain/rank';
 import { selectItemKey, selectRecord, selectTasks } from '../store/selectors';
+import { selectEditBase } from './itemMutationKinds';
 
 /** Drops undefined values, and trims a title or name as the server does. */
 function normalizeFields(fields) {
@@ -47,6 +48,9 @@ export function createProjectActions({ api, store, createId, enqueue, runOnlineW
     getSprint: (id) => selectRecord(store.getState(), 'sprints', id),
     getRelease: (id) => selectRecord(store.getState(), 'releases', id),
     getItemKey: (item) => selectItemKey(store.getState(), item),
+    /** Returns the `baseUpdatedAt` for an edit of `field` that begins now and is saved later. */
+    getEditBase: (item, field) =>
+      selectEditBase(store.getState(), item.id, [field], item.updatedAt),
     updateItem,
 
     /** Appends an item to the project's order, and returns its id. */

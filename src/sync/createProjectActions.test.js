@@ -205,3 +205,20 @@ it("does not conflict with its own sprint close when the close's response is los
 
   expect(fakeApi.getItem(story.id).sprintId).toBe(next.id);
 });
+
+it('keeps a title that won a conflict while the user was already typing the next one', async () => {
+  const story = buildItem();
+  const { phone, fakeApi, teammate } = await setUpSync({ items: [story] });
+  const releaseRequests = fakeApi.holdRequests('PATCH /items/{id}');
+  phone.updateItem(story.id, { title: 'Mine' });
+  await teammate.updateItem(story.id, { title: 'Theirs' });
+  await flushPromises();
+  const baseUpdatedAt = phone.getEditBase(phone.getItem(story.id), 'title');
+  releaseRequests();
+  await flushPromises();
+
+  phone.updateItem(story.id, { title: 'Mine, edited' }, { baseUpdatedAt });
+  await flushPromises();
+
+  expect(fakeApi.getItem(story.id).title).toBe('Theirs');
+});

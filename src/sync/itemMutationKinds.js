@@ -44,17 +44,24 @@ function pickOlderInstant(first, second) {
   return first <= second ? first : second;
 }
 
+/**
+ * Returns the oldest of `seenAt` and the bases of the pending edits of `fieldNames`. A pending
+ * value hides a teammate's change to that field, so the user has not seen it.
+ */
+export function selectEditBase(state, itemId, fieldNames, seenAt) {
+  return selectOverlayingMutations(state)
+    .filter(({ kind, targetId }) => kind === 'updateItem' && targetId === itemId)
+    .filter(({ fields }) => fieldNames.some((field) => field in fields))
+    .map((mutation) => mutation.baseUpdatedAt)
+    .reduce(pickOlderInstant, seenAt);
+}
+
 function prepareItemUpdate(draft, state) {
   const item = selectRecord(state, 'items', draft.targetId);
   const { baseUpdatedAt = item?.updatedAt ?? null } = draft;
-  // A pending value hides a teammate's change to that field, so the user has not seen it.
-  const earlierBases = selectOverlayingMutations(state)
-    .filter(({ kind, targetId }) => kind === 'updateItem' && targetId === draft.targetId)
-    .filter(({ fields }) => Object.keys(fields).some((field) => field in draft.fields))
-    .map((mutation) => mutation.baseUpdatedAt);
   const isFinishingStory = item?.type === 'story' && isFinished(draft.fields.status);
   return {
-    baseUpdatedAt: earlierBases.reduce(pickOlderInstant, baseUpdatedAt),
+    baseUpdatedAt: selectEditBase(state, draft.targetId, Object.keys(draft.fields), baseUpdatedAt),
     finishedInSprintId: isFinishingStory && !('sprintId' in draft.fields) ? item.sprintId : null,
   };
 }
