@@ -112,7 +112,6 @@ async fn create_items(project: &TestProject, seeds: &[ItemSeed]) {
 
 #[test]
 fn export_imports_into_a_new_project_as_the_same_items_in_the_same_order() {
-    let runtime = tokio::runtime::Runtime::new().unwrap();
     let config = Config {
         cases: 16,
         rng_seed: RngSeed::Fixed(7),
@@ -121,7 +120,8 @@ fn export_imports_into_a_new_project_as_the_same_items_in_the_same_order() {
     };
 
     let result = TestRunner::new(config).run(&vec(generate_item_seed(), 1..25), |seeds| {
-        runtime.block_on(async {
+        // Dropping the runtime stops this case's server and frees its database connections.
+        tokio::runtime::Runtime::new().unwrap().block_on(async {
             let original = TestProject::start().await;
             let copy = original.create_sibling().await;
             create_items(&original, &seeds).await;

@@ -195,6 +195,7 @@ async fn slow_socket_is_dropped_while_another_keeps_receiving() {
     for _ in 0..220 {
         project.create_story(json!({ "description": "😀".repeat(20_000) })).await;
         socket.receive_type("item.created").await;
+        socket.send_heartbeat().await;
     }
 
     assert_ne!(slow_socket.wait_for_close().await, Some(1000));
