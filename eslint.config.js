@@ -104,7 +104,7 @@ module.exports = defineConfig([
     rules: { 'no-restricted-syntax': ['error', { selector: 'Program', message: BROWSER_MESSAGE }] },
   },
   {
-    files: ['*.config.js', 'dev/**', 'e2e/**', ...TEST_FILES],
+    files: ['*.config.js', 'bench/**', 'dev/**', 'e2e/**', ...TEST_FILES],
     languageOptions: { globals: toReadonlyGlobals(['__dirname', 'Buffer']) },
   },
   {

@@ -19,13 +19,15 @@ function runCargo(cargoArguments, stdout) {
 /**
  * Builds the server and its `create_database` example, unless `FURLONG_SERVER_BINARY` names a
  * binary that is already built.
+ * @param {'debug' | 'release'} profile
  * @returns {string} The binary's path.
  */
-function buildServer() {
+function buildServer(profile = 'debug') {
   if (process.env.FURLONG_SERVER_BINARY) return process.env.FURLONG_SERVER_BINARY;
-  runCargo(['build', '--bins', '--example', 'create_database'], 'inherit');
+  const profileOptions = profile === 'release' ? ['--release'] : [];
+  runCargo(['build', ...profileOptions, '--bins', '--example', 'create_database'], 'inherit');
   const metadata = JSON.parse(runCargo(['metadata', '--no-deps', '--format-version=1'], 'pipe'));
-  return path.join(metadata.target_directory, 'debug', 'furlong-server');
+  return path.join(metadata.target_directory, profile, 'furlong-server');
 }
 
 /** Creates the database if it does not exist. A failure's message says what to do. */
@@ -43,7 +45,7 @@ function createDatabase(binaryPath, databaseUrl) {
  * Starts the server and resolves once it listens.
  * @param {string} binaryPath
  * @param {{environment: Record<string, string>, onLog: (line: string) => void}} options
- * @returns {Promise<{port: number, exited: Promise<unknown>, stop: (signal?: string) => Promise<void>}>}
+ * @returns {Promise<{port: number, pid: number, exited: Promise<unknown>, stop: (signal?: string) => Promise<void>}>}
  */
 async function startServer(binaryPath, { environment, onLog }) {
   // The port is read from an info line, which a RUST_LOG such as `warn` would hide.
@@ -72,7 +74,7 @@ async function startServer(binaryPath, { environment, onLog }) {
     await exited;
   }
 
-  return { port, exited, stop };
+  return { port, pid: child.pid, exited, stop };
 }
 
 module.exports = { buildServer, createDatabase, startServer };
