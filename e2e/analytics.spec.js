@@ -46,7 +46,7 @@ test('follows an offline edit, and keeps its history after an offline restart', 
 
   await tapButtons(page, /^Not done yet, points: 18/);
   await tapButtons(page, /^Order history/);
-  await tapButtons(page, /^Points for Order history/);
+  await tapButtons(page, 'Points: 5 points');
   await tapButtons(page, /^8 points/);
   await tapButtons(page, 'Back');
 
@@ -77,9 +77,10 @@ test("shows the server's figures for a sprint and a release", async ({
     await expect(getChart(page, `${openedCount} opened, ${fixedCount} fixed`)).toBeVisible();
   }
 
-  await openApp({ account: accounts.maya, project, screen: 'SprintAnalytics' });
+  await openApp({ account: accounts.maya, project, screen: 'ScrumBoard' });
+  await tapButtons(page, 'Open Sprint Analytics');
   await expectFigures(sprint);
-  await tapButtons(page, 'Open menu');
+  await tapButtons(page, 'Back', 'Open menu');
   await page.getByText('Release Analytics').tap();
 
   await expectFigures(release);
