@@ -17,15 +17,15 @@ function runCargo(cargoArguments, stdout) {
 }
 
 /**
- * Builds the server and its `create_database` example, unless `FURLONG_SERVER_BINARY` names a
- * binary that is already built.
+ * Builds the server, unless `FURLONG_SERVER_BINARY` names a binary that is already built. A debug
+ * build includes the `create_database` example.
  * @param {'debug' | 'release'} profile
  * @returns {string} The binary's path.
  */
 function buildServer(profile = 'debug') {
   if (process.env.FURLONG_SERVER_BINARY) return process.env.FURLONG_SERVER_BINARY;
-  const profileOptions = profile === 'release' ? ['--release'] : [];
-  runCargo(['build', ...profileOptions, '--bins', '--example', 'create_database'], 'inherit');
+  const options = profile === 'release' ? ['--release'] : ['--example', 'create_database'];
+  runCargo(['build', '--bins', ...options], 'inherit');
   const metadata = JSON.parse(runCargo(['metadata', '--no-deps', '--format-version=1'], 'pipe'));
   return path.join(metadata.target_directory, profile, 'furlong-server');
 }
