@@ -30,7 +30,9 @@ async function openEmptyThread({ page, openDemo }) {
 
 async function openMenu(fixtures) {
   await openMention(fixtures);
-  await fixtures.touch.hold(fixtures.page.getByText(/^Maya · /));
+  const byline = fixtures.page.getByText(/^Maya · /);
+  await byline.scrollIntoViewIfNeeded();
+  await fixtures.touch.hold(byline);
   await getButton(fixtures.page, 'Edit').waitFor();
   await fixtures.touch.release();
 }
@@ -75,6 +77,10 @@ defineScene('comments-uploads', async (fixtures) => {
 
 defineScene('comments-offline', async (fixtures) => {
   await openEmptyThread(fixtures);
+  // A browser downloads each font at its first use, which would be after the network is cut.
+  await fixtures.page.evaluate(async () => {
+    await Promise.all(Array.from(document.fonts, (font) => font.load()));
+  });
   await fixtures.page.context().setOffline(true);
   await sendComment(fixtures.page, `@Sam I'll pick this up tomorrow. ${'W'.repeat(60)}`);
   await getComment(fixtures.page, 'Waiting to send').waitFor();
