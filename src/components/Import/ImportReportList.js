@@ -4,8 +4,9 @@ import { FlatList, StyleSheet, View } from 'react-native';
 
 import { countImportedItems, groupReportRows } from '../../domain/importReport';
 import { spacing } from '../../theme';
+import { Notice } from '../Form/Notice';
 import { useColumnStyle } from '../Settings/useColumnStyle';
-import { Pill, Text } from '../ui';
+import { Pill } from '../ui';
 import { ImportBanner } from './ImportBanner';
 import { ImportCounts } from './ImportCounts';
 import { LeftOutSection } from './LeftOutSection';
@@ -48,8 +49,10 @@ export function ImportReportList({ report, fileName, isDone }) {
             onPress={() => setSelectedName(name)}
           />
         ))}
-        {groupNames.length === 0 && <Text color="secondaryText">{t('rows.none')}</Text>}
       </View>
+      {groupNames.length === 0 && (
+        <Notice icon="check-circle" tone="green" message={t('rows.none')} />
+      )}
     </View>
   );
   return (

@@ -15,7 +15,10 @@ export function LeftOutSection({ leftOut }) {
   const [isExpanded, setIsExpanded] = useState(false);
   if (leftOut.length === 0) return null;
 
-  const names = leftOut.filter(({ kind }) => kind === 'column').map(({ name }) => name);
+  // The count matters: a column such as Priority is kept for issues and left out for the rest.
+  const names = leftOut
+    .filter(({ kind }) => kind === 'column')
+    .map(({ name, rowCount }) => t('column', { name: name || t('unnamed'), count: rowCount }));
   const visibleNames = isExpanded ? names : names.slice(0, COLLAPSED_COLUMN_COUNT);
   return (
     <SettingsSection title={t('heading')}>
@@ -33,7 +36,7 @@ export function LeftOutSection({ leftOut }) {
         <InfoRow
           icon="columns"
           title={t('columns', { count: names.length })}
-          message={visibleNames.map((name) => name || t('unnamed')).join(', ')}>
+          message={visibleNames.join(', ')}>
           {names.length > COLLAPSED_COLUMN_COUNT && (
             <Button
               variant="link"
