@@ -61,6 +61,11 @@ const colorLiterals = [
   'Property[key.name=/color$/i] > Literal[value=/^(white|black|gray|red|green|blue|orange)$/]',
 ].map((selector) => ({ selector, message: 'Color literals belong in src/theme.' }));
 
+const dateFnsIndex = {
+  name: 'date-fns',
+  message: "Metro would bundle every function. Import from 'date-fns/<function>'.",
+};
+
 const toReadonlyGlobals = (names) => Object.fromEntries(names.map((name) => [name, 'readonly']));
 
 module.exports = defineConfig([
@@ -80,6 +85,7 @@ module.exports = defineConfig([
     ignores: TEST_FILES,
     rules: {
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones: importZones }],
+      'no-restricted-imports': ['error', { paths: [dateFnsIndex] }],
       'no-restricted-properties': ['error', ...missingInHermes],
       'no-restricted-globals': ['error', ...browserGlobals],
       'no-restricted-syntax': ['error', ...browserBranches, ...colorLiterals],
@@ -95,7 +101,10 @@ module.exports = defineConfig([
     rules: {
       'no-restricted-imports': [
         'error',
-        { patterns: [{ regex: '^(react|expo)', message: 'domain/ holds pure rules only.' }] },
+        {
+          paths: [dateFnsIndex],
+          patterns: [{ regex: '^(react|expo)', message: 'domain/ holds pure rules only.' }],
+        },
       ],
     },
   },

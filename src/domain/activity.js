@@ -1,4 +1,6 @@
-import { differenceInCalendarDays, differenceInMinutes, format } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { format } from 'date-fns/format';
 
 const MINUTES_PER_HOUR = 60;
 

@@ -1,4 +1,7 @@
-import { addBusinessDays, differenceInBusinessDays, format, parseISO } from 'date-fns';
+import { addBusinessDays } from 'date-fns/addBusinessDays';
+import { differenceInBusinessDays } from 'date-fns/differenceInBusinessDays';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 
 import { addCalendarDays } from './dates';
 

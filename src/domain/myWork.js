@@ -1,4 +1,5 @@
-import { isWeekend, parseISO } from 'date-fns';
+import { isWeekend } from 'date-fns/isWeekend';
+import { parseISO } from 'date-fns/parseISO';
 
 import { addCalendarDays, getTodayInZone } from './dates';
 import { getBoardColumn } from './status';

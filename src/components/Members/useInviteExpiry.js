@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { useTranslation } from 'react-i18next';
 
 /** Returns "Expires 17 Jan" or "Expired 3 Jan", in the device's time zone. */
