@@ -44,9 +44,3 @@ defineImportScene('result', '2,400 items imported', async (page) => {
 defineImportScene('refused', "That file can't be imported", (page) =>
   pickImportFile(page, 'Customer;Amount;Due date\nAcme;120;March\n', 'Invoices.csv')
 );
-
-defineScene('import-settings', async ({ page, openDemo }) => {
-  await openDemo('Settings');
-  await tapButtons(page, /^Project Settings/i);
-  await page.getByText('Import from CSV').waitFor();
-});
