@@ -76,14 +76,18 @@ function checkNoDuplicates(writes, { project, items }) {
   assert.equal(new Set(items.map(({ rank }) => rank)).size, items.length, 'two items share a rank');
 }
 
-/** A repeat of an accepted edit gets the first answer, unless a later edit has overtaken it. */
+/** A repeat of an accepted edit gets the first response, unless a later edit has overtaken it. */
 function checkRepeats(writes) {
-  const firstAnswers = new Map();
+  const firstResponses = new Map();
   for (const { edit, response } of writes) {
     if (!edit || response.data.includes('stale_sequence')) continue;
-    const answer = `${response.status} ${response.headers['project-version']} ${response.data}`;
-    if (!firstAnswers.has(edit) && isAccepted({ response })) firstAnswers.set(edit, answer);
-    assert.equal(answer, firstAnswers.get(edit) ?? answer, `edit ${edit.sequence} was run again`);
+    const summary = `${response.status} ${response.headers['project-version']} ${response.data}`;
+    if (!firstResponses.has(edit) && isAccepted({ response })) firstResponses.set(edit, summary);
+    assert.equal(
+      summary,
+      firstResponses.get(edit) ?? summary,
+      `edit ${edit.sequence} was run again`
+    );
   }
 }
 

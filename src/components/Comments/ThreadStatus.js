@@ -10,7 +10,7 @@ import { Button, Icon, InlineError, Text } from '../ui';
 const MAX_SKELETON_ROW_COUNT = 3;
 
 /** @param {{icon: string, title?: string, message: string}} props */
-export function ThreadNote({ icon, title, message }) {
+function ThreadNote({ icon, title, message }) {
   const styles = useStyles();
   return (
     <View accessible style={styles.note}>
