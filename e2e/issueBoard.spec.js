@@ -1,4 +1,4 @@
-import { expect, test } from './support';
+import { expect, getCenter, test } from './support';
 import { getCard, getColumn } from './support/board';
 import { tapButtons } from './support/buttons';
 
@@ -33,6 +33,25 @@ test('drags an issue through all four statuses', async ({ page, touch, project, 
       .toMatchObject({ status, rank: issue.rank });
     await expect(page.getByTestId('drag-preview')).toBeHidden();
   }
+});
+
+test('keeps the status after an unsteady long press over the zone of another', async ({
+  page,
+  touch,
+  project,
+  openApp,
+}) => {
+  await createIssue(project, { status: 'in_progress' });
+  await openApp({ project, screen: 'IssueBoard' });
+  const { x, y } = await getCenter(getCard(page, 'I'));
+
+  await touch.hold({ x, y });
+  await touch.moveTo({ x, y: y + 36 });
+  await expect(page.getByTestId('drag-preview')).toBeVisible();
+  await touch.release();
+
+  await expect(page.getByTestId('drag-preview')).toBeHidden();
+  await expect(page.getByLabel('In Progress, 1 issue')).toBeVisible();
 });
 
 test('creates and fixes an issue offline, and syncs it after reconnecting', async ({

@@ -12,6 +12,9 @@ import {
   getDistanceToRect,
 } from './dragGeometry';
 
+// The zones of an unsorted card lie over it, so the one under the finger at the lift is arbitrary.
+const MIN_UNSORTED_DROP_DISTANCE = 48;
+
 function measureRect(ref, origin) {
   'worklet';
   const layout = measure(ref);
@@ -74,6 +77,8 @@ export function findZoneAt(controller, board, point, group) {
 /** Returns where the dragged card would land if it were released at `point`, or null. */
 export function findDropTarget(controller, board, point, drag) {
   'worklet';
+  const distance = Math.hypot(point.x - drag.start.x, point.y - drag.start.y);
+  if (drag.zoneId === null && distance < MIN_UNSORTED_DROP_DISTANCE) return null;
   const zone = findZoneAt(controller, board, point, drag.group);
   if (!zone) return null;
   const { entry, rect } = zone;
