@@ -2,8 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ProjectScreen } from '../components/Project/ProjectScreen';
-import { ClosedSprintBoard } from '../components/ScrumBoard/ClosedSprintBoard';
-import { SprintBoard } from '../components/ScrumBoard/SprintBoard';
+import { ScrumBoard } from '../components/ScrumBoard/ScrumBoard';
 import { NoSprintState } from '../components/Sprint/NoSprintState';
 import { SprintMenuSheet } from '../components/Sprint/SprintMenuSheet';
 import { SprintSwitcherSheet } from '../components/Sprint/SprintSwitcherSheet';
@@ -32,7 +31,6 @@ export function ScrumBoardScreen({ route }) {
     );
   }
 
-  const Board = sprint.state === 'closed' ? ClosedSprintBoard : SprintBoard;
   return (
     <ProjectScreen
       title={sprint.name}
@@ -48,7 +46,7 @@ export function ScrumBoardScreen({ route }) {
         />
       }
       activity={{ filter: activityFilter, subtitle: sprint.name }}>
-      <Board key={sprint.id} sprint={sprint} />
+      <ScrumBoard sprint={sprint} />
     </ProjectScreen>
   );
 }

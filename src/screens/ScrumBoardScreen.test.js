@@ -1,6 +1,8 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
+import { buildSprint } from '../../test/builders';
+import { renderApp } from '../../test/renderApp';
 import { getCardLabel, renderScrumBoard } from '../../test/renderScrumBoard';
 
 const STORIES = [
@@ -59,6 +61,20 @@ describe('adding', () => {
     await submitTitle('Story title', 'New');
     await waitFor(() =>
       expect(fakeApi.listItems(project.id)).toMatchObject([{ title: 'New', sprintId: sprint.id }])
+    );
+  });
+
+  it('keeps a typed title across a switch of sprint, and adds it to the new one', async () => {
+    const next = buildSprint({ name: 'Next' });
+    const sprints = [buildSprint({ name: 'Current', state: 'active' }), next];
+    const { fakeApi, project } = await renderApp({ screen: 'ScrumBoard', sprints });
+    await pressButton('Add a story');
+    await fireEvent.changeText(await screen.findByLabelText('Story title'), 'Draft');
+    await pressButton(/^Current, /);
+    await pressButton(/^Next, /);
+    await pressButton('Add');
+    await waitFor(() =>
+      expect(fakeApi.listItems(project.id)).toMatchObject([{ title: 'Draft', sprintId: next.id }])
     );
   });
 

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSharedValue } from 'react-native-reanimated';
 
@@ -9,10 +9,9 @@ import { parseZoneId } from '../Board/boardZones';
 import { DragBoard } from '../Board/DragBoard';
 import { useRowReveal } from '../Board/useRowReveal';
 import { useSprintItems } from '../Sprint/useSprintProgress';
-import { Fab } from '../ui';
+import { Fab, useLatestCallback } from '../ui';
 import { BoardEmptyState } from './BoardEmptyState';
 import { BoardHeadings } from './BoardHeadings';
-import { BoardQuickAdd } from './BoardQuickAdd';
 import { CardAccessory } from './CardAccessory';
 import { CollapsingBanner } from './CollapsingBanner';
 import { LaneList } from './LaneList';
@@ -23,28 +22,28 @@ function renderPreview(item) {
   return <BoardCard isLifted item={item} accessory={<CardAccessory item={item} />} />;
 }
 
-/** The board of a planned or active sprint. */
-export function SprintBoard({ sprint }) {
+/**
+ * The board of a planned or active sprint.
+ * @param {object} props
+ * @param {{laneId: string | null} | null} props.quickAdd Each new value scrolls to its lane.
+ * @param {(story: object | null) => void} props.onAdd Starts adding tasks to `story`, or stories.
+ */
+export function SprintBoard({ sprint, quickAdd, onAdd }) {
   const { t } = useTranslation('board');
   const items = useSprintItems(sprint.id);
   const [assigneeFilter, setAssigneeFilter] = useState(null);
-  const [quickAdd, setQuickAdd] = useState(null);
   const scrollOffset = useSharedValue(0);
   const lanes = useMemo(() => buildSprintLanes(items, assigneeFilter), [items, assigneeFilter]);
   const { isLaneCollapsed, setLaneCollapsed } = useCollapsedLanes();
-  const { revealRow: revealLane, listProps } = useRowReveal(lanes);
+  const { revealRow, listProps } = useRowReveal(lanes);
+  const revealLane = useLatestCallback(revealRow);
+  useEffect(() => revealLane(quickAdd?.laneId ?? null), [revealLane, quickAdd]);
 
   function openQuickAdd(story) {
     // A filter or a collapsed lane would hide the new item.
     setAssigneeFilter(null);
     if (story) setLaneCollapsed(story.id, false);
-    revealLane(story?.id ?? null);
-    setQuickAdd({ story });
-  }
-
-  function closeQuickAdd() {
-    revealLane(null);
-    setQuickAdd(null);
+    onAdd(story);
   }
 
   const actions = useBoardActions({ lanes, setLaneCollapsed, onAddTask: openQuickAdd });
@@ -82,16 +81,7 @@ export function SprintBoard({ sprint }) {
           {...listProps}
         />
       </DragBoard>
-      {quickAdd ? (
-        <BoardQuickAdd
-          sprint={sprint}
-          story={quickAdd.story}
-          onAdded={revealLane}
-          onClose={closeQuickAdd}
-        />
-      ) : (
-        <Fab label={t('addStory')} onPress={() => openQuickAdd(null)} />
-      )}
+      {!quickAdd && <Fab label={t('addStory')} onPress={() => openQuickAdd(null)} />}
     </BoardActionsContext>
   );
 }
