@@ -110,6 +110,57 @@ test('marks a release as released, moving unfinished work into a new one', async
   await expect(getCard(page, 'A')).toBeVisible();
 });
 
+test('creates a release that ends on its start date', async ({ page, project, openApp }) => {
+  await openApp({ project, screen: 'ReleaseBoard' });
+
+  await tapButtons(page, 'New release', 'Add an end date');
+  const startDate = await page.getByLabel('Start date').inputValue();
+  await page.getByLabel('End date (optional)').fill(startDate);
+  await expect(page.getByText('1 day', { exact: true })).toBeVisible();
+  await tapButtons(page, 'Create release');
+
+  await expect
+    .poll(async () => (await project.fetchRecords()).releases)
+    .toMatchObject([{ startDate, dueDate: startDate }]);
+});
+
+test('keeps a story typed while a teammate releases the release, and says where it is', async ({
+  page,
+  project,
+  openApp,
+}) => {
+  const release = await project.createRelease();
+  await openApp({ project, screen: 'ReleaseBoard' });
+  await tapButtons(page, 'Add to this release', 'New story');
+  await page.getByLabel('Story title').fill('A');
+
+  await project.admin.request('POST', `/releases/${release.id}/release`, {});
+  await tapButtons(page, 'Add');
+
+  await expect(page.getByText('no longer open, so “A” has no release')).toBeVisible();
+  await expect
+    .poll(async () => (await project.fetchRecords()).items)
+    .toMatchObject([{ title: 'A', releaseId: null }]);
+});
+
+test("opens the release's activity and its analytics from the header", async ({
+  page,
+  project,
+  openApp,
+}) => {
+  await project.createItem({ title: 'Unplanned' });
+  await createMixedRelease(project);
+  await openApp({ project, screen: 'ReleaseBoard' });
+
+  await tapButtons(page, 'Activity');
+  await expect(page.getByText('Maya created A')).toBeVisible();
+  await expect(page.getByText('Maya created Unplanned')).toBeHidden();
+  await tapButtons(page, 'Close activity', /^0\/5 points, 1 open issue/);
+
+  await expect(page.getByLabel('Points done: 0 of 5')).toBeVisible();
+  await expect(page.getByLabel('Open issues: 1')).toBeVisible();
+});
+
 test('takes a story out of its release in Item Detail', async ({ page, project, openApp }) => {
   const { story } = await createMixedRelease(project);
   await openApp({ project, screen: 'ReleaseBoard' });

@@ -10,8 +10,8 @@ export const LIMITS = {
   email: 254,
   passwordMin: 8,
   passwordMax: 128,
-  sprintDays: 366,
-  releaseDays: 3650,
+  sprintDays: { min: 2, max: 366 },
+  releaseDays: { min: 1, max: 3650 },
 };
 
 // PostgreSQL refuses NUL, and a lone surrogate has no UTF-8 encoding.

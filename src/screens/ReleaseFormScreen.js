@@ -48,7 +48,7 @@ export function ReleaseFormScreen({ navigation, route: { params = {} } }) {
         range={form.range}
         endLabel={t('form.end')}
         suggestedEndDate={form.suggestedDueDate}
-        maxDayCount={LIMITS.releaseDays}
+        dayLimits={LIMITS.releaseDays}
         onChange={form.updateRange}
       />
       <InlineError message={form.errors.release} />

@@ -47,7 +47,7 @@ export function SprintFormScreen({ navigation, route: { params = {} } }) {
       <DateRangeFields
         range={form.values}
         endLabel={t('dates.end')}
-        maxDayCount={LIMITS.sprintDays}
+        dayLimits={LIMITS.sprintDays}
         onChange={form.updateValues}
       />
       <TextField

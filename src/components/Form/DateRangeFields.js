@@ -12,14 +12,14 @@ import { Button, InlineError, Text } from '../ui';
  * @param {object} props
  * @param {{startDate: string, endDate: string | null}} props.range
  * @param {(range: {startDate: string, endDate: string | null}) => void} props.onChange
- * @param {number} props.maxDayCount
+ * @param {{min: 1|2, max: number}} props.dayLimits
  * @param {string} props.endLabel
  * @param {string} [props.suggestedEndDate] Makes the end optional. Adding one starts from this date.
  */
-export function DateRangeFields({ range, onChange, maxDayCount, endLabel, suggestedEndDate }) {
+export function DateRangeFields({ range, onChange, dayLimits, endLabel, suggestedEndDate }) {
   const { t } = useTranslation('sprint');
   const { DatePicker } = useDevice();
-  const error = validateDateRange(range, maxDayCount);
+  const error = validateDateRange(range, dayLimits);
   const setEndDate = (endDate) => onChange({ startDate: range.startDate, endDate });
   const hasEnd = range.endDate !== null;
   return (
@@ -28,18 +28,18 @@ export function DateRangeFields({ range, onChange, maxDayCount, endLabel, sugges
         <DatePicker
           label={t('dates.start')}
           value={range.startDate}
-          onChange={(startDate) => onChange(moveRangeStart(range, startDate))}
+          onChange={(startDate) => onChange(moveRangeStart(range, startDate, dayLimits))}
         />
         {hasEnd && (
           <DatePicker
             label={endLabel}
             value={range.endDate}
-            minimumDate={addCalendarDays(range.startDate, 1)}
+            minimumDate={addCalendarDays(range.startDate, dayLimits.min - 1)}
             onChange={setEndDate}
           />
         )}
       </View>
-      {error && <InlineError message={t(`dates.${error}`, { count: maxDayCount })} />}
+      {error && <InlineError message={t(`dates.${error}`, { count: dayLimits.max })} />}
       {hasEnd && !error && (
         <Text variant="metadata" color="secondaryText">
           {t('dates.length', { count: countRangeDays(range) })}
