@@ -3,7 +3,7 @@ import { ScrollView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useSyncClient } from '../../hooks/useSyncClient';
-import { sizes, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { useRefreshControl } from '../ui';
 
 export function AnalyticsScrollView({ children }) {
@@ -19,11 +19,5 @@ export function AnalyticsScrollView({ children }) {
 }
 
 const styles = StyleSheet.create({
-  content: {
-    width: '100%',
-    maxWidth: sizes.tabletBreakpoint,
-    alignSelf: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.screen,
-  },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.screen },
 });
