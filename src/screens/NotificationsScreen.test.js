@@ -49,6 +49,16 @@ it('marks all read', async () => {
   await waitFor(() => expect(listReadStates()).toEqual([true, true]));
 });
 
+it('clears the badge when another device reads the notifications', async () => {
+  const { addComment, fakeApi, user } = await renderWithOtherProject();
+  await addComment('@Maya look');
+  await screen.findByRole('button', { name: 'Notifications, 1 unread' });
+
+  await act(() => fakeApi.connectAs(user).notifications.markAllRead());
+
+  expect(await screen.findByRole('button', { name: 'Notifications' })).toBeOnTheScreen();
+});
+
 it('leaves a notification unread if it arrives after an offline Mark all read', async () => {
   const { addComment, listReadStates, setOffline } = await renderWithOtherProject();
   await addComment('@Maya seen');

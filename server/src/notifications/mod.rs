@@ -19,6 +19,7 @@ use crate::{
     error::{ApiError, ApiResult},
     extract::{Json, Path, Query},
     pagination::{Page, PageQuery},
+    realtime::Signal,
     state::AppState,
 };
 
@@ -86,6 +87,7 @@ async fn update_notification(
     )
     .fetch_all(&state.pool)
     .await?;
+    state.publisher.publish([Signal::NotificationsRead { user_id: caller.user_id }]);
     let notification = select_notifications(&state.pool, &ids).await?.pop();
     notification.map(Json).ok_or_else(|| ApiError::not_found("notification"))
 }
@@ -102,5 +104,6 @@ async fn mark_all_notifications_read(
     )
     .execute(&state.pool)
     .await?;
+    state.publisher.publish([Signal::NotificationsRead { user_id: caller.user_id }]);
     Ok(StatusCode::NO_CONTENT)
 }

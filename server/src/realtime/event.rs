@@ -18,6 +18,10 @@ pub enum Signal {
     SessionRevoked {
         user_id: Uuid,
     },
+    /// Makes the user's devices refetch their notifications.
+    NotificationsRead {
+        user_id: Uuid,
+    },
 }
 
 #[derive(Serialize, Deserialize)]

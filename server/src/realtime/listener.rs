@@ -16,6 +16,9 @@ use uuid::Uuid;
 use super::{CHANNEL, ProjectSignal, Signal};
 use crate::{database::PING_AFTER_IDLE, error::ApiResult, state::AppState};
 
+/// It holds no data, so sending it needs no check of the session.
+const NOTIFICATIONS_READ_MESSAGE: &str =
+    r#"{"type":"notification.read","projectId":null,"version":null,"data":null}"#;
 /// After this long, the pool pings its idle connections, and so hands out none that ended.
 const RECONNECT_DELAY: Duration = PING_AFTER_IDLE;
 const PROBE_INTERVAL: Duration = Duration::from_secs(5);
@@ -85,6 +88,10 @@ async fn deliver_batch(state: &AppState, batch: Vec<PgNotification>) -> ApiResul
             Signal::Project(signal) => signal,
             Signal::SessionRevoked { user_id } => {
                 state.sockets.request_heartbeats(Some(user_id));
+                continue;
+            }
+            Signal::NotificationsRead { user_id } => {
+                state.sockets.send_to_user(user_id, NOTIFICATIONS_READ_MESSAGE.into());
                 continue;
             }
         };

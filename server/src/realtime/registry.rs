@@ -23,6 +23,14 @@ pub struct SocketHandle {
     sender: mpsc::Sender<Utf8Bytes>,
 }
 
+impl SocketHandle {
+    fn send(&self, message: Utf8Bytes) {
+        if self.sender.try_send(message).is_err() {
+            self.overflow.cancel();
+        }
+    }
+}
+
 type SocketsBySession = HashMap<Uuid, Vec<Arc<SocketHandle>>>;
 
 #[derive(Default)]
@@ -65,8 +73,14 @@ impl SocketRegistry {
         let sockets = self.lock();
         for handle in session_ids.iter().filter_map(|session_id| sockets.get(session_id)).flatten()
         {
-            if handle.sender.try_send(message.clone()).is_err() {
-                handle.overflow.cancel();
+            handle.send(message.clone());
+        }
+    }
+
+    pub fn send_to_user(&self, user_id: Uuid, message: Utf8Bytes) {
+        for handle in self.lock().values().flatten() {
+            if handle.caller.user_id == user_id {
+                handle.send(message.clone());
             }
         }
     }

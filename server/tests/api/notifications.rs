@@ -57,6 +57,17 @@ async fn notification_reaches_only_its_recipients_socket() {
 }
 
 #[tokio::test]
+async fn reading_reaches_the_readers_sockets() {
+    let (_project, sam, _) = start_with_mention().await;
+    let mut socket = sam.open_socket().await;
+
+    let path = format!("/notifications/{}", get_id(&sam.fetch_notifications().await[0]));
+    sam.patch(&path, json!({ "read": true })).await.expect(200);
+
+    assert_eq!(socket.receive_type("notification.read").await["data"], Value::Null);
+}
+
+#[tokio::test]
 async fn unread_count_covers_every_page_and_follows_reading() {
     let (project, sam, comment) = start_with_mention().await;
     let story = project.create_story(json!({ "assigneeId": sam.user_id })).await;

@@ -45,10 +45,12 @@ function listNotifications({ db, user }) {
     );
 }
 
-function markRead({ db, user }, isTarget) {
+function markRead({ db, sockets, user }, isTarget) {
   db.notifications = db.notifications.map((entry) =>
     entry.userId === user.id && isTarget(entry) ? { ...entry, read: true } : entry
   );
+  const event = { type: 'notification.read', projectId: null, version: null, data: null };
+  sockets.sendToUser(user.id, event);
 }
 
 export const notificationRoutes = {
