@@ -4,7 +4,6 @@ import { ErrorBoundary } from '../components/App/ErrorBoundary';
 import { SystemAppearance } from '../components/App/SystemAppearance';
 import { UserServicesProvider } from '../components/App/UserServicesProvider';
 import { SyncNotices } from '../components/Sync/SyncNotices';
-import { usePreference } from '../hooks/usePreference';
 import { useSessionState } from '../hooks/useSession';
 import { useUserServices } from '../hooks/useUserServices';
 import { ThemeProvider } from '../theme';
@@ -14,8 +13,9 @@ import { StackNavigator } from './StackNavigator';
 
 function SignedOutNavigator() {
   const hasServer = useSessionState((state) => state.serverUrl !== null);
+  const appearance = useSessionState((state) => state.appearance);
   return (
-    <ThemeProvider>
+    <ThemeProvider appearance={appearance}>
       <SystemAppearance />
       <ErrorBoundary>
         <StackNavigator
@@ -34,7 +34,7 @@ function getRestoredRouteName({ lastProjectId, lastBoard = 'Backlog' }) {
 
 function SignedInNavigator() {
   const { preferenceStore } = useUserServices();
-  const [appearance] = usePreference('appearance', 'system');
+  const appearance = useSessionState((state) => state.appearance);
   const isNewSignIn = useSessionState((state) => state.isNewSignIn);
   const [initialRouteName, setInitialRouteName] = useState(() =>
     isNewSignIn ? 'WorkspacePicker' : getRestoredRouteName(preferenceStore.getState().values)

@@ -1,10 +1,9 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 
 import { buildItem } from '../../test/builders';
 import { addStory, pressButton } from '../../test/interactions';
 import { renderApp } from '../../test/renderApp';
-import { createPreferenceStore } from '../session/preferenceStore';
 import { darkTheme } from '../theme/palettes';
 
 jest.mock('expo-system-ui', () => ({ setBackgroundColorAsync: jest.fn() }));
@@ -14,15 +13,15 @@ jest.mock('../screens/ScrumBoardScreen', () => ({
   },
 }));
 
-it('applies the stored appearance instead of the system scheme', async () => {
-  const { device, fakeApi, user, restart } = await renderApp();
-  await screen.findByText('Your backlog is empty');
-  const scope = `${fakeApi.baseUrl}:${user.id}`;
-  const preferenceStore = await createPreferenceStore({ storage: device.storage, scope });
-  await preferenceStore.getState().setValue('appearance', 'dark');
+it('keeps the chosen appearance after signing out and restarting', async () => {
+  const { restart } = await renderApp({ screen: 'Settings' });
+  await userEvent.press(await screen.findByRole('radio', { name: 'Dark' }));
+  await pressButton(/^Sign out/);
+  await pressButton('Sign out');
+  await screen.findByRole('button', { name: 'Sign in' });
 
   await restart();
-  await screen.findByText('Your backlog is empty');
+  await screen.findByRole('button', { name: 'Sign in' });
 
   expect(setBackgroundColorAsync).toHaveBeenLastCalledWith(darkTheme.colors.background);
 });

@@ -6,6 +6,7 @@ import { isTokenExpired } from './token';
 /** One secure record, so a token can never be paired with another user or server. */
 export const SESSION_KEY = 'session';
 const SERVER_URL_KEY = 'serverUrl';
+const APPEARANCE_KEY = 'appearance';
 
 /**
  * @typedef {object} Session
@@ -15,13 +16,14 @@ const SERVER_URL_KEY = 'serverUrl';
  */
 
 /**
- * Loads the chosen server and the stored session.
+ * Loads the stored session, and the device's settings: the server and the appearance.
  * @param {{storage: object, secureStorage: object, defaultServerUrl?: string}} options
  */
 export async function createSessionStore({ storage, secureStorage, defaultServerUrl = '' }) {
-  const [storedSession, storedServerUrl] = await Promise.all([
+  const [storedSession, storedServerUrl, storedAppearance] = await Promise.all([
     readStoredJson(secureStorage, SESSION_KEY),
     readStoredJson(storage, SERVER_URL_KEY),
+    readStoredJson(storage, APPEARANCE_KEY),
   ]);
   const hasValidSession = storedSession !== null && !isTokenExpired(storedSession.token);
 
@@ -37,6 +39,14 @@ export async function createSessionStore({ storage, secureStorage, defaultServer
     isNewSignIn: false,
     /** @type {string | null} Set when the session ended without the user signing out. */
     expiredEmail: hasValidSession ? null : (storedSession?.user?.email ?? null),
+    /** @type {'system' | 'light' | 'dark'} */
+    appearance: storedAppearance ?? 'system',
+
+    async setAppearance(appearance) {
+      set({ appearance });
+      // When storage is full, the value still applies until the app restarts.
+      await storage.setItem(APPEARANCE_KEY, JSON.stringify(appearance)).catch(() => {});
+    },
 
     async setServerUrl(serverUrl) {
       await storage.setItem(SERVER_URL_KEY, JSON.stringify(serverUrl));

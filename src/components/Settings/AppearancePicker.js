@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { usePreference } from '../../hooks/usePreference';
+import { useSessionState } from '../../hooks/useSession';
 import { createStyles, radius, sizes, spacing } from '../../theme';
 import { Icon, Text, Touchable } from '../ui';
 import { SectionHeading } from './SectionHeading';
@@ -11,7 +11,8 @@ const ICONS_BY_APPEARANCE = { system: 'smartphone', light: 'sun', dark: 'moon' }
 export function AppearancePicker() {
   const { t } = useTranslation('settings', { keyPrefix: 'appearance' });
   const styles = useStyles();
-  const [appearance, setAppearance] = usePreference('appearance', 'system');
+  const appearance = useSessionState((state) => state.appearance);
+  const setAppearance = useSessionState((state) => state.setAppearance);
 
   return (
     <>
