@@ -19,14 +19,16 @@ export function PersonRow({ leading, title, subtitle, badge, onPress }) {
     <Card onPress={onPress} style={styles.card} {...accessibilityProps}>
       {leading}
       <View style={styles.texts}>
-        <Text variant="cardTitle" numberOfLines={2}>
-          {title}
-        </Text>
-        <Text variant="metadata" color="secondaryText" numberOfLines={2}>
+        <View style={styles.heading}>
+          <Text variant="cardTitle" numberOfLines={1} style={styles.title}>
+            {title}
+          </Text>
+          {badge && <Badge {...badge} />}
+        </View>
+        <Text variant="metadata" color="secondaryText" numberOfLines={1}>
           {subtitle}
         </Text>
       </View>
-      {badge && <Badge {...badge} />}
       {onPress && <Icon name="more-horizontal" size={18} color="secondaryText" />}
     </Card>
   );
@@ -35,4 +37,6 @@ export function PersonRow({ leading, title, subtitle, badge, onPress }) {
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
   texts: { flex: 1, gap: 2 },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  title: { flexShrink: 1 },
 });
