@@ -6,7 +6,7 @@ import { applyPendingMutations } from '../sync/mutationKinds';
 import { useApi } from './useApi';
 import { usePendingMutations } from './usePendingMutations';
 
-const PAGE_SIZE = 30;
+export const COMMENT_PAGE_SIZE = 30;
 
 /**
  * Pages through an item's comments. The sync client invalidates the query when one changes.
@@ -19,7 +19,7 @@ export function useComments({ id: itemId, projectId, number }) {
   const query = useInfiniteQuery({
     queryKey: getCommentsQueryKey(projectId, itemId),
     queryFn: ({ pageParam }) =>
-      api.comments.list(itemId, { cursor: pageParam ?? undefined, limit: PAGE_SIZE }),
+      api.comments.list(itemId, { cursor: pageParam ?? undefined, limit: COMMENT_PAGE_SIZE }),
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
     // An item without a number is not on the server yet.

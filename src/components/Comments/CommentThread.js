@@ -1,10 +1,10 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { useCommentActions } from '../../hooks/useCommentActions';
 import { useCommentEdit } from '../../hooks/useCommentDraft';
-import { useComments } from '../../hooks/useComments';
+import { COMMENT_PAGE_SIZE, useComments } from '../../hooks/useComments';
 import { useNow } from '../../hooks/useNow';
 import { useUnsavedTexts } from '../../hooks/useSyncState';
 import { spacing } from '../../theme';
@@ -15,6 +15,10 @@ import { ThreadStatus } from './ThreadStatus';
 import { useConfirmDiscardEdit } from './useConfirmDiscardEdit';
 import { useOpenSegment } from './useOpenSegment';
 import { useTargetComment } from './useTargetComment';
+
+const ROW_GAP = spacing.sm + 2;
+
+const RowSeparator = () => <View style={styles.separator} />;
 
 /** Returns the refused text of new comments on the item, and of edits to `comments`. */
 function useUnsavedComments(itemId, comments) {
@@ -53,6 +57,18 @@ export const CommentThread = memo(function CommentThread(props) {
   const isComplete = query.isSuccess && !query.hasNextPage;
   const count = isComplete ? comments.length : Math.max(item.commentCount, comments.length);
   const highlightedId = edit?.original.id ?? targetId;
+  const targetIndex = comments.findIndex(({ id }) => id === targetId);
+
+  const renderComment = ({ item: comment }) => (
+    <CommentRow
+      rowRef={comment.id === targetId ? targetRef : undefined}
+      comment={comment}
+      now={now}
+      isHighlighted={comment.id === highlightedId}
+      onEdit={beginEdit}
+      onOpenSegment={openSegment}
+    />
+  );
 
   return (
     <View style={styles.thread}>
@@ -60,17 +76,18 @@ export const CommentThread = memo(function CommentThread(props) {
         {t('heading', { count })}
       </Text>
       <ThreadStatus query={query} storedCount={item.commentCount} visibleCount={comments.length} />
-      {comments.map((comment) => (
-        <CommentRow
-          key={comment.id}
-          rowRef={comment.id === targetId ? targetRef : undefined}
-          comment={comment}
-          now={now}
-          isHighlighted={comment.id === highlightedId}
-          onEdit={beginEdit}
-          onOpenSegment={openSegment}
+      {comments.length > 0 && (
+        // Nested in the screen's list, it does not scroll and is virtualized by that list's offset.
+        <FlatList
+          data={comments}
+          renderItem={renderComment}
+          ItemSeparatorComponent={RowSeparator}
+          // The initial rows stay mounted, and the target must be mounted to be measured.
+          initialNumToRender={Math.max(COMMENT_PAGE_SIZE, targetIndex + 1)}
+          windowSize={5}
+          removeClippedSubviews={false}
         />
-      ))}
+      )}
       {unsavedTexts.map((unsavedText) => (
         <UnsavedTextCard key={unsavedText.id} unsavedText={unsavedText} />
       ))}
@@ -79,5 +96,6 @@ export const CommentThread = memo(function CommentThread(props) {
 });
 
 const styles = StyleSheet.create({
-  thread: { gap: spacing.sm + 2, marginTop: spacing.lg, paddingHorizontal: spacing.screen },
+  thread: { gap: ROW_GAP, marginTop: spacing.lg, paddingHorizontal: spacing.screen },
+  separator: { height: ROW_GAP },
 });
