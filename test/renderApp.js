@@ -44,6 +44,7 @@ function createFiles() {
       new File([content], encodeURIComponent(name), { type: mimeType }),
     shareDownload: jest.fn(async () => {}),
     clearDownloads: jest.fn(async () => {}),
+    clearPickedFiles: jest.fn(async () => {}),
   };
 }
 

@@ -41,4 +41,5 @@ export const browserFiles = {
   },
 
   clearDownloads: async () => {},
+  clearPickedFiles: async () => filesByUri.clear(),
 };

@@ -1,3 +1,4 @@
+import { getDraftKey, getEditKey } from '../session/commentDrafts';
 import { usePreference } from './usePreference';
 import { useUserServices } from './useUserServices';
 
@@ -10,7 +11,7 @@ const EMPTY_DRAFT = { text: '', pickedIds: [], files: [] };
 
 /** Returns the stored edit of one of the item's comments, or null, and its setter. */
 export function useCommentEdit(itemId) {
-  return usePreference(`commentEdit:${itemId}`, null);
+  return usePreference(getEditKey(itemId), null);
 }
 
 /**
@@ -21,7 +22,7 @@ export function useCommentEdit(itemId) {
 export function useCommentDraft(itemId) {
   const { preferenceStore } = useUserServices();
   const [edit] = useCommentEdit(itemId);
-  const key = `${edit ? 'commentEdit' : 'commentDraft'}:${itemId}`;
+  const key = edit ? getEditKey(itemId) : getDraftKey(itemId);
   const [draft, setDraft] = usePreference(key, EMPTY_DRAFT);
 
   return {

@@ -13,6 +13,11 @@ import { shareAsync } from 'expo-sharing';
 // Android refuses a multipart part that has no type.
 const DEFAULT_MIME_TYPE = 'application/octet-stream';
 
+// The pickers copy each selected file into these directories of the cache, and never delete it.
+const PICKER_DIRECTORY_NAMES = ['ImagePicker', 'DocumentPicker'];
+// Path syntax, and the characters that expo-file-system leaves unescaped and Android's URI refuses.
+const UNSAFE_NAME_PATTERN = /[/\\[\]|^]|^\.+$/g;
+
 /** @returns {PickedFile} Pickers can omit any property but `uri`. */
 function describeFile({ uri, name, mimeType, sizeBytes }) {
   return {
@@ -29,8 +34,8 @@ function convertPickerError(cause, isPermissionDenied = false) {
   return Object.assign(error, { code: isAccessDenied ? 'access_denied' : 'picker_failed' });
 }
 
-function removeDownloads() {
-  const directory = new Directory(Paths.cache, 'downloads');
+function removeCacheDirectory(name) {
+  const directory = new Directory(Paths.cache, name);
   if (directory.exists) directory.delete();
   return directory;
 }
@@ -80,16 +85,21 @@ export const files = {
   /** Downloads `url` as `fileName` and opens the share sheet. Rejects on a non-2xx status. */
   async shareDownload({ url, headers, fileName, mimeType }) {
     // The receiving app can read a file after the sheet closes, so the next download removes it.
-    const directory = removeDownloads();
+    const directory = removeCacheDirectory('downloads');
     directory.create();
-    const destination = new File(directory, fileName.replace(/[/\\]|^\.+$/g, '_'));
+    const destination = new File(directory, fileName.replace(UNSAFE_NAME_PATTERN, '_'));
     const { uri } = await File.downloadFileAsync(url, destination, { headers, idempotent: true });
     await shareAsync(uri, { mimeType, dialogTitle: fileName });
   },
 
   /** Deletes downloaded files and cached images from the device. */
   async clearDownloads() {
-    removeDownloads();
+    removeCacheDirectory('downloads');
     await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
+  },
+
+  /** Deletes the pickers' copies of the files that the user selected. */
+  async clearPickedFiles() {
+    PICKER_DIRECTORY_NAMES.forEach(removeCacheDirectory);
   },
 };

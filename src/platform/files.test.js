@@ -1,9 +1,16 @@
 import { getDocumentAsync } from 'expo-document-picker';
+import { File } from 'expo-file-system';
 import { getMediaLibraryPermissionsAsync, launchImageLibraryAsync } from 'expo-image-picker';
 
 import { files } from './files';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-file-system', () => ({
+  Paths: {},
+  Directory: jest.fn(() => ({ create: jest.fn() })),
+  File: Object.assign(jest.fn(), { downloadFileAsync: async () => ({}) }),
+}));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-image-picker', () => ({
   ...jest.requireActual('expo-image-picker'),
   getMediaLibraryPermissionsAsync: jest.fn(),
@@ -33,4 +40,13 @@ it.each([
   getMediaLibraryPermissionsAsync.mockResolvedValue({ status });
 
   await expect(files.pickPhotos({ limit: 1 })).rejects.toMatchObject({ code });
+});
+
+it.each([
+  ['résumé 中文.txt', 'résumé 中文.txt'],
+  ['report [v2] a|b^c.pdf', 'report _v2_ a_b_c.pdf'],
+])('downloads %s as %s, a name that is valid in an Android URI', async (fileName, expectedName) => {
+  await files.shareDownload({ url: 'https://furlong.test/attachments/1', fileName });
+
+  expect(File).toHaveBeenLastCalledWith(expect.anything(), expectedName);
 });

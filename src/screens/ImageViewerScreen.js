@@ -5,15 +5,25 @@ import { StyleSheet } from 'react-native';
 
 import { useAttachment } from '../components/Attachments/useAttachment';
 import { Zoomable } from '../components/Attachments/Zoomable';
+import { MissingItem } from '../components/ItemDetail/MissingItem';
 import { ErrorState, IconButton, Screen, ScreenHeader } from '../components/ui';
 import { formatFileSize } from '../domain/attachments';
+import { useProjectStatus } from '../hooks/useProjectData';
 
 export function ImageViewerScreen({ navigation, route }) {
   const { t } = useTranslation('comments');
   const { attachment } = route.params;
   const { imageSource, isDownloading, shareAttachment } = useAttachment(attachment);
   const [hasFailed, setHasFailed] = useState(false);
+  const projectStatus = useProjectStatus();
 
+  if (projectStatus === 'removed') {
+    return (
+      <Screen>
+        <MissingItem onBack={() => navigation.popToTop()} />
+      </Screen>
+    );
+  }
   return (
     <Screen>
       <ScreenHeader

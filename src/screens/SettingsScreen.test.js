@@ -137,6 +137,18 @@ describe('project', () => {
     expect(await findButton('Workspace name, Northwind')).toBeOnTheScreen();
   });
 
+  it('is renamed', async () => {
+    const { fakeApi, project } = await renderSettings();
+    await pressButton(/^Project Settings/);
+    await pressButton(/^Project name/);
+
+    await fillField('Name', 'Storefront');
+    await pressButton('Save');
+
+    expect(await findButton('Project name, Storefront')).toBeOnTheScreen();
+    expect(fakeApi.db.projects.get(project.id).name).toBe('Storefront');
+  });
+
   it('sets a time zone that was found by its country', async () => {
     const { fakeApi, project } = await renderSettings();
     await pressButton(/^Project Settings/);

@@ -1,5 +1,6 @@
 import { createApiClient } from '../api/createApiClient';
 import { createSyncClient } from '../sync/createSyncClient';
+import { keepOrphanedDrafts } from './commentDrafts';
 import { createUploadQueue } from './createUploadQueue';
 import { createPreferenceStore } from './preferenceStore';
 import { createQueryCache } from './queryCache';
@@ -40,6 +41,8 @@ export async function createUserServices({ device, sessionStore }) {
     createId,
     queryClient,
     userId: user.id,
+    // Files are not stored by project. If this fails, signing out deletes them.
+    onProjectRemoved: () => device.files.clearDownloads().catch(() => {}),
   });
   const uploads = createUploadQueue({ api, sync, queryClient, preferenceStore, device });
 
@@ -54,6 +57,7 @@ export async function createUserServices({ device, sessionStore }) {
     /** @returns {() => void} Stops the services. Stored data, the queue included, stays. */
     start() {
       const stopPersisting = queryCache.startPersisting();
+      const stopKeepingDrafts = keepOrphanedDrafts({ sync, preferenceStore });
       const { lastProjectId } = preferenceStore.getState().values;
       uploads.start(sync.start({ shouldReload: isNewSignIn }));
       if (lastProjectId && !isNewSignIn) sync.openProject(lastProjectId);
@@ -61,6 +65,7 @@ export async function createUserServices({ device, sessionStore }) {
         sync.stop();
         uploads.stop();
         stopPersisting();
+        stopKeepingDrafts();
       };
     },
 
@@ -90,6 +95,7 @@ export async function createUserServices({ device, sessionStore }) {
         sync.clear(),
         queryCache.clear(),
         device.files.clearDownloads(),
+        device.files.clearPickedFiles(),
         preferenceStore.getState().clear(),
       ]);
     },

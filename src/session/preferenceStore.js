@@ -10,12 +10,13 @@ const FORMAT_VERSION = 1;
 export async function createPreferenceStore({ storage, scope }) {
   const storageKey = `preferences:${scope}`;
   const stored = await readStoredJson(storage, storageKey);
+  let isCleared = false;
 
   return createStore((set, get) => ({
     values: stored?.formatVersion === FORMAT_VERSION ? stored.values : {},
 
     async setValue(key, value) {
-      if (get().values[key] === value) return;
+      if (isCleared || get().values[key] === value) return;
       const values = { ...get().values, [key]: value };
       set({ values });
       // When storage is full, the value still applies until the app restarts.
@@ -24,6 +25,10 @@ export async function createPreferenceStore({ storage, scope }) {
         .catch(() => {});
     },
 
-    clear: () => storage.removeItem(storageKey),
+    /** Later writes are ignored, because each would store all the values again. */
+    clear() {
+      isCleared = true;
+      return storage.removeItem(storageKey);
+    },
   }));
 }

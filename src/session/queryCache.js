@@ -42,10 +42,16 @@ export async function createQueryCache({ storage, scope }) {
     },
   });
 
+  let isCleared = false;
   const persister = createAsyncStoragePersister({
     key: `queries:${scope}`,
     serialize: serializeWithinLimit,
-    storage,
+    storage: {
+      getItem: (key) => storage.getItem(key),
+      removeItem: (key) => storage.removeItem(key),
+      // The persister throttles its writes, so one can still be scheduled when `clear` runs.
+      setItem: (key, value) => (isCleared ? undefined : storage.setItem(key, value)),
+    },
   });
   const options = {
     queryClient,
@@ -58,17 +64,13 @@ export async function createQueryCache({ storage, scope }) {
   // The library deletes a damaged cache before it rejects.
   await persistQueryClientRestore(options).catch(() => {});
 
-  let stopPersisting;
   return {
     queryClient,
     /** @returns {() => void} Stops persisting. */
-    startPersisting() {
-      stopPersisting = persistQueryClientSubscribe(options);
-      return stopPersisting;
-    },
-    /** Stops first, so that a response still in flight cannot store the cache again. */
+    startPersisting: () => persistQueryClientSubscribe(options),
+    /** Deletes the stored cache. Nothing is stored afterwards. */
     async clear() {
-      stopPersisting?.();
+      isCleared = true;
       await persister.removeClient();
     },
   };

@@ -46,3 +46,24 @@ it("does not restore another user's queries", async () => {
 
   expect(restoredClient.getQueryData(['workspaces'])).toBeUndefined();
 });
+
+describe('with a throttled write scheduled', () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  it('stores nothing after it is cleared', async () => {
+    const { queryClient, startPersisting, clear } = await createQueryCache({
+      storage,
+      scope: SCOPE,
+    });
+    startPersisting();
+    queryClient.setQueryData(['comments'], ['First']);
+    await jest.advanceTimersByTimeAsync(1);
+    queryClient.setQueryData(['comments'], ['Second']);
+
+    await clear();
+    await jest.runOnlyPendingTimersAsync();
+
+    expect(await storage.getAllKeys()).toEqual([]);
+  });
+});

@@ -157,5 +157,6 @@ describe('signing out', () => {
 
     await waitFor(async () => expect(await device.storage.getAllKeys()).toEqual(['serverUrl']));
     expect(await readToken(device)).toBeUndefined();
+    expect(device.files.clearPickedFiles).toHaveBeenCalled();
   });
 });

@@ -180,6 +180,15 @@ export function createMutationQueue({ store, storage, cache, clock, createId, us
       update({ unsavedTexts: mergeUnsavedTexts(unsavedTexts, texts) });
     },
 
+    /** Keeps the text of a comment that was being written when its item was deleted. */
+    keepOrphanedComment({ itemId, text }) {
+      const { projectId, unsavedTexts } = store.getState();
+      const fields = { itemId, body: text };
+      const draft = { kind: 'createComment', projectId, targetId: createId(), fields };
+      const texts = extractUnsavedTexts(draft, { reason: 'itemDeleted' });
+      update({ unsavedTexts: mergeUnsavedTexts(unsavedTexts, texts) });
+    },
+
     retryUnsavedText(id) {
       const { drafts, remainingTexts } = planRetry(store.getState().unsavedTexts, id);
       drafts.forEach(enqueue);

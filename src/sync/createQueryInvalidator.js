@@ -18,12 +18,22 @@ const STALE_RESOURCES = {
 /** Notifications quote their comment, and are removed or marked with it and with its item. */
 const NOTIFICATION_EVENTS = [
   'notification.added',
+  'notification.read',
   'comment.updated',
   'comment.deleted',
   'item.deleted',
 ];
 
 const BATCH_INTERVAL_MS = 200;
+
+function omitProjectRows(list, projectId) {
+  if (!list) return list;
+  const pages = list.pages.map((page) => ({
+    ...page,
+    data: page.data.filter((row) => row.projectId !== projectId),
+  }));
+  return { ...list, pages };
+}
 
 /** Marks queries stale after socket events. A burst of events refetches each query once. */
 export function createQueryInvalidator({ queryClient, clock }) {
@@ -56,6 +66,10 @@ export function createQueryInvalidator({ queryClient, clock }) {
       for (const resource of PROJECT_RESOURCES) {
         queryClient.removeQueries({ queryKey: [resource, projectId] });
       }
+      // Notifications quote the project's comments, and their refetch can fail.
+      queryClient.setQueriesData({ queryKey: USER_RESOURCES }, (list) =>
+        omitProjectRows(list, projectId)
+      );
       markStale([...USER_RESOURCES, ...LIST_RESOURCES]);
     },
     stop: timer.cancel,

@@ -31,6 +31,7 @@ async function removeAllCaches(storage) {
  * @param {import('@tanstack/react-query').QueryClient} options.queryClient
  * @param {string} options.userId
  * @param {() => string} options.createId Returns a new UUID.
+ * @param {() => void} [options.onProjectRemoved] Called when the user loses access to a project.
  * @param {import('./clock').Clock} [options.clock]
  * @param {() => number} [options.random] The source of retry jitter, from 0 up to 1.
  * @param {number} [options.cacheBudget] Characters that all cached projects may take.
@@ -83,7 +84,10 @@ export function createSyncClient(options) {
     cache,
     queue,
     waitUntilLoaded: () => loaded,
-    onProjectRemoved: queries.removeProject,
+    onProjectRemoved(projectId) {
+      queries.removeProject(projectId);
+      options.onProjectRemoved?.();
+    },
   });
   const sender = createQueueSender({ ...context, queue, replicator });
   const socket = createSocketConnection({
@@ -179,6 +183,7 @@ export function createSyncClient(options) {
     openProject: replicator.openProject,
     getPendingCount: () => selectPendingCount(store.getState()),
     keepUnsavedText: queue.keepUnsavedText,
+    keepOrphanedComment: queue.keepOrphanedComment,
     discardUnsavedText: queue.discardUnsavedText,
 
     /**

@@ -9,7 +9,7 @@ import { MUTATION_KINDS } from './mutationKinds';
  * @property {string|null} itemId Null for the text of a record that is not an item.
  * @property {string} field
  * @property {string} text
- * @property {'conflict'|'refused'} reason
+ * @property {'conflict'|'refused'|'itemDeleted'} reason
  * @property {string|null} updatedBy Whose change stood, after a conflict.
  * @property {boolean} isCreate The record itself was refused, so no card shows it.
  * @property {import('./mutationKinds').MutationDraft[]} drafts What a retry queues.

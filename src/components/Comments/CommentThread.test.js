@@ -127,3 +127,26 @@ it('loads earlier comments on request', async () => {
 
   expect(await screen.findByText('Note 0.')).toBeOnTheScreen();
 });
+
+describe('an unsent draft', () => {
+  it('is offered back when a teammate deletes its item', async () => {
+    const { fakeApi, story, workspace } = await renderThread();
+    await fillField('Comment', 'A long reply');
+    const admin = fakeApi.addMember(workspace.id, { role: 'admin' });
+
+    await act(() => fakeApi.connectAs(admin).items.delete(story.id));
+
+    expect(await screen.findByText(/^Its item was deleted/)).toBeOnTheScreen();
+    expect(screen.getByText('A long reply')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+  });
+
+  it('is counted in the sign-out warning', async () => {
+    await renderThread();
+    await fillField('Comment', 'A long reply');
+
+    for (const name of ['Back', 'Open menu', 'Sign out']) await pressButton(name);
+
+    expect(await screen.findByText("1 change hasn't synced")).toBeOnTheScreen();
+  });
+});

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { hasDraftChanges } from '../../session/commentDrafts';
 import { useOverlay } from '../ui';
 
 /**
@@ -12,7 +13,7 @@ export function useConfirmDiscardEdit() {
   const { confirm } = useOverlay();
 
   return async (edit) => {
-    if (!edit || (edit.text === edit.original.body && edit.files.length === 0)) return true;
+    if (!edit || !hasDraftChanges(edit)) return true;
     return confirm({
       title: t('discardText.title'),
       message: t('discardText.message'),

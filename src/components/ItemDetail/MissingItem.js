@@ -37,12 +37,14 @@ function useMissingReason() {
 
 /**
  * Stands in for an item that is not in the project, with any text of the user's that was not saved.
- * @param {{itemId: string, onBack: () => void}} props
+ * @param {{itemId?: string, onBack: () => void}} props
  */
 export function MissingItem({ itemId, onBack }) {
   const { t } = useTranslation('item');
   const reason = useMissingReason();
-  const unsavedTexts = useUnsavedTexts(itemId);
+  const unsavedTexts = useUnsavedTexts().filter(
+    (text) => itemId && (text.itemId ?? text.drafts[0].fields.itemId) === itemId
+  );
   if (!reason) return <SkeletonList rowCount={3} />;
 
   return (

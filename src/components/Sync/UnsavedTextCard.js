@@ -23,7 +23,7 @@ export function UnsavedTextCard({ unsavedText, onEdit }) {
   const item = useItem(itemId);
   const itemKey = item && formatItemKey(project.key, item.number);
   const errorKey = itemId && TEXT_FIELD_RULES[field].validate(text);
-  const isItemDeleted = itemId && !item && !isCreate && !rootId;
+  const isItemDeleted = reason === 'itemDeleted' || (itemId && !item && !isCreate && !rootId);
 
   async function handleDiscard() {
     const isConfirmed = await confirm({
