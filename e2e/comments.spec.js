@@ -1,5 +1,6 @@
-import { readFile } from 'node:fs/promises';
-import { expect, test } from './support';
+import { readFile, writeFile } from 'node:fs/promises';
+import { drawWireframe } from '../dev/demo/wireframe';
+import { expect, getCenter, test } from './support';
 import { getButton, tapButtons } from './support/buttons';
 import { attachFiles, getComment, getCommentInput, sendComment } from './support/comments';
 
@@ -56,8 +57,10 @@ test('marks an edited comment, and refuses a 30 MB file', async ({
   await tapButtons(page, 'Save comment');
   await expect(getComment(page, 'Now, (edited), First')).toBeVisible();
 
-  const buffer = Buffer.alloc(30 * MEGABYTE);
-  await attachFiles(page, [{ name: 'demo.mov', mimeType: 'video/quicktime', buffer }]);
+  // Playwright decodes a buffer in the page, which blocks it for seconds at this size.
+  const filePath = test.info().outputPath('demo.mov');
+  await writeFile(filePath, Buffer.alloc(30 * MEGABYTE));
+  await attachFiles(page, [filePath]);
   await expect(page.getByText('demo.mov is 30 MB. A file can be at most 25 MB.')).toBeVisible();
   await expect(getButton(page, 'Send comment')).toBeDisabled();
 });
@@ -111,10 +114,72 @@ test('sends a comment that was written during an outage once, after a restart', 
   expect(data).toMatchObject([{ body: 'From the train' }]);
 });
 
-test('scrolls to the comment that a link names', async ({ page, account, project, openApp }) => {
+test('shows the progress of an upload, and stores nothing once it is cancelled', async ({
+  page,
+  account,
+  project,
+  openApp,
+}) => {
+  const story = await openStory({ page, project, openApp });
+  const session = await page.context().newCDPSession(page);
+  await session.send('Network.enable');
+  await session.send('Network.emulateNetworkConditions', {
+    offline: false,
+    latency: 0,
+    downloadThroughput: -1,
+    uploadThroughput: MEGABYTE / 50,
+  });
+  const buffer = Buffer.alloc(MEGABYTE);
+  await attachFiles(page, [{ name: 'demo.mov', mimeType: 'video/quicktime', buffer }]);
+  await sendComment(page, 'A recording');
+
+  await expect(page.getByText(/^[1-9]\d?%$/)).toBeVisible();
+  await tapButtons(page, 'Cancel uploading demo.mov');
+
+  await expect(page.getByText('demo.mov')).toHaveCount(0);
+  const { data } = await account.request('GET', `/items/${story.id}/comments`);
+  expect(data).toMatchObject([{ body: 'A recording', attachments: [] }]);
+});
+
+test('zooms an image with a pinch, and hides it once its viewer is removed', async ({
+  page,
+  account,
+  project,
+  openApp,
+}) => {
+  const sam = await project.addMember('Sam Lindgren');
+  await project.createItem({ title: 'Checkout' });
+  await openApp({ project, account: sam });
+  await page.getByText('Checkout').tap();
+  await attachFiles(page, [{ name: 'cart.png', mimeType: 'image/png', buffer: drawWireframe() }]);
+  await tapButtons(page, 'Send comment', /^Open cart.png/);
+  const image = page.getByRole('img', { name: 'cart.png' });
+  const { x, y } = await getCenter(image);
+
+  const session = await page.context().newCDPSession(page);
+  for (let distance = 30; distance <= 150; distance += 15) {
+    await session.send('Input.dispatchTouchEvent', {
+      type: distance === 30 ? 'touchStart' : 'touchMove',
+      touchPoints: [-distance, distance].map((offset, id) => ({ id, x: x + offset, y })),
+    });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await expect.poll(async () => (await image.boundingBox()).width).toBeGreaterThan(600);
+
+  await account.request('DELETE', `/workspaces/${project.workspaceId}/members/${sam.user.id}`);
+  await expect(image).toHaveCount(0);
+  await expect(page.getByText('cart.png')).toHaveCount(0);
+});
+
+test('scrolls a long thread to the comment that a link names, and to its end', async ({
+  page,
+  account,
+  project,
+  openApp,
+}) => {
   const story = await project.createItem({ title: 'Checkout' });
   const comments = [];
-  for (let index = 0; index < 50; index += 1) {
+  for (let index = 0; index < 120; index += 1) {
     const fields = { itemId: story.id, body: `Note ${index}.` };
     comments.push(await account.request('POST', '/comments', fields));
   }
@@ -126,4 +191,9 @@ test('scrolls to the comment that a link names', async ({ page, account, project
   );
 
   await expect(getComment(page, 'Note 15.')).toBeInViewport({ ratio: 1 });
+  expect(await page.getByRole('article').count()).toBeLessThan(80);
+
+  await sendComment(page, 'The last word');
+  await expect(getComment(page, 'The last word')).toBeInViewport();
+  expect(await page.getByRole('article').count()).toBeLessThan(80);
 });

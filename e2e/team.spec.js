@@ -36,6 +36,32 @@ test('invites by email, and the new account joins with the emailed code', async 
   await expect(page.getByText(/^Pending invites/)).toHaveCount(0);
 });
 
+test('takes a teammate from sign-up to a mention that opens the item', async ({
+  page,
+  backend,
+  account,
+  project,
+  openApp,
+}) => {
+  const story = await project.createItem({ title: 'Guest checkout' });
+  const email = 'noor@example.com';
+  await account.request('POST', `/workspaces/${project.workspaceId}/invites`, { email });
+  await openApp();
+  await tapButtons(page, 'Create an account');
+  await fillField(page, 'Your name', 'Noor Haddad');
+  await fillField(page, 'Email', email);
+  await fillField(page, 'Password', 'correct horse');
+  await tapButtons(page, 'Create account', 'Accept');
+  await fillField(page, 'Invite code', await readEmailedCode(backend, email));
+  await tapButtons(page, 'Join workspace', /^Web/);
+  await page.getByText('Guest checkout').waitFor();
+
+  await account.request('POST', '/comments', { itemId: story.id, body: '@Noor look' });
+  await tapButtons(page, 'Notifications, 1 unread', /mentioned you in Guest checkout/);
+
+  await expect(page.getByRole('article', { name: '@Noor look' })).toBeVisible();
+});
+
 test('removes a member, whose open project closes at once', async ({
   page,
   project,

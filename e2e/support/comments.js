@@ -9,7 +9,7 @@ export async function sendComment(page, text) {
   await getButton(page, 'Send comment').tap();
 }
 
-/** @param {{name: string, mimeType: string, buffer: Buffer}[]} files */
+/** @param {{name: string, mimeType: string, buffer: Buffer}[] | string[]} files Contents or paths. */
 export async function attachFiles(page, files) {
   const fileChooser = page.waitForEvent('filechooser');
   await getButton(page, 'Attach a photo or file').tap();
