@@ -15,6 +15,9 @@ pub enum Field {
     Status,
     StatusCategory,
     Resolution,
+    StartedAt,
+    CompletedAt,
+    CanceledAt,
     Points,
     Severity,
     Priority,
@@ -41,7 +44,10 @@ const FIELD_NAMES: &[(Field, &[&str])] = &[
     (Field::Status, &["status", "state"]),
     (Field::StatusCategory, &["statuscategory"]),
     (Field::Resolution, &["resolution"]),
-    (Field::Points, &["points", "storypoints", "storypointestimate", "estimate", "sp", "pts"]),
+    (Field::StartedAt, &["started"]),
+    (Field::CompletedAt, &["completed"]),
+    (Field::CanceledAt, &["canceled"]),
+    (Field::Points, &["storypoints", "points", "sp", "pts", "estimate"]),
     (Field::Severity, &["severity"]),
     (Field::Priority, &["priority"]),
     (Field::Assignee, &["assignee", "assignedto", "owner"]),
@@ -59,7 +65,7 @@ const FIELD_NAMES: &[(Field, &[&str])] = &[
 ];
 
 /// These fields take every column that has one of their names. The others take the best name.
-const MULTI_NAME_FIELDS: [Field; 4] = [Field::Points, Field::Parent, Field::Sprint, Field::Comment];
+const MULTI_NAME_FIELDS: [Field; 3] = [Field::Parent, Field::Sprint, Field::Comment];
 
 #[derive(Clone, Copy, PartialEq, Serialize, ToSchema)]
 #[serde(rename_all = "snake_case")]
@@ -120,13 +126,11 @@ impl Header {
     }
 }
 
-/// Jira wraps some names, as in "Custom field (Story Points)".
+/// Jira wraps some names, as in "Custom field (Story Points)", and has two names for points.
 fn normalize_column_name(name: &str) -> String {
-    let keyword = normalize_keyword(name);
+    let keyword = normalize_keyword(name).replace("storypointestimate", "storypoints");
     match keyword.strip_prefix("customfield") {
-        Some(inner @ ("storypoints" | "storypointestimate" | "rank" | "severity" | "epiclink")) => {
-            inner.to_owned()
-        }
+        Some(inner @ ("storypoints" | "rank" | "severity" | "epiclink")) => inner.to_owned(),
         _ => keyword,
     }
 }

@@ -4,7 +4,7 @@ use serde::Serialize;
 use serde_json::json;
 use utoipa::ToSchema;
 
-use super::table::{MAX_COLUMNS, MAX_ROWS};
+use super::table::{MAX_COLUMNS, MAX_FILLED_CELLS, MAX_ROWS};
 use crate::error::ApiError;
 
 #[derive(Debug, thiserror::Error)]
@@ -17,6 +17,8 @@ pub enum FileError {
     MissingTitleColumn { columns: Vec<String> },
     #[error("row {row} must name one title column, got {value:?} more than once")]
     DuplicateTitleColumn { row: usize, value: String },
+    #[error("file must have one table, but row {row} is a header with different columns")]
+    SecondHeader { row: usize },
     #[error("row {row} opens a quotation mark that is not closed")]
     UnclosedQuote { row: usize },
     #[error(
@@ -33,6 +35,8 @@ pub enum FileError {
     TooManyRows,
     #[error("file must have at most {MAX_COLUMNS} columns")]
     TooManyColumns,
+    #[error("file must have at most {MAX_FILLED_CELLS} non-empty cells")]
+    TooManyCells,
 }
 
 /// What an error about the file's content adds to the error body.
@@ -62,12 +66,14 @@ impl From<FileError> for ApiError {
             DuplicateTitleColumn { row, value } => {
                 ("duplicate_title_column", locate(row, Some(value)))
             }
+            SecondHeader { row } => ("second_header", locate(row, None)),
             UnclosedQuote { row } => ("unclosed_quote", locate(row, None)),
             ExtraCell { row, value } => ("extra_cell", locate(row, Some(value))),
             AmbiguousNumber { row, value } => ("ambiguous_number", locate(row, Some(value))),
             AmbiguousParent { row, value } => ("ambiguous_parent", locate(row, Some(value))),
             NoRows => ("no_rows", ImportErrorDetails::default()),
             TooManyRows => ("too_many_rows", ImportErrorDetails::default()),
+            TooManyCells => ("too_many_cells", ImportErrorDetails::default()),
             TooManyColumns => ("too_many_columns", ImportErrorDetails::default()),
         };
         Self::unprocessable(code, message).with_field("file").with_details(json!(details))

@@ -25,6 +25,13 @@ pub struct RowReader<'a> {
     changes: Vec<Reason>,
 }
 
+/// Whether `cell` is a spreadsheet's placeholder, such as "N/A", for a release or a parent.
+fn is_unset_link(source: Source, field: Field, cell: &str) -> bool {
+    source == Source::Spreadsheet
+        && matches!(field, Field::Release | Field::Parent | Field::ParentTitle)
+        && values::is_placeholder(cell)
+}
+
 impl<'a> RowReader<'a> {
     pub fn new(header: &Header, row: &'a Row) -> Self {
         let (mut cells, mut filled_columns) = (Vec::new(), Vec::new());
@@ -33,7 +40,9 @@ impl<'a> RowReader<'a> {
             let cell = if header.source == Source::Furlong { cell } else { cell.trim() };
             if !cell.is_empty() {
                 filled_columns.push(index);
-                cells.extend(column.field.map(|field| (field, remove_guard(cell))));
+                let field =
+                    column.field.filter(|&field| !is_unset_link(header.source, field, cell));
+                cells.extend(field.map(|field| (field, remove_guard(cell))));
             }
         }
         Self { source: header.source, row: row.number, cells, filled_columns, changes: Vec::new() }
@@ -150,10 +159,20 @@ impl<'a> RowReader<'a> {
             Some(Reason::new(ReasonCode::MissingTitle))
         } else if row_type == RowType::Epic {
             Some(Reason::new(ReasonCode::Epic))
+        } else if self.has_linear_date(Field::CanceledAt) {
+            let status = self.find_value(Field::Status).unwrap_or("Canceled");
+            Some(Reason::with_value(ReasonCode::Canceled, status))
         } else {
             let outcome = outcomes.find(|outcome| values::is_canceled(outcome))?;
             Some(Reason::with_value(ReasonCode::Canceled, outcome))
         }
+    }
+
+    /// Linear's dates give the category of a status whose name the team chose.
+    fn has_linear_date(&self, field: Field) -> bool {
+        self.source == Source::Linear
+            && self.find_value(field).is_some()
+            && self.find_value(Field::Status).and_then(values::parse_status).is_none()
     }
 
     /// Linear has no types, and marks a bug with a label.
@@ -173,6 +192,8 @@ impl<'a> RowReader<'a> {
         match self.find_value(Field::StatusCategory).and_then(values::parse_status) {
             Some(Status::Done) if named_status == Some(Status::Closed) => Status::Closed,
             Some(category) => category,
+            None if self.has_linear_date(Field::CompletedAt) => Status::Done,
+            None if self.has_linear_date(Field::StartedAt) => Status::InProgress,
             None => self
                 .take_keyword(Field::Status, values::parse_status, ReasonCode::UnknownStatus)
                 .unwrap_or(Status::Todo),

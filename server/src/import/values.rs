@@ -75,7 +75,8 @@ pub fn parse_severity(cell: &str) -> Option<Severity> {
 
 /// Whether a cell is a way of writing "no value", such as "?", "-" or "N/A".
 pub fn is_placeholder(cell: &str) -> bool {
-    matches!(normalize_keyword(cell).as_str(), "" | "na" | "none" | "tbd" | "unassigned")
+    cell.chars().all(|character| matches!(character, '?' | '-' | '–' | '—' | '.'))
+        || matches!(normalize_keyword(cell).as_str(), "na" | "none" | "tbd" | "unassigned")
 }
 
 pub enum NumberError {

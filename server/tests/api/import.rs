@@ -54,6 +54,7 @@ async fn report_lists_what_is_added_skipped_changed_and_left_out() {
             { "kind": "sprints", "name": "", "rowCount": 3 },
             { "kind": "comments", "name": "", "rowCount": 1 },
             { "kind": "column", "name": "Fix versions", "rowCount": 1 },
+            { "kind": "column", "name": "Issue key", "rowCount": 6 },
             { "kind": "column", "name": "Priority", "rowCount": 5 },
             { "kind": "column", "name": "Reporter", "rowCount": 6 },
         ])

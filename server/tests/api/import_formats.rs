@@ -30,6 +30,9 @@ test_formats! {
     reads_any_case_and_spacing: " STATUS ;story_points;title\nTODO; 3 pts ; Café, bar \ndone.;5;Wi-Fi\n",
     reads_lines_above_the_header: "sep=;\nTitle;Spring plan\n\nTitle;Points;Status\nCafé, bar;3;\nWi-Fi;5;Done\n",
     reads_empty_rows_and_columns: ";Title;Points;Status;\n;;;;\n;Café, bar;3\n\n  \n;Wi-Fi;5;Done;;;\n",
+    reads_a_markdown_fence_and_rules: "```csv\nTitle;Points;Status\n---;---;---\nCafé, bar;3;\nWi-Fi;5;Done\n```\n",
+    prefers_points_to_an_estimate_column: "Title;Estimate;Points;Status\nCafé, bar;16;3;\nWi-Fi;40;5;Done\n",
+    reads_a_stray_quote_beside_a_multiline_cell: "Title;Points;Status;Size;Notes\nCafé, bar;3;;5\";\"A\nB\"\nWi-Fi;5;Done\n",
     reads_a_repeated_header: "Title;Points;Status\nCafé, bar;3;\nTitle;Points;Status\nWi-Fi;5;Done\n",
 }
 
@@ -54,6 +57,11 @@ test_refusals! {
         => "missing_title_column", { "columns": ["Name", "Amount"] },
     refuses_two_title_columns: "Title,title\nA,B\n" => "duplicate_title_column", { "row": 1 },
     refuses_an_unclosed_quote: "Title,Points\r\nA,1\r\n\r\n\"B,2\r\nC,3\r\n" => "unclosed_quote", { "row": 4 },
+    refuses_two_unclosed_quotes: "Title,Notes\nA,\"one\nB,two\nC,\"three\n" => "unclosed_quote", { "row": 2 },
+    refuses_a_second_table_with_more_columns: "Title,Points\nA,1\n\nTitle,Points,Status\nB,2,Done\n"
+        => "second_header", { "row": 4 },
+    refuses_joined_exports_whose_columns_differ: "Summary,Issue key,Sprint,Status\nA,X-1,S1,Done\nSummary,Issue key,Status\nB,X-2,Done\n"
+        => "second_header", { "row": 3 },
     refuses_a_cell_after_the_last_column: "Title,Points\nCafé, bar,3\n"
         => "extra_cell", { "row": 2, "value": "3" },
     refuses_an_ambiguous_number: "Title;Points\nA;1\nB;1,000\n"
@@ -63,6 +71,8 @@ test_refusals! {
     refuses_a_header_alone: "Title,Points\n" => "no_rows", { "field": "file" },
     refuses_more_than_10000_columns: format!("Title,Points\nA{}\n", ",".repeat(10_000))
         => "too_many_columns", { "field": "file" },
+    refuses_more_than_2000000_values: format!("Title{}\n{}", ",".repeat(199), format!("A{}\n", ",1".repeat(199)).repeat(10_000))
+        => "too_many_cells", { "field": "file" },
     refuses_more_than_20000_rows: format!("Title\n{}", "A\n".repeat(20_001))
         => "too_many_rows", { "field": "file" },
 }
@@ -74,6 +84,52 @@ async fn one_column_file_keeps_its_commas() {
     project.import_csv("Title\nCafé, bar; terrace\n").await;
 
     assert_eq!(project.list_items().await[0]["title"], "Café, bar; terrace");
+}
+
+#[tokio::test]
+async fn title_is_split_from_columns_whose_names_have_no_letters() {
+    let project = TestProject::start().await;
+
+    project.import_csv("#,Title\n1,Login\n").await;
+    project.import_csv("Title;;\nLogout;;\n;;\n").await;
+
+    assert_eq!(project.list_item_fields(&["title"]).await, json!([["Login"], ["Logout"]]));
+}
+
+#[tokio::test]
+async fn placeholder_names_no_release_and_no_parent() {
+    let project = TestProject::start().await;
+
+    project.import_csv("Title,Release,Parent,Epic\nA,N/A,-,none\n").await;
+
+    assert_eq!(project.list_item_fields(&["release", "description"]).await, json!([[null, ""]]));
+}
+
+#[tokio::test]
+async fn symbol_as_a_status_is_reported() {
+    let project = TestProject::start().await;
+
+    let report = project.import_csv("Title,Status\nA,✅\nB,-\n").await;
+
+    assert_eq!(list_reasons(&report), json!([[2, "unknown_status"]]));
+}
+
+#[tokio::test]
+async fn linear_dates_classify_a_custom_status() {
+    let project = TestProject::start().await;
+    let file = "ID,Title,Status,Started,Completed,Canceled,Parent issue\n\
+                X-1,A,Deployed,2027-01-04,2027-01-05,,\n\
+                X-2,B,Designing,2027-01-04,,,\n\
+                X-3,C,Dropped,2027-01-04,,2027-01-05,\n\
+                X-4,D,Todo,2027-01-04,,,\n";
+
+    let report = project.import_csv(file).await;
+
+    assert_eq!(list_reasons(&report), json!([[4, "canceled"]]));
+    assert_eq!(
+        project.list_item_fields(&["title", "status"]).await,
+        json!([["A", "done"], ["B", "in_progress"], ["D", "todo"]])
+    );
 }
 
 #[tokio::test]
