@@ -41,6 +41,12 @@ defineImportScene('result', '2,400 items imported', async (page) => {
   await tapButtons(page, 'Import 2,400 items');
 });
 
+defineScene('import-settings-rows', async ({ page, openDemo }) => {
+  await openDemo('Settings');
+  await tapButtons(page, /^Project Settings/);
+  await page.getByText('Import from CSV').scrollIntoViewIfNeeded();
+});
+
 defineImportScene('refused', "That file can't be imported", (page) =>
   pickImportFile(page, 'Customer;Amount;Due date\nAcme;120;March\n', 'Invoices.csv')
 );

@@ -29,6 +29,7 @@ it('previews the counts and each reason, and stores nothing', async () => {
   const { fakeApi, project } = await openPreview();
 
   expect(screen.getByLabelText('2 Stories')).toBeOnTheScreen();
+  expect(screen.getByText(/^1 row skipped/)).toBeOnTheScreen();
   expect(screen.getByText('Sprints')).toBeOnTheScreen();
   expect(screen.getByText(/Furlong has no epics/)).toBeOnTheScreen();
   await pressButton('Changed 1');

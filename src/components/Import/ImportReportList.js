@@ -30,27 +30,32 @@ export function ImportReportList({ report, fileName, isDone }) {
     count: countImportedItems(report),
   });
   useAnnouncement(title);
+  const messageLines = [`${t(`source.${report.source}`)} · ${fileName}`];
+  if (groups.skipped.length > 0) {
+    messageLines.unshift(t('summary.skipped', { count: groups.skipped.length }));
+  }
 
   const header = (
     <View style={styles.header}>
       <ImportBanner
         icon={isDone ? 'check' : 'file-text'}
         title={title}
-        message={`${t(`source.${report.source}`)} · ${fileName}`}
+        message={messageLines.join('\n')}
       />
       <ImportCounts counts={report.counts} />
       <LeftOutSection leftOut={report.leftOut} />
-      <View style={styles.pills}>
-        {groupNames.map((name) => (
-          <Pill
-            key={name}
-            label={t(`rows.${name}`, { count: groups[name].length })}
-            isSelected={name === selectedName}
-            onPress={() => setSelectedName(name)}
-          />
-        ))}
-      </View>
-      {groupNames.length === 0 && (
+      {groupNames.length > 0 ? (
+        <View style={styles.pills}>
+          {groupNames.map((name) => (
+            <Pill
+              key={name}
+              label={t(`rows.${name}`, { count: groups[name].length })}
+              isSelected={name === selectedName}
+              onPress={() => setSelectedName(name)}
+            />
+          ))}
+        </View>
+      ) : (
         <Notice icon="check-circle" tone="green" message={t('rows.none')} />
       )}
     </View>

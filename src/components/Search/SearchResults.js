@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { memo, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -21,6 +21,11 @@ export const SearchResults = memo(function SearchResults({ query }) {
   const { matches, terms, keyDigits } = useSearch(query);
   const visibleMatches = type ? matches.filter((item) => item.type === type) : matches;
 
+  const listRef = useRef(null);
+  useEffect(() => {
+    listRef.current.scrollToOffset({ offset: 0, animated: false });
+  }, [query, type]);
+
   function getEmptyState() {
     if (terms.length === 0) {
       return { title: t('prompt.title'), message: t('prompt.message', { key: project.key }) };
@@ -39,6 +44,7 @@ export const SearchResults = memo(function SearchResults({ query }) {
     <>
       {matches.length > 0 && <TypeFilter matches={matches} value={type} onChange={setType} />}
       <FlatList
+        ref={listRef}
         data={visibleMatches}
         renderItem={({ item }) => (
           <SearchResultCard item={item} terms={terms} keyDigits={keyDigits} />
