@@ -14,6 +14,11 @@ function getFoldedTexts(item) {
   return foldedTextsByItem.get(item);
 }
 
+/** Folds the texts of `items`, which the first search over them would otherwise have to do. */
+export function prepareSearch(items) {
+  items.forEach(getFoldedTexts);
+}
+
 /** Returns the digits of a query such as "42", "#42", "web-42" or "web-", or null for other text. */
 export function parseKeyDigits(query, projectKey) {
   const text = query.trim().toUpperCase();

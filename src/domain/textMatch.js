@@ -10,18 +10,25 @@ const BASE_LETTERS = {
   ς: 'σ',
   '’': "'",
 };
-const SPECIAL_LETTER_PATTERN = new RegExp(`[${Object.keys(BASE_LETTERS).join('')}]`, 'g');
+const NON_ASCII_PATTERN = /[\u0080-\uffff]/g;
 const COMBINING_MARK_PATTERN = /[\u0300-\u036f]/g;
 const EXCERPT_LEAD_LENGTH = 30;
 const EXCERPT_LENGTH = 160;
 
+// `normalize` is slow, so it runs once for each distinct character.
+const foldedCharacters = new Map();
+
+function foldCharacter(character) {
+  if (!foldedCharacters.has(character)) {
+    const letter = character.normalize('NFD').replace(COMBINING_MARK_PATTERN, '');
+    foldedCharacters.set(character, BASE_LETTERS[letter] ?? letter);
+  }
+  return foldedCharacters.get(character);
+}
+
 /** Returns `text` in lowercase and without accents, for comparison. */
 export function foldText(text) {
-  return text
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(COMBINING_MARK_PATTERN, '')
-    .replace(SPECIAL_LETTER_PATTERN, (letter) => BASE_LETTERS[letter]);
+  return text.toLowerCase().replace(NON_ASCII_PATTERN, foldCharacter);
 }
 
 /** Returns the folded words of `query`. */
