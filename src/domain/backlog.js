@@ -10,19 +10,23 @@ export const BACKLOG_VIEWS = ['unplanned', 'noSprint'];
 /** @type {BacklogFilters} */
 export const NO_FILTERS = { assignee: null, isUnestimated: false };
 
-/**
- * Returns the stories of a view, in the order of `items`.
- * @param {object[]} items
- * @param {BacklogView} view
- * @returns {{openStories: object[], doneStories: object[]}}
- */
-export function selectBacklogStories(items, view) {
-  const stories = items.filter(
-    (item) => item.type === 'story' && !item.sprintId && (view === 'noSprint' || !item.releaseId)
-  );
+function splitByFinished(stories) {
   return {
     openStories: stories.filter((story) => !isFinished(story.status)),
     doneStories: stories.filter((story) => isFinished(story.status)),
+  };
+}
+
+/**
+ * Returns the stories of each view, in the order of `items`.
+ * @param {object[]} items
+ * @returns {Record<BacklogView, {openStories: object[], doneStories: object[]}>}
+ */
+export function selectStoriesByView(items) {
+  const stories = items.filter((item) => !item.sprintId && item.type === 'story');
+  return {
+    unplanned: splitByFinished(stories.filter((story) => !story.releaseId)),
+    noSprint: splitByFinished(stories),
   };
 }
 

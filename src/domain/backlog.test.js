@@ -4,7 +4,7 @@ import {
   filterStories,
   getMoveTargets,
   NO_FILTERS,
-  selectBacklogStories,
+  selectStoriesByView,
 } from './backlog';
 import { buildItem } from '../../test/builders';
 
@@ -12,7 +12,7 @@ const buildStory = (id, fields) => buildItem({ id, type: 'story', ...fields });
 const buildEstimates = (estimates) => estimates.map((points) => ({ points }));
 const getIds = (rows) => rows.map((row) => row.id);
 
-describe('selectBacklogStories', () => {
+describe('selectStoriesByView', () => {
   const items = [
     buildStory('unplanned'),
     buildStory('inRelease', { releaseId: 'release' }),
@@ -24,17 +24,17 @@ describe('selectBacklogStories', () => {
   ];
 
   it('lists stories with no sprint and no release in the unplanned view', () => {
-    const { openStories } = selectBacklogStories(items, 'unplanned');
+    const { openStories } = selectStoriesByView(items).unplanned;
     expect(getIds(openStories)).toEqual(['unplanned', 'started']);
   });
 
   it('adds the stories of a release in the noSprint view', () => {
-    const { openStories } = selectBacklogStories(items, 'noSprint');
+    const { openStories } = selectStoriesByView(items).noSprint;
     expect(getIds(openStories)).toEqual(['unplanned', 'inRelease', 'started']);
   });
 
   it('separates the done stories', () => {
-    expect(getIds(selectBacklogStories(items, 'unplanned').doneStories)).toEqual(['finished']);
+    expect(getIds(selectStoriesByView(items).unplanned.doneStories)).toEqual(['finished']);
   });
 });
 

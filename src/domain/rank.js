@@ -25,18 +25,18 @@ export function getRankBetween(before, after) {
  * @returns {{id: string, rank: string}[]} Empty when the anchor is missing or nothing would move.
  */
 export function calculateMoveRanks(items, itemId, { afterId, beforeId }) {
-  const others = items.filter((item) => item.id !== itemId);
-  const anchorIndex = others.findIndex((item) => item.id === (afterId ?? beforeId));
+  const anchorIndex = items.findIndex((item) => item.id === (afterId ?? beforeId));
   if (anchorIndex === -1) return [];
   const gapIndex = afterId ? anchorIndex + 1 : anchorIndex;
-  if (items[gapIndex]?.id === itemId) return [];
+  if (items[gapIndex - 1]?.id === itemId || items[gapIndex]?.id === itemId) return [];
 
-  let rank = others[gapIndex - 1]?.rank ?? null;
+  let rank = items[gapIndex - 1]?.rank ?? null;
   let upperIndex = gapIndex;
-  while (upperIndex < others.length && others[upperIndex].rank === rank) upperIndex += 1;
-  const upperRank = others[upperIndex]?.rank ?? null;
+  while (upperIndex < items.length && items[upperIndex].rank === rank) upperIndex += 1;
+  const upperRank = items[upperIndex]?.rank ?? null;
 
-  return [itemId, ...others.slice(gapIndex, upperIndex).map((item) => item.id)].map((id) => {
+  const displacedIds = items.slice(gapIndex, upperIndex).map((item) => item.id);
+  return [itemId, ...displacedIds.filter((id) => id !== itemId)].map((id) => {
     rank = getRankBetween(rank, upperRank);
     return { id, rank };
   });

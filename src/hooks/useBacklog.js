@@ -6,7 +6,7 @@ import {
   filterStories,
   hasActiveFilter,
   NO_FILTERS,
-  selectBacklogStories,
+  selectStoriesByView,
 } from '../domain/backlog';
 import { calculateSprintCapacity } from '../domain/planning';
 import { usePreference } from './usePreference';
@@ -34,13 +34,7 @@ export function useBacklog() {
   const [filters, setFilters] = useState(NO_FILTERS);
   const [isDoneExpanded, setIsDoneExpanded] = useState(false);
 
-  const storiesByView = useMemo(
-    () => ({
-      unplanned: selectBacklogStories(items, 'unplanned'),
-      noSprint: selectBacklogStories(items, 'noSprint'),
-    }),
-    [items]
-  );
+  const storiesByView = useMemo(() => selectStoriesByView(items), [items]);
 
   const { openStories, rows } = useMemo(() => {
     const stories = storiesByView[view];
