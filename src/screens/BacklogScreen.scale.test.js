@@ -1,5 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { ScrollView } from 'react-native';
+import { Dimensions, ScrollView } from 'react-native';
 
 import { buildItem } from '../../test/builders';
 import { liftRow } from '../../test/gestures';
@@ -8,6 +8,7 @@ import { listRowTitles, renderBacklog, submitTitle } from '../../test/renderBack
 
 const STORY_COUNT = 2000;
 const ROW_HEIGHT = 72;
+const ROWS_PER_SCREEN = Dimensions.get('window').height / ROW_HEIGHT;
 const mockOnRowRender = jest.fn();
 const mockOnListCommit = jest.fn();
 
@@ -53,7 +54,7 @@ describe('with 2,000 stories', () => {
     await renderBacklog({ items });
 
     expect(screen.getByText(/2000 stories/)).toBeOnTheScreen();
-    expect(listRowTitles().length).toBeLessThanOrEqual(12);
+    expect(listRowTitles().length).toBeLessThanOrEqual(ROWS_PER_SCREEN);
   });
 
   it('renders only the edited row', async () => {
@@ -86,6 +87,6 @@ describe('with 2,000 stories', () => {
 
     const [{ y }] = ScrollView.prototype.scrollTo.mock.lastCall;
     expect(y).toBeGreaterThan(STORY_COUNT * ROW_HEIGHT);
-    expect(listRowTitles().length).toBeLessThanOrEqual(12);
+    expect(listRowTitles().length).toBeLessThanOrEqual(ROWS_PER_SCREEN);
   });
 });

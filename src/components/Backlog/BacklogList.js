@@ -14,6 +14,9 @@ import { SprintDivider } from './SprintDivider';
 import { StoryRow } from './StoryRow';
 import { useStoryActions } from './useStoryActions';
 
+// With the header's share of the window, so that the first render fills the list and no more.
+const TYPICAL_ROW_HEIGHT = 100;
+
 /**
  * @param {object} props
  * @param {object} props.backlog From `useBacklog`.
@@ -29,7 +32,7 @@ export function BacklogList({ backlog, selection, isAdding, lastAddedId, onAddPr
   const { moveItem } = useProjectActions();
   const actions = useStoryActions(openStories);
   const insets = useSafeAreaInsets();
-  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const { width: windowWidth, height: windowHeight, fontScale } = useWindowDimensions();
   const listRef = useRef(null);
   const [width, setWidth] = useState(windowWidth);
   const [swipedId, setSwipedId] = useState(null);
@@ -92,7 +95,7 @@ export function BacklogList({ backlog, selection, isAdding, lastAddedId, onAddPr
       renderItem={renderItem}
       canDrag={isOpenStory}
       getItemLayout={getItemLayout}
-      initialNumToRender={12}
+      initialNumToRender={Math.ceil(windowHeight / TYPICAL_ROW_HEIGHT)}
       keyboardShouldPersistTaps="always"
       contentContainerStyle={{
         flexGrow: 1,

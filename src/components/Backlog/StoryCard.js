@@ -42,6 +42,7 @@ export function StoryCard({ story, lineCount, isDragging, isSelectable, isSelect
 
   return (
     <Card
+      testID={isDragging ? 'lifted-story' : undefined}
       collapsable={false}
       style={[styles.card, isSelected && styles.selected, isDragging && styles.lifted]}>
       <Touchable

@@ -1,8 +1,7 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { isOpenStory, MOVE_DIRECTIONS } from '../../domain/backlog';
+import { isOpenStory } from '../../domain/backlog';
 import { spacing } from '../../theme';
 import { LONG_PRESS_DURATION_MS } from '../Board/dragTiming';
 import { ROW_GAP } from './rowLayout';
@@ -28,7 +27,6 @@ export const StoryRow = memo(function StoryRow({
   onSwipeChange,
   onToggle,
 }) {
-  const { t } = useTranslation('backlog');
   const isSelectable = isSelecting && isOpenStory(story);
   const isMovable = !isSelecting && isOpenStory(story);
   const closeSwipe = () => onSwipeChange(null);
@@ -60,11 +58,7 @@ export const StoryRow = memo(function StoryRow({
   const moveProps = isMovable && {
     delayLongPress: LONG_PRESS_DURATION_MS,
     onLongPress: handleLongPress,
-    accessibilityActions: [
-      ...MOVE_DIRECTIONS.map((name) => ({ name, label: t(`move.${name}`) })),
-      { name: 'plan', label: t('plan:title') },
-      { name: 'more', label: t('common:more') },
-    ],
+    accessibilityActions: actions.accessibilityActions,
     onAccessibilityAction: ({ nativeEvent }) => runAction(nativeEvent.actionName),
   };
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getMoveTargets } from '../../domain/backlog';
+import { getMoveTargets, MOVE_DIRECTIONS } from '../../domain/backlog';
 import { getMovePosition } from '../../domain/reorder';
 import { useProjectActions } from '../../hooks/useProjectActions';
 import { useUndoMove } from '../../hooks/useUndoMove';
@@ -58,6 +58,12 @@ export function useStoryActions(stories) {
       navigation.navigate('ItemDetail', { itemId: id });
     }
 
-    return { moveStory, planStory, openMenu, openStory };
+    const accessibilityActions = [
+      ...MOVE_DIRECTIONS.map((name) => ({ name, label: t(`move.${name}`) })),
+      { name: 'plan', label: t('plan:title') },
+      { name: 'more', label: t('common:more') },
+    ];
+
+    return { moveStory, planStory, openMenu, openStory, accessibilityActions };
   }, [t, navigation, openSheet, showToast, getStories, getItem, getItemKey, moveItem, undoMove]);
 }

@@ -1,5 +1,5 @@
 import { useContext, useEffect } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useSyncClient } from '../../hooks/useSyncClient';
 import { createStyles, radius, sizes } from '../../theme';
@@ -10,7 +10,10 @@ import { DragList } from './DragList';
 import { useFrozenDuringDrag } from './useFrozenDuringDrag';
 import { useRowReveal } from './useRowReveal';
 
-const INITIAL_ROW_COUNT = 10;
+// With the header's share of the window, so that the first render fills the column and no more.
+const TYPICAL_ROW_HEIGHT = 120;
+// A board's columns render their batches together.
+const ROWS_PER_BATCH = 5;
 
 /**
  * A virtualized column that scrolls by itself. It holds still during a drag, because a drop on it
@@ -23,6 +26,7 @@ const INITIAL_ROW_COUNT = 10;
  */
 export function CardColumn({ rows, revealedId, scrollOffset, ...listProps }) {
   const styles = useStyles();
+  const { height } = useWindowDimensions();
   const isDragging = useContext(IsDraggingContext);
   const refreshControl = useRefreshControl(useSyncClient().refresh, !isDragging);
   const displayedRows = useFrozenDuringDrag(rows);
@@ -38,8 +42,8 @@ export function CardColumn({ rows, revealedId, scrollOffset, ...listProps }) {
         data={displayedRows}
         scrollOffset={scrollOffset}
         hasAutoScroll={false}
-        initialNumToRender={INITIAL_ROW_COUNT}
-        maxToRenderPerBatch={INITIAL_ROW_COUNT}
+        initialNumToRender={Math.ceil(height / TYPICAL_ROW_HEIGHT)}
+        maxToRenderPerBatch={ROWS_PER_BATCH}
         keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={false}
         refreshControl={refreshControl}

@@ -36,6 +36,8 @@ export function DragList({ scrollRef, scrollOffset, hasAutoScroll = true, ...lis
       <Animated.View ref={viewportRef} collapsable={false} style={styles.viewport}>
         <Animated.FlatList
           windowSize={5}
+          // Without it, FlatList renders every mounted cell whenever it renders.
+          strictMode
           {...listProps}
           ref={scrollRef}
           onScroll={handleScroll}

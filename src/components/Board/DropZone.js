@@ -13,6 +13,18 @@ import { GAP_TIMING } from './dragTiming';
 import { useGapAnimation } from './useGapAnimation';
 import { useRegistration } from './useRegistration';
 
+/** Makes room for the lifted card, except in its source zone, where the card keeps its slot. */
+function InsertionGap({ zoneId, isTarget }) {
+  const { drag } = useContext(DragControllerContext);
+  const height = useGapAnimation(() => {
+    'worklet';
+    const source = drag.get();
+    return source && (isTarget.get() && source.zoneId !== zoneId ? source.height : 0);
+  });
+  const style = useAnimatedStyle(() => ({ height: height.get() }));
+  return <Animated.View style={style} />;
+}
+
 /**
  * An area that accepts cards and highlights while it is the target. Its cards must be inset by
  * CARD_SPACING.
@@ -24,7 +36,7 @@ import { useRegistration } from './useRegistration';
  */
 export function DropZone({ id, group, isSortable = false, style, children }) {
   const styles = useStyles();
-  const { zones, drag, target } = useContext(DragControllerContext);
+  const { zones, target } = useContext(DragControllerContext);
   const listId = useContext(ListIdContext);
   const ref = useAnimatedRef();
   useRegistration(
@@ -36,13 +48,6 @@ export function DropZone({ id, group, isSortable = false, style, children }) {
   const highlightStyle = useAnimatedStyle(() => ({
     opacity: withTiming(isTarget.get() ? 1 : 0, GAP_TIMING),
   }));
-  // The source zone needs no extra height, because the lifted card keeps its slot.
-  const gapHeight = useGapAnimation(() => {
-    'worklet';
-    const source = drag.get();
-    return source && (isSortable && isTarget.get() && source.zoneId !== id ? source.height : 0);
-  });
-  const gapStyle = useAnimatedStyle(() => ({ height: gapHeight.get() }));
 
   return (
     <Animated.View ref={ref} collapsable={false} testID={`zone-${id}`} style={style}>
@@ -50,7 +55,7 @@ export function DropZone({ id, group, isSortable = false, style, children }) {
         <View style={styles.tint} />
       </Animated.View>
       <SortableZoneIdContext value={isSortable ? id : null}>{children}</SortableZoneIdContext>
-      <Animated.View style={gapStyle} />
+      {isSortable && <InsertionGap zoneId={id} isTarget={isTarget} />}
     </Animated.View>
   );
 }

@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useOpenBoard } from '../../hooks/useOpenBoard';
@@ -5,6 +6,18 @@ import { usePreference } from '../../hooks/usePreference';
 import { useProjectStatus } from '../../hooks/useProjectData';
 import { useSyncClient } from '../../hooks/useSyncClient';
 import { EmptyState, ErrorState, SkeletonList } from '../ui';
+
+const SKELETON_DELAY_MS = 200;
+
+/** A cached project is ready sooner, and a skeleton would only flash and delay it. */
+function DelayedSkeleton() {
+  const [isVisible, setIsVisible] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsVisible(true), SKELETON_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return isVisible ? <SkeletonList /> : null;
+}
 
 function RemovedProjectState() {
   const { t } = useTranslation('navigation', { keyPrefix: 'removed' });
@@ -32,7 +45,7 @@ export function ProjectStatusGate({ children }) {
   const sync = useSyncClient();
   const status = useProjectStatus();
 
-  if (status === 'loading') return <SkeletonList />;
+  if (status === 'loading') return <DelayedSkeleton />;
   if (status === 'removed') return <RemovedProjectState />;
   if (status === 'error') {
     return <ErrorState message={t('loadError')} onRetry={() => sync.refresh()} />;

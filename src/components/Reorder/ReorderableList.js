@@ -101,6 +101,8 @@ export function ReorderableList({
       data={drag?.rows ?? data}
       keyExtractor={getRowId}
       renderItem={renderRow}
+      // Without it, FlatList renders every mounted cell whenever it renders.
+      strictMode
       containerStyle={styles.container}
       style={styles.container}
       windowSize={5 + 2 * viewportDistance}

@@ -1,7 +1,8 @@
-import { useCallback } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useCallback, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { groupByColumn } from '../../domain/sprintLanes';
 import { useSyncClient } from '../../hooks/useSyncClient';
 import { sizes, spacing } from '../../theme';
 import { DragList } from '../Board/DragList';
@@ -12,7 +13,24 @@ import { Lane } from './Lane';
 import { COLUMN_INSET } from './laneMetrics';
 import { useLaneStyles } from './useLaneStyles';
 
-const INITIAL_LANE_COUNT = 6;
+// A lane's header, and a card, take about this much of the window each.
+const TYPICAL_ROW_HEIGHT = 100;
+// A lane holds many views, so a larger batch would delay a tap.
+const LANES_PER_BATCH = 2;
+
+/** Estimates how many of the first lanes fill `height`. */
+function countLanesInHeight(lanes, isLaneCollapsed, height) {
+  let laneCount = 0;
+  let rowCount = 0;
+  while (laneCount < lanes.length && rowCount * TYPICAL_ROW_HEIGHT < height) {
+    const lane = lanes[laneCount];
+    const hasCardRows = lane.totalCount > 0 && !isLaneCollapsed(lane);
+    const cells = Object.values(groupByColumn(hasCardRows ? lane.cards : []));
+    rowCount += 1 + Math.max(...cells.map((cards) => cards.length));
+    laneCount += 1;
+  }
+  return laneCount;
+}
 
 /**
  * The virtualized lanes, under the column zones. Other props go to the DragList.
@@ -28,6 +46,8 @@ export function LaneList({ lanes, isLaneCollapsed, hasFab, ...listProps }) {
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(sync.refresh);
   const displayedLanes = useFrozenDuringDrag(lanes);
+  const { height } = useWindowDimensions();
+  const [initialLaneCount] = useState(() => countLanesInHeight(lanes, isLaneCollapsed, height));
   const renderLane = useCallback(
     ({ item: lane }) => <Lane lane={lane} isCollapsed={isLaneCollapsed(lane)} />,
     [isLaneCollapsed]
@@ -39,8 +59,8 @@ export function LaneList({ lanes, isLaneCollapsed, hasFab, ...listProps }) {
         testID="lane-list"
         data={displayedLanes}
         renderItem={renderLane}
-        initialNumToRender={INITIAL_LANE_COUNT}
-        maxToRenderPerBatch={INITIAL_LANE_COUNT}
+        initialNumToRender={initialLaneCount}
+        maxToRenderPerBatch={LANES_PER_BATCH}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
         contentContainerStyle={[laneStyles.listContent, { paddingBottom }]}
