@@ -13,12 +13,13 @@ function sumScrollOffsets(node, ancestor) {
   return offset;
 }
 
-/**
- * Makes `measureLayout` ignore scrolling, as it does on a phone. React Native Web subtracts the
- * scroll offset, so a reorderable list would misplace every row that it measures while scrolled.
- */
+/** Makes React Native Web report layouts as a phone does. */
 export function installLayoutMeasurement() {
-  const { measureLayout } = UIManager;
+  const { measure, measureLayout } = UIManager;
+  // A covered screen keeps its layout. In a browser it is hidden, and would report a size of 0.
+  UIManager.measure = (node, onSuccess) =>
+    measure(node, (...layout) => node.checkVisibility() && onSuccess(...layout));
+  // The scroll offset is not subtracted, or a scrolled reorderable list would misplace its rows.
   UIManager.measureLayout = (node, ancestor, onFail, onSuccess) =>
     measureLayout(node, ancestor, onFail, (x, y, width, height) => {
       const offset = sumScrollOffsets(node, ancestor);
