@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import vectors from '../../test/vectors/rules.json';
 import { calculateMoveRanks, compareByRank, getRankBetween } from './rank';
 

@@ -25,7 +25,7 @@ pub enum FileError {
         "row {row} has {value:?} after the last column; quote cells that contain the separator"
     )]
     ExtraCell { row: usize, value: String },
-    #[error("row {row} has the estimate {value:?}, whose separator can mark decimals or thousands")]
+    #[error("row {row} has the number {value:?}, whose separator can mark decimals or thousands")]
     AmbiguousNumber { row: usize, value: String },
     #[error("row {row} has the parent {value:?}, which matches more than one row")]
     AmbiguousParent { row: usize, value: String },

@@ -113,7 +113,7 @@ impl<'a> RowReader<'a> {
             jira_id: self.find_value(Field::JiraId).map(|id| self.normalize_id(id)),
             parent_reference: parent_reference.map(|id| self.normalize_id(id)),
             parent_title: self.find_value(Field::ParentTitle).map(create_excerpt),
-            rank: self.find_value(Field::Rank).map(str::to_owned),
+            rank: self.read_rank()?,
             import_key,
             has_tracker_id: tracker_id.is_some(),
             filled_columns: self.filled_columns,
@@ -205,6 +205,15 @@ impl<'a> RowReader<'a> {
         let field = if has_severity { Field::Severity } else { Field::Priority };
         self.take_keyword(field, values::parse_severity, ReasonCode::UnknownSeverity)
             .unwrap_or(Severity::Medium)
+    }
+
+    fn read_rank(&self) -> Result<Option<String>, FileError> {
+        let Some(cell) = self.find_value(Field::Rank) else { return Ok(None) };
+        let rank = cell.trim_start_matches('#');
+        if matches!(values::parse_number(rank), Err(NumberError::Ambiguous)) {
+            return Err(FileError::AmbiguousNumber { row: self.row, value: create_excerpt(cell) });
+        }
+        Ok(Some(rank.to_owned()))
     }
 
     fn read_estimate(&mut self) -> Result<Option<(String, f64)>, FileError> {

@@ -113,6 +113,15 @@ async fn imported_items_follow_the_existing_ones_in_rank_and_number() {
 }
 
 #[tokio::test]
+async fn ranks_with_a_number_sign_sort_by_value() {
+    let project = TestProject::start().await;
+
+    project.import_csv("Title,Rank\nB,#10\nA,#9\n").await;
+
+    assert_eq!(project.list_item_fields(&["title"]).await, json!([["A"], ["B"]]));
+}
+
+#[tokio::test]
 async fn assignee_matches_one_member_by_name_or_address() {
     let project = TestProject::start().await;
     let sam = project.add_member("Sam").await;

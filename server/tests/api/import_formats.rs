@@ -66,6 +66,8 @@ test_refusals! {
         => "extra_cell", { "row": 2, "value": "3" },
     refuses_an_ambiguous_number: "Title;Points\nA;1\nB;1,000\n"
         => "ambiguous_number", { "row": 3, "value": "1,000" },
+    refuses_an_ambiguous_rank: "Title,Rank\nA,2\nB,1.125\n"
+        => "ambiguous_number", { "row": 3, "value": "1.125" },
     refuses_an_ambiguous_parent: "Title,Parent\nA,\nA,\nB,A\n"
         => "ambiguous_parent", { "row": 4, "value": "A" },
     refuses_a_header_alone: "Title,Points\n" => "no_rows", { "field": "file" },
