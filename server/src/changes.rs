@@ -1,10 +1,14 @@
 //! The pull: what changed in a project after a version.
 
+use std::sync::mpsc;
+
 use axum::{
     extract::State,
+    http::header,
     response::{IntoResponse, Response},
 };
-use serde::{Deserialize, Serialize};
+use futures_util::TryStreamExt;
+use serde::{Deserialize, Serialize, Serializer};
 use sqlx::PgConnection;
 use utoipa::{IntoParams, ToSchema};
 use utoipa_axum::{router::OpenApiRouter, routes};
@@ -14,7 +18,7 @@ use crate::{
     auth::Caller,
     database::begin_snapshot_read,
     error::{ApiError, ApiResult},
-    extract::{Json, Path, Query},
+    extract::{Path, Query},
     items::{self, Item},
     members::{self, Member},
     projects::{Project, fetch_member_project},
@@ -27,6 +31,7 @@ use crate::{
 
 /// Full loads are CPU-bound. More at once would only delay every other request.
 pub const MAX_CONCURRENT_FULL_LOADS: usize = 2;
+const ITEMS_PER_BATCH: usize = 100;
 
 pub fn routes() -> OpenApiRouter<AppState> {
     OpenApiRouter::new().routes(routes!(get_changes))
@@ -56,10 +61,20 @@ struct Changes {
     project: Project,
     /// Every member when any of them changed, and otherwise empty.
     members: Vec<Member>,
-    items: Vec<Item>,
+    #[schema(value_type = Vec<Item>)]
+    items: ItemBatches,
     sprints: Vec<Sprint>,
     releases: Vec<Release>,
     deleted: Vec<Tombstone>,
+}
+
+/// Serializes as one list. It blocks its thread until the sender is dropped.
+struct ItemBatches(mpsc::Receiver<Vec<Item>>);
+
+impl Serialize for ItemBatches {
+    fn serialize<S: Serializer>(&self, serializer: S) -> Result<S::Ok, S::Error> {
+        serializer.collect_seq(self.0.iter().flatten())
+    }
 }
 
 /// Returns the records that changed after `sinceVersion`, read from one snapshot.
@@ -77,18 +92,18 @@ async fn get_changes(
     };
     let mut transaction = begin_snapshot_read(&state.pool).await?;
     let project = fetch_member_project(&mut *transaction, id, caller.user_id, "project").await?;
-    let changes = select_changes(&mut transaction, project, since_version).await?;
+    let body = serialize_changes(&mut transaction, project.clone(), since_version).await?;
     transaction.commit().await?;
-    snapshots::write_daily_snapshots(&state, &changes.project).await?;
-    // Serialized here, while the permit is held.
-    Ok(Json(changes).into_response())
+    snapshots::write_daily_snapshots(&state, &project).await?;
+    Ok(([(header::CONTENT_TYPE, "application/json")], body).into_response())
 }
 
-async fn select_changes(
+/// Decoding the items and serializing them take about as long, so they run on two threads.
+async fn serialize_changes(
     connection: &mut PgConnection,
     project: Project,
     since_version: i64,
-) -> sqlx::Result<Changes> {
+) -> ApiResult<Vec<u8>> {
     let range =
         VersionRange { project_id: project.id, after: since_version, through: project.version };
     let members = if project.members_version > since_version {
@@ -100,13 +115,21 @@ async fn select_changes(
         0 => Vec::new(),
         _ => tombstones::select_tombstones(&mut *connection, range).await?,
     };
-    Ok(Changes {
+    let (sender, receiver) = mpsc::channel();
+    let changes = Changes {
         version: project.version,
         project,
         members,
-        items: items::select_changed_items(&mut *connection, range).await?,
+        items: ItemBatches(receiver),
         sprints: sprints::select_changed_sprints(&mut *connection, range).await?,
         releases: releases::select_changed_releases(&mut *connection, range).await?,
         deleted,
-    })
+    };
+    let serialization = tokio::task::spawn_blocking(move || serde_json::to_vec(&changes));
+    let mut batches = items::stream_changed_items(connection, range).try_chunks(ITEMS_PER_BATCH);
+    while let Some(batch) = batches.try_next().await.map_err(|error| error.1)? {
+        sender.send(batch).map_err(ApiError::internal)?;
+    }
+    drop(sender);
+    Ok(serialization.await.map_err(ApiError::internal)??)
 }

@@ -17,7 +17,7 @@ pub(crate) use bulk::{Plan, Selection, move_planned_items, unassign_unfinished_i
 pub(crate) use conflict::ItemConflict;
 pub(crate) use model::{DESCRIPTION_LENGTH, POINT_VALUES, TITLE_LENGTH};
 pub use model::{Item, ItemType, Severity, Status};
-pub(crate) use queries::{fetch_project_item, find_item, select_changed_items};
+pub(crate) use queries::{fetch_project_item, find_item, stream_changed_items};
 pub(crate) use ranking::generate_last_ranks;
 
 use crate::{

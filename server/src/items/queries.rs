@@ -1,3 +1,4 @@
+use futures_util::stream::BoxStream;
 use serde_json::Value;
 use sqlx::PgExecutor;
 use uuid::Uuid;
@@ -35,10 +36,10 @@ pub async fn fetch_project_item(transaction: &mut ProjectTransaction, id: Uuid) 
     find_project_item(transaction, id).await?.ok_or_else(|| ApiError::not_found("item"))
 }
 
-pub async fn select_changed_items(
-    executor: impl PgExecutor<'_>,
+pub fn stream_changed_items<'a>(
+    executor: impl PgExecutor<'a> + 'a,
     range: VersionRange,
-) -> sqlx::Result<Vec<Item>> {
+) -> BoxStream<'a, sqlx::Result<Item>> {
     sqlx::query_as!(
         Item,
         r#"SELECT id, project_id, type AS "item_type: ItemType", number, title, description,
@@ -50,8 +51,7 @@ pub async fn select_changed_items(
         range.after,
         range.through,
     )
-    .fetch_all(executor)
-    .await
+    .fetch(executor)
 }
 
 pub async fn insert_item(transaction: &mut ProjectTransaction, item: &Item) -> sqlx::Result<()> {

@@ -1,5 +1,6 @@
 //! What instances tell each other, and the socket messages that they make of it.
 
+use futures_util::TryStreamExt;
 use serde::{Deserialize, Serialize};
 use serde_json::{Value, json};
 use sqlx::PgPool;
@@ -93,7 +94,9 @@ impl ProjectSignal {
         };
         Ok(match self.event {
             Event::ItemCreated | Event::ItemUpdated => {
-                self.format_synced_record(items::select_changed_items(pool, range).await?.pop())
+                let mut items: Vec<_> =
+                    items::stream_changed_items(pool, range).try_collect().await?;
+                self.format_synced_record(items.pop())
             }
             Event::SprintCreated | Event::SprintUpdated => {
                 self.format_synced_record(sprints::select_changed_sprints(pool, range).await?.pop())
