@@ -36,6 +36,8 @@ pub async fn fetch_project_item(transaction: &mut ProjectTransaction, id: Uuid) 
     find_project_item(transaction, id).await?.ok_or_else(|| ApiError::not_found("item"))
 }
 
+/// Without `ORDER BY`, a plan that was cached on a small table uses the rank index, and so reads
+/// the whole project.
 pub fn stream_changed_items<'a>(
     executor: impl PgExecutor<'a> + 'a,
     range: VersionRange,
@@ -46,7 +48,7 @@ pub fn stream_changed_items<'a>(
                   status AS "status: Status", rank, assignee_id, points,
                   severity AS "severity: Severity", parent_id, sprint_id, release_id, created_by,
                   created_at, updated_at, done_at, comment_count, imported_at
-           FROM items WHERE project_id = $1 AND version > $2 AND version <= $3"#,
+           FROM items WHERE project_id = $1 AND version > $2 AND version <= $3 ORDER BY version"#,
         range.project_id,
         range.after,
         range.through,
