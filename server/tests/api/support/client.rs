@@ -98,7 +98,7 @@ impl TestClient {
     /// Connects, and consumes the first heartbeat.
     pub async fn open_socket(&self) -> TestSocket {
         let mut socket = self.try_open_socket().await.expect("the handshake was refused");
-        socket.receive_type("heartbeat").await;
+        socket.receive_first_heartbeat().await;
         socket
     }
 

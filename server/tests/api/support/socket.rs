@@ -12,7 +12,14 @@ const RECEIVE_TIMEOUT: Duration = Duration::from_secs(10);
 /// Small, so that a socket that is not read stalls the server soon.
 const RECEIVE_BUFFER_BYTES: u32 = 64 * 1024;
 
-pub struct TestSocket(WebSocketStream<TcpStream>);
+const CURSOR_EVENT_PREFIXES: [&str; 5] =
+    ["item.", "sprint.", "release.", "project.updated", "project.changed"];
+
+pub struct TestSocket {
+    stream: WebSocketStream<TcpStream>,
+    /// The project versions of the first heartbeat.
+    initial_versions: Value,
+}
 
 impl TestSocket {
     pub async fn connect(address: SocketAddr, token: &str) -> Result<Self, u16> {
@@ -22,14 +29,27 @@ impl TestSocket {
         match tokio_tungstenite::client_async(format!("ws://{address}/ws?token={token}"), stream)
             .await
         {
-            Ok((stream, _)) => Ok(Self(stream)),
+            Ok((stream, _)) => Ok(Self { stream, initial_versions: Value::Null }),
             Err(Error::Http(response)) => Err(response.status().as_u16()),
             Err(error) => panic!("{error}"),
         }
     }
 
+    pub async fn receive_first_heartbeat(&mut self) {
+        self.initial_versions = self.receive_type("heartbeat").await["data"]["versions"].take();
+    }
+
+    /// An event is published after its write's response, so one from the test's set-up can reach
+    /// a socket that opened later. The app ignores it by its version too.
+    fn is_outdated(&self, message: &Value) -> bool {
+        let message_type = message["type"].as_str().unwrap();
+        let project_id = message["projectId"].as_str().unwrap_or_default();
+        CURSOR_EVENT_PREFIXES.iter().any(|prefix| message_type.starts_with(prefix))
+            && message["version"].as_i64() <= self.initial_versions[project_id].as_i64()
+    }
+
     pub async fn send_heartbeat(&mut self) {
-        self.0.send(Message::text(r#"{"type":"heartbeat"}"#)).await.unwrap();
+        self.stream.send(Message::text(r#"{"type":"heartbeat"}"#)).await.unwrap();
     }
 
     /// Returns the next message that is not a heartbeat.
@@ -46,7 +66,7 @@ impl TestSocket {
         loop {
             let frame = self.receive_frame().await.expect("the socket closed");
             let message = serde_json::from_str(frame.to_text().unwrap()).unwrap();
-            if is_match(&message) {
+            if !self.is_outdated(&message) && is_match(&message) {
                 return message;
             }
         }
@@ -62,7 +82,7 @@ impl TestSocket {
     }
 
     async fn receive_frame(&mut self) -> Option<Message> {
-        let frame = tokio::time::timeout(RECEIVE_TIMEOUT, self.0.next()).await;
+        let frame = tokio::time::timeout(RECEIVE_TIMEOUT, self.stream.next()).await;
         frame.expect("no frame arrived before the timeout")?.ok()
     }
 }
