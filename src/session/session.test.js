@@ -34,11 +34,18 @@ const listTitles = ({ fakeApi, project }) =>
 const readToken = async ({ secureStorage }) =>
   JSON.parse(await secureStorage.getItem(SESSION_KEY))?.token;
 
-function advanceDate(dayCount) {
+/**
+ * Signs in `dayCount` days ago, and returns to the present. A clock that moved back instead would
+ * leave the query persister's throttle waiting for days, and Jest with it.
+ */
+async function renderWithTokenAge(dayCount) {
   const getRealTime = Date.now;
-  const spy = jest.spyOn(Date, 'now');
-  spy.mockImplementation(() => getRealTime() + dayCount * DAY_MS);
-  return () => spy.mockRestore();
+  const spy = jest.spyOn(Date, 'now').mockImplementation(() => getRealTime() - dayCount * DAY_MS);
+  try {
+    return await renderBacklog();
+  } finally {
+    spy.mockRestore();
+  }
 }
 
 function enterForeground() {
@@ -85,13 +92,9 @@ describe('after a 401', () => {
 });
 
 describe('the token', () => {
-  let restoreDate;
-  afterEach(() => restoreDate());
-
   it('is replaced on returning to the foreground once it is a day old', async () => {
-    const { device } = await renderBacklog();
+    const { device } = await renderWithTokenAge(2);
     const firstToken = await readToken(device);
-    restoreDate = advanceDate(2);
 
     await enterForeground();
 
@@ -101,9 +104,8 @@ describe('the token', () => {
   });
 
   it('leads to Sign in at launch once it has expired, with the email filled in', async () => {
-    const { user, restart, setOffline } = await renderBacklog();
+    const { user, restart, setOffline } = await renderWithTokenAge(31);
     await setOffline(true);
-    restoreDate = advanceDate(31);
 
     await restart();
 
