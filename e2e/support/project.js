@@ -49,8 +49,15 @@ export async function createProject(serverUrl, account, projectFields) {
 
     fetchItem: (itemId) => account.request('GET', `/items/${itemId}`),
 
-    /** Returns the server's `{items, sprints, releases, members}`. */
-    fetchRecords: () => account.request('GET', `/projects/${project.id}/changes?sinceVersion=0`),
+    /** Returns the server's `{items, sprints, releases, members}`, with items in creation order. */
+    async fetchRecords() {
+      const records = await account.request(
+        'GET',
+        `/projects/${project.id}/changes?sinceVersion=0`
+      );
+      records.items.sort((first, second) => first.number - second.number);
+      return records;
+    },
 
     /** Signs up a non-admin member and returns their account. */
     async addMember(displayName) {
