@@ -222,3 +222,17 @@ it('keeps a title that won a conflict while the user was already typing the next
 
   expect(fakeApi.getItem(story.id).title).toBe('Theirs');
 });
+
+it('stores an edit that was queued behind a delete that the server refuses', async () => {
+  const story = buildItem();
+  const { phone, fakeApi, teammate } = await setUpSync({ items: [story] });
+  await teammate.updateItem(story.id, { title: 'Seen' });
+  await flushPromises();
+  fakeApi.failNext('DELETE /items/{id}', { status: 500 });
+
+  phone.deleteItem(story.id);
+  phone.updateItem(story.id, { title: 'Mine' });
+  await flushPromises();
+
+  expect(fakeApi.getItem(story.id).title).toBe('Mine');
+});

@@ -58,7 +58,8 @@ export function selectEditBase(state, itemId, fieldNames, seenAt) {
 
 function prepareItemUpdate(draft, state) {
   const item = selectRecord(state, 'items', draft.targetId);
-  const { baseUpdatedAt = item?.updatedAt ?? null } = draft;
+  // Not from `item`: a pending delete, which the server can still refuse, hides it from the view.
+  const { baseUpdatedAt = state.replica?.items.get(draft.targetId)?.updatedAt ?? null } = draft;
   const isFinishingStory = item?.type === 'story' && isFinished(draft.fields.status);
   return {
     baseUpdatedAt: selectEditBase(state, draft.targetId, Object.keys(draft.fields), baseUpdatedAt),
