@@ -5,8 +5,9 @@ import { State } from 'react-native-gesture-handler';
 const TOUCHES_DOWN = 1;
 const LIST_WIDTH = 390;
 const LIST_ROW_HEIGHT = 60;
-// Reanimated runs derived values, and then their reactions, on successive frames.
-const SETTLE_FRAME_COUNT = 3;
+// Under Jest, each link in a chain of Reanimated's derived values can take a frame. The longest
+// chain leads from the finger's position to the reorderable list's drop index.
+const SETTLE_FRAME_COUNT = 10;
 
 /** Lets Reanimated apply the shared values that have changed. */
 async function waitForFrames() {
