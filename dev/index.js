@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { App } from '../src/App';
 import { createDeviceServices } from '../src/platform';
 import { createBrowserServices } from './browser/createBrowserServices';
+import { installFontScaling } from './browser/installFontScaling';
 import { installLayoutMeasurement } from './browser/installLayoutMeasurement';
 import { installTouchHandling } from './browser/installTouchHandling';
 
@@ -17,6 +18,7 @@ function getServerUrl() {
 }
 
 if (isBrowser) {
+  installFontScaling();
   installLayoutMeasurement();
   installTouchHandling();
 }

@@ -18,7 +18,7 @@ async function captureStableScreenshot(page, filePath) {
 }
 
 /**
- * Declares a picture: screenshots/<name>-<scheme>-<width>.png, taken after `arrange` resolves.
+ * Declares a picture: screenshots/<name>-<project>.png, taken after `arrange` resolves.
  * @param {string} name
  * @param {(fixtures: object) => Promise<void>} arrange Receives `page`, `touch`, `backend`,
  *   `openApp`, `demo` (the result of `loadDemoData`) and `openDemo(screen?)`, which opens the demo
