@@ -51,8 +51,6 @@ test('sends a pending change after a revoked session signs in again', async ({
 
   await page.getByRole('textbox', { name: 'Password' }).fill(account.password);
   await tapButtons(page, 'Sign in');
-  await tapButtons(page, /^Northwind/);
-  await tapButtons(page, /^Web/);
 
   await expect(page.getByText(`${project.key}-2`)).toBeVisible();
 });

@@ -6,7 +6,8 @@ const EMPTY_DRAFT = { text: '', pickedIds: [], files: [] };
 
 /**
  * @typedef {import('./useCommentActions').CommentDraft &
- *   {original?: {id: string, body: string, fileCount: number}}} Draft `original` marks an edit.
+ *   {projectId?: string, original?: {id: string, body: string, fileCount: number}}} Draft
+ *   `original` marks an edit.
  */
 
 /** Returns the stored edit of one of the item's comments, or null, and its setter. */
@@ -20,7 +21,7 @@ export function useCommentEdit(itemId) {
  * @returns {{draft: Draft, updateDraft: (changes: Partial<Draft>) => void, clearDraft: () => void}}
  */
 export function useCommentDraft(itemId) {
-  const { preferenceStore } = useUserServices();
+  const { preferenceStore, sync } = useUserServices();
   const [edit] = useCommentEdit(itemId);
   const key = edit ? getEditKey(itemId) : getDraftKey(itemId);
   const [draft, setDraft] = usePreference(key, EMPTY_DRAFT);
@@ -29,7 +30,8 @@ export function useCommentDraft(itemId) {
     draft,
     // Reads the store, because a file picker resolves long after the render that opened it.
     updateDraft(changes) {
-      const next = { ...(preferenceStore.getState().values[key] ?? EMPTY_DRAFT), ...changes };
+      const stored = preferenceStore.getState().values[key] ?? EMPTY_DRAFT;
+      const next = { projectId: sync.store.getState().projectId, ...stored, ...changes };
       const isEmpty = !next.original && next.text === '' && next.files.length === 0;
       setDraft(isEmpty ? undefined : next);
     },

@@ -11,6 +11,8 @@ import { IncomingLinkNotice, IncomingLinkOpener, IncomingLinkProvider } from './
 import { SIGNED_IN_ROUTES, SIGNED_OUT_ROUTES } from './routes';
 import { StackNavigator } from './StackNavigator';
 
+const PICKER_STACK = [{ name: 'WorkspacePicker' }];
+
 function SignedOutNavigator() {
   const hasServer = useSessionState((state) => state.serverUrl !== null);
   const appearance = useSessionState((state) => state.appearance);
@@ -20,7 +22,7 @@ function SignedOutNavigator() {
       <ErrorBoundary>
         <StackNavigator
           routes={SIGNED_OUT_ROUTES}
-          initialRouteName={hasServer ? 'SignIn' : 'ServerAddress'}>
+          initialStack={[{ name: hasServer ? 'SignIn' : 'ServerAddress' }]}>
           <IncomingLinkNotice />
         </StackNavigator>
       </ErrorBoundary>
@@ -28,24 +30,33 @@ function SignedOutNavigator() {
   );
 }
 
-function getRestoredRouteName({ lastProjectId, lastBoard = 'Backlog' }) {
-  return lastProjectId && lastBoard in SIGNED_IN_ROUTES ? lastBoard : 'WorkspacePicker';
+/**
+ * Returns the last menu screen, under the items that `previousStack` had open. Forms are left out,
+ * because their input is gone and they need a loaded project.
+ */
+function restoreStack({ lastProjectId, lastBoard = 'Backlog' }, previousStack = []) {
+  if (!lastProjectId || !(lastBoard in SIGNED_IN_ROUTES)) return PICKER_STACK;
+  const board = previousStack.find(({ name }) => name === lastBoard) ?? { name: lastBoard };
+  return [board, ...previousStack.filter(({ name }) => name === 'ItemDetail')];
 }
 
-function SignedInNavigator() {
-  const { preferenceStore } = useUserServices();
+/** @param {{stacksByUserId: Map<string, object[]>}} props Outlives a session that a 401 ends. */
+function SignedInNavigator({ stacksByUserId }) {
+  const { user, preferenceStore } = useUserServices();
   const appearance = useSessionState((state) => state.appearance);
-  const isNewSignIn = useSessionState((state) => state.isNewSignIn);
-  const [initialRouteName, setInitialRouteName] = useState(() =>
-    isNewSignIn ? 'WorkspacePicker' : getRestoredRouteName(preferenceStore.getState().values)
+  const [initialStack, setInitialStack] = useState(() =>
+    restoreStack(preferenceStore.getState().values, stacksByUserId.get(user.id))
   );
 
   return (
     <ThemeProvider appearance={appearance}>
       <SystemAppearance />
       {/* Restarting on the screen that failed could fail again, with no way to leave it. */}
-      <ErrorBoundary onError={() => setInitialRouteName('WorkspacePicker')}>
-        <StackNavigator routes={SIGNED_IN_ROUTES} initialRouteName={initialRouteName}>
+      <ErrorBoundary onError={() => setInitialStack(PICKER_STACK)}>
+        <StackNavigator
+          routes={SIGNED_IN_ROUTES}
+          initialStack={initialStack}
+          onStackChange={(stack) => stacksByUserId.set(user.id, stack)}>
           <SyncNotices />
           <IncomingLinkOpener />
         </StackNavigator>
@@ -57,11 +68,12 @@ function SignedInNavigator() {
 /** Shows the sign-in screens, or the signed-in user's screens with their services. */
 export function RootNavigator() {
   const isSignedIn = useSessionState((state) => state.session !== null);
+  const [stacksByUserId] = useState(() => new Map());
   return (
     <IncomingLinkProvider>
       {isSignedIn ? (
         <UserServicesProvider>
-          <SignedInNavigator />
+          <SignedInNavigator stacksByUserId={stacksByUserId} />
         </UserServicesProvider>
       ) : (
         <SignedOutNavigator />

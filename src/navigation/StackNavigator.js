@@ -21,10 +21,11 @@ const getScreenOptions = ({ route }) => ({
 /**
  * @param {object} props
  * @param {Record<string, import('react').ComponentType>} props.routes Screens by route name.
- * @param {string} props.initialRouteName
+ * @param {{name: string, params?: object}[]} props.initialStack
+ * @param {(stack: {name: string, params?: object}[]) => void} [props.onStackChange]
  * @param {import('react').ReactNode} [props.children] Mounted beside the screens.
  */
-export function StackNavigator({ routes, initialRouteName, children }) {
+export function StackNavigator({ routes, initialStack, onStackChange, children }) {
   const { colors, isDark } = useTheme();
   const navigationTheme = useMemo(
     () => ({
@@ -36,9 +37,12 @@ export function StackNavigator({ routes, initialRouteName, children }) {
   );
 
   return (
-    <NavigationContainer theme={navigationTheme}>
+    <NavigationContainer
+      theme={navigationTheme}
+      initialState={{ routes: initialStack }}
+      onStateChange={(state) => state && onStackChange?.(state.routes)}>
       <OverlayProvider>
-        <Stack.Navigator initialRouteName={initialRouteName} screenOptions={getScreenOptions}>
+        <Stack.Navigator screenOptions={getScreenOptions}>
           {Object.entries(routes).map(([name, component]) => (
             <Stack.Screen key={name} name={name} component={component} />
           ))}

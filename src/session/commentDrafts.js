@@ -1,3 +1,5 @@
+import { selectRecord } from '../store/selectors';
+
 const DRAFT_KEY_PATTERN = /^comment(?:Draft|Edit):(.+)$/;
 
 /** The preference that holds the new comment being written on an item. */
@@ -11,27 +13,32 @@ export function hasDraftChanges({ text, files, original }) {
   return text.trim() !== (original?.body ?? '') || files.length > 0;
 }
 
-/** Returns the stored drafts and edits that have changes, as `{key, itemId, text}`. */
+/** Returns the stored drafts and edits that have changes, as `{key, itemId, projectId, text}`. */
 export function listCommentDrafts(preferenceStore) {
   return Object.entries(preferenceStore.getState().values).flatMap(([key, draft]) => {
     const itemId = key.match(DRAFT_KEY_PATTERN)?.[1];
-    return itemId && draft && hasDraftChanges(draft) ? [{ key, itemId, text: draft.text }] : [];
+    if (!itemId || !draft || !hasDraftChanges(draft)) return [];
+    return [{ key, itemId, projectId: draft.projectId, text: draft.text }];
   });
 }
 
 /**
  * Moves a draft to the unsaved texts when a teammate deletes its item, since no composer can show
- * it any more.
+ * it any more. A full load, as after a sign-in, has no previous replica to compare with, so the
+ * draft's `projectId` says where its item should be.
  * @returns {() => void} Removes the subscription.
  */
 export function keepOrphanedDrafts({ sync, preferenceStore }) {
-  return sync.store.subscribe(({ replica }, previous) => {
+  return sync.store.subscribe((state, previous) => {
+    const items = state.replica?.items;
     const previousItems = previous.replica?.items;
-    if (!replica || !previousItems || replica.items === previousItems) return;
-    for (const { key, itemId, text } of listCommentDrafts(preferenceStore)) {
-      if (!previousItems.has(itemId) || replica.items.has(itemId)) continue;
+    if (!items || items === previousItems) return;
+    for (const { key, itemId, projectId, text } of listCommentDrafts(preferenceStore)) {
+      const wasConfirmed = previousItems?.has(itemId);
+      const isInProject = wasConfirmed || projectId === state.projectId;
+      if (!isInProject || items.has(itemId) || selectRecord(state, 'items', itemId)) continue;
       // The user's own delete removed the item from the view before the server confirmed it.
-      const isOwnDelete = !previous.view.items.list.some(({ id }) => id === itemId);
+      const isOwnDelete = wasConfirmed && !selectRecord(previous, 'items', itemId);
       if (!isOwnDelete) sync.keepOrphanedComment({ itemId, text });
       preferenceStore.getState().setValue(key, undefined);
     }

@@ -60,7 +60,7 @@ export async function createUserServices({ device, sessionStore }) {
       const stopKeepingDrafts = keepOrphanedDrafts({ sync, preferenceStore });
       const { lastProjectId } = preferenceStore.getState().values;
       uploads.start(sync.start({ shouldReload: isNewSignIn }));
-      if (lastProjectId && !isNewSignIn) sync.openProject(lastProjectId);
+      if (lastProjectId) sync.openProject(lastProjectId);
       return () => {
         sync.stop();
         uploads.stop();

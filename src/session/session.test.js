@@ -2,8 +2,9 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { buildItem } from '../../test/builders';
-import { addStory, pressButton, signIn } from '../../test/interactions';
+import { addStory, fillField, pressButton, pressButtons, signIn } from '../../test/interactions';
 import { renderApp } from '../../test/renderApp';
+import { renderItemDetail } from '../../test/renderItemDetail';
 import { SESSION_KEY } from './sessionStore';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -21,11 +22,16 @@ async function renderWithPendingStory() {
   return app;
 }
 
+async function revokeSession({ fakeApi, setOffline }) {
+  await setOffline(true);
+  fakeApi.revokeSessions();
+  await setOffline(false);
+  await screen.findByText(/^Your session has ended/);
+}
+
 async function renderAfterRevocation() {
   const app = await renderWithPendingStory();
-  app.fakeApi.revokeSessions();
-  await app.setOffline(false);
-  await screen.findByText(/^Your session has ended/);
+  await revokeSession(app);
   return app;
 }
 
@@ -64,6 +70,38 @@ describe('after a 401', () => {
     await waitFor(() => expect(listTitles(app)).toEqual(['Stored story', 'Pending story']));
   });
 
+  it("returns the same user to their project's last screen", async () => {
+    const app = await renderBacklog();
+    await pressButtons('Open menu', 'Scrum Board');
+    await revokeSession(app);
+
+    await signIn(app.user);
+
+    expect(await screen.findByText('No sprint yet — create one')).toBeOnTheScreen();
+  });
+
+  it('returns the same user to the open item and its comment draft', async () => {
+    const app = await renderItemDetail();
+    await fillField('Comment', 'A long reply');
+    await revokeSession(app);
+
+    await signIn(app.user);
+
+    expect(await screen.findByLabelText('Comment')).toHaveDisplayValue('A long reply');
+  });
+
+  it('offers back a comment draft whose item was deleted before the sign-in', async () => {
+    const app = await renderItemDetail();
+    await fillField('Comment', 'A long reply');
+    await revokeSession(app);
+    await app.fakeApi.connectAs(app.user).items.delete(app.story.id);
+
+    await signIn(app.user);
+
+    expect(await screen.findByText(/^Its item was deleted/)).toBeOnTheScreen();
+    expect(screen.getByText('A long reply')).toBeOnTheScreen();
+  });
+
   it('neither shows nor sends the queue for another user', async () => {
     const app = await renderAfterRevocation();
 
@@ -77,12 +115,10 @@ describe('after a 401', () => {
   });
 
   it('reloads the project from version 0', async () => {
-    const { fakeApi, user, project } = await renderAfterRevocation();
+    const { fakeApi, user } = await renderAfterRevocation();
     fakeApi.requests.length = 0;
 
     await signIn(user);
-    await pressButton(/^Acme/);
-    await pressButton(new RegExp(`^${project.name}`));
     await screen.findByText('Stored story');
 
     expect(fakeApi.listRequests('GET /projects/{id}/changes')[0].query).toEqual({
@@ -138,6 +174,16 @@ describe('signing out', () => {
 
     await screen.findByRole('button', { name: 'Sign in' });
     expect(fakeApi.listRequests('POST /auth/logout')[0].response.status).toBe(204);
+  });
+
+  it('makes the next sign-in open the workspace picker', async () => {
+    const { user } = await renderBacklog();
+    await requestSignOut();
+    await pressButton('Sign out');
+
+    await signIn(user);
+
+    expect(await screen.findByText('Workspaces')).toBeOnTheScreen();
   });
 
   it('warns about pending changes, and keeps them on Cancel', async () => {

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { buildItem } from '../../../test/builders';
-import { fillField, pressButton } from '../../../test/interactions';
+import { fillField, pressButton, pressButtons } from '../../../test/interactions';
 import { openItem } from '../../../test/renderItemDetail';
 import {
   findComment,
@@ -139,6 +139,20 @@ describe('an unsent draft', () => {
     expect(await screen.findByText(/^Its item was deleted/)).toBeOnTheScreen();
     expect(screen.getByText('A long reply')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+  });
+
+  it('stays on its item while another project is open', async () => {
+    const { fakeApi, project, user, workspace } = await renderThread();
+    const fields = { workspaceId: workspace.id, name: 'Mobile', key: 'MOB', timeZone: 'UTC' };
+    await fakeApi.connectAs(user).projects.create(fields);
+    await fillField('Comment', 'A long reply');
+
+    await pressButtons('Back', 'Open menu', /^Switch project/, /^Mobile/);
+    await screen.findByRole('button', { name: 'Add a story' });
+    await pressButtons('Open menu', /^Switch project/, new RegExp(`^${project.name}`));
+    await openItem('Checkout');
+
+    expect(getInput()).toHaveDisplayValue('A long reply');
   });
 
   it('is counted in the sign-out warning', async () => {
