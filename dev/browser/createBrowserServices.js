@@ -43,6 +43,7 @@ export function createBrowserServices() {
     links,
     shareText: async (text) => window.prompt('Share', text),
     openSettings: async () => window.alert('A phone opens its system settings here.'),
+    setAppearance() {},
     DatePicker: BrowserDatePicker,
     // In a browser, the list's own scroll gesture cancels the drag. A phone needs that gesture.
     draggableListProps: { enabled: false },

@@ -7,6 +7,7 @@ import {
   UIImagePickerPreferredAssetRepresentationMode,
 } from 'expo-image-picker';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 /** @typedef {{uri: string, name: string, mimeType: string, sizeBytes: number}} PickedFile */
 
@@ -79,8 +80,17 @@ export const files = {
     return (assets ?? []).map((asset) => describeFile({ ...asset, sizeBytes: asset.size }));
   },
 
-  /** Returns the value that `FormData.append` takes. React Native streams it from disk. */
-  toFormPart: ({ uri, name, mimeType }) => ({ uri, name, type: mimeType }),
+  /**
+   * Returns the value that `FormData.append` takes. React Native reads it from disk.
+   * @throws An error with the code `file_missing` on iOS, where a request for a missing file would
+   *   never settle. The system purges the cache, and an app update changes its path.
+   */
+  toFormPart({ uri, name, mimeType }) {
+    if (Platform.OS === 'ios' && !new File(uri).exists) {
+      throw Object.assign(new Error(`no file exists at uri ${uri}`), { code: 'file_missing' });
+    }
+    return { uri, name, type: mimeType };
+  },
 
   /** Downloads `url` as `fileName` and opens the share sheet. Rejects on a non-2xx status. */
   async shareDownload({ url, headers, fileName, mimeType }) {

@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { getMediaLibraryPermissionsAsync, launchImageLibraryAsync } from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 import { files } from './files';
 
@@ -49,4 +50,24 @@ it.each([
   await files.shareDownload({ url: 'https://furlong.test/attachments/1', fileName });
 
   expect(File).toHaveBeenLastCalledWith(expect.anything(), expectedName);
+});
+
+describe('toFormPart', () => {
+  const file = { uri: 'file:///cache/a.txt', name: 'a.txt', mimeType: 'text/plain' };
+
+  it('describes a file that exists', () => {
+    File.mockImplementationOnce(() => ({ exists: true }));
+
+    expect(files.toFormPart(file)).toEqual({ uri: file.uri, name: 'a.txt', type: 'text/plain' });
+  });
+
+  if (Platform.OS === 'ios') {
+    it('throws for a file that the system has purged', () => {
+      File.mockImplementationOnce(() => ({ exists: false }));
+
+      expect(() => files.toFormPart(file)).toThrow(
+        expect.objectContaining({ code: 'file_missing' })
+      );
+    });
+  }
 });

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { setStringAsync } from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
 import { getCalendars } from 'expo-localization';
-import { Linking, Share } from 'react-native';
+import { Appearance, Linking, Share } from 'react-native';
 import { DatePicker } from './DatePicker';
 import { files } from './files';
 import { haptics } from './haptics';
@@ -24,6 +24,8 @@ export function createDeviceServices() {
     copyText: (text) => setStringAsync(text),
     openUrl: (url) => Linking.openURL(url),
     openSettings: () => Linking.openSettings(),
+    setAppearance: (appearance) =>
+      Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
     createSocket: (url) => new WebSocket(url),
     createId: randomUUID,
     getTimeZone: () => getCalendars()[0]?.timeZone ?? 'UTC',

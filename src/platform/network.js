@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 export const network = {
   /**
@@ -15,6 +16,16 @@ export const network = {
       reachabilityTest: async (response) => response.ok,
       useNativeReachability: false,
     });
-    return NetInfo.addEventListener((state) => onChange(state.isConnected !== false));
+    const removeListener = NetInfo.addEventListener((state) =>
+      onChange(state.isConnected !== false)
+    );
+    // iOS reports no change to an app in the background, which would leave it offline on its return.
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active') NetInfo.refresh();
+    });
+    return () => {
+      removeListener();
+      subscription.remove();
+    };
   },
 };

@@ -1,5 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 
+import { setAppState } from '../../test/appState';
 import { network } from './network';
 
 const SERVER_URL = 'https://scrum.example.com';
@@ -31,4 +32,12 @@ it.each([
   NetInfo.addEventListener.mock.calls[0][0](state);
 
   expect(onChange).toHaveBeenCalledWith(expected);
+});
+
+it('reads the connection again on returning to the foreground', async () => {
+  network.subscribe(SERVER_URL, () => {});
+
+  await setAppState('active');
+
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
 });

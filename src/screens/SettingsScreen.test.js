@@ -1,4 +1,5 @@
 import { screen, userEvent } from '@testing-library/react-native';
+import { Appearance } from 'react-native';
 
 import { createFakeApi, PASSWORD } from '../../test/fakeApi';
 import { fillField, pressButton } from '../../test/interactions';
@@ -107,6 +108,15 @@ it('keeps the appearance after a restart', async () => {
   await restart();
 
   expect(await screen.findByRole('radio', { name: 'Dark' })).toBeChecked();
+});
+
+it("applies the appearance to the system's dialogs", async () => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+  await renderSettings();
+
+  await userEvent.press(await screen.findByRole('radio', { name: 'Dark' }));
+
+  expect(setColorScheme.mock.calls).toEqual([['unspecified'], ['dark']]);
 });
 
 it('disables account changes while offline, and says why', async () => {

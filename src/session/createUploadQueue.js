@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { selectConnectionStatus, selectIsPending } from '../store/selectors';
 import { replaceCachedComment } from '../sync/commentMutationKinds';
-import { isNotFound } from '../sync/failures';
+import { isNotFound, isTransientFailure } from '../sync/failures';
 
 const PREFERENCE_KEY = 'pendingUploads';
 
@@ -11,8 +11,11 @@ const PREFERENCE_KEY = 'pendingUploads';
  * @property {string} commentId
  * @property {import('../platform/files').PickedFile} file
  * @property {number} progress From 0 to 1.
- * @property {Error|null} error While set, the upload waits for `retry` or the next launch.
+ * @property {Error|null} error While set, the upload waits for `retry`, `resume` or a launch.
  */
+
+// An error without a `kind` comes from the device, not from the request.
+const isInterruption = (error) => Boolean(error?.kind) && isTransientFailure(error);
 
 /**
  * Uploads attachments one at a time, each once its comment is on the server. The list is stored,
@@ -67,6 +70,8 @@ export function createUploadQueue({ api, sync, queryClient, preferenceStore, dev
     } catch (error) {
       if (signal.aborted) return;
       if (isNotFound(error)) removeUpload(id);
+      else if (activeRequest.wasSuspended && isInterruption(error))
+        updateUpload(id, { progress: 0 });
       else updateUpload(id, { error });
     }
   }
@@ -80,6 +85,11 @@ export function createUploadQueue({ api, sync, queryClient, preferenceStore, dev
     sendNext();
   }
 
+  function retry(id) {
+    updateUpload(id, { progress: 0, error: null });
+    sendNext();
+  }
+
   function stop() {
     isRunning = false;
     activeRequest?.controller.abort();
@@ -87,6 +97,7 @@ export function createUploadQueue({ api, sync, queryClient, preferenceStore, dev
 
   return {
     store,
+    retry,
     stop,
 
     /** Starts once `syncStarted` resolves, because the stored queue says which comments exist. */
@@ -103,9 +114,12 @@ export function createUploadQueue({ api, sync, queryClient, preferenceStore, dev
       sendNext();
     },
 
-    retry(id) {
-      updateUpload(id, { progress: 0, error: null });
-      sendNext();
+    /** Call in the foreground. Repeats the uploads that a suspension cut off, or is about to. */
+    resume() {
+      if (activeRequest) activeRequest.wasSuspended = true;
+      listUploads()
+        .filter(({ error }) => isInterruption(error))
+        .forEach(({ id }) => retry(id));
     },
 
     cancel(id) {

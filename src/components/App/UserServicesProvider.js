@@ -15,10 +15,13 @@ function subscribeToDevice(services, network) {
     onlineManager.setOnline(isConnected);
     services.sync.setDeviceOnline(isConnected);
   });
+  // The manager outlives this provider, which Android's Back unmounts in the background.
+  focusManager.setFocused(AppState.currentState !== 'background');
   const appStateSubscription = AppState.addEventListener('change', (appState) => {
     focusManager.setFocused(appState === 'active');
     if (appState !== 'active') return;
     services.sync.resume();
+    services.uploads.resume();
     services.refreshTokenIfDue();
   });
   return () => {

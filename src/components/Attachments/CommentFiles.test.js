@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { setAppState } from '../../../test/appState';
 import { pressButton } from '../../../test/interactions';
 import { renderThread, sendComment } from '../../../test/renderThread';
 
@@ -76,6 +77,46 @@ it('resumes an unfinished upload after a restart', async () => {
   await restart();
 
   await waitFor(() => expect(listComments()[0].attachments).toHaveLength(1));
+});
+
+it('repeats a failed upload on returning to the foreground', async () => {
+  const { device, fakeApi } = await renderThread();
+  fakeApi.failNext(UPLOAD_ROUTE, { kind: 'network' });
+  await attachFiles(device, [buildFile('notes.txt')]);
+  await sendComment('Notes');
+  await screen.findByText("Didn't upload");
+
+  await setAppState('active');
+
+  expect(await screen.findByLabelText('Open notes.txt, 3 B')).toBeOnTheScreen();
+});
+
+it('repeats an upload whose failure is reported after the return to the foreground', async () => {
+  const { device, fakeApi } = await renderThread();
+  const releaseUpload = fakeApi.holdRequests(UPLOAD_ROUTE);
+  fakeApi.failNext(UPLOAD_ROUTE, { kind: 'network' });
+  await attachFiles(device, [buildFile('notes.txt')]);
+  await sendComment('Notes');
+  await waitFor(() => expect(fakeApi.listRequests(UPLOAD_ROUTE)).toHaveLength(1));
+
+  await setAppState('active');
+  await act(releaseUpload);
+
+  await screen.findByLabelText('Open notes.txt, 3 B');
+  expect(fakeApi.listRequests(UPLOAD_ROUTE)).toHaveLength(2);
+});
+
+it('reports a file that is no longer on the device, and uploads the next one', async () => {
+  const { device } = await renderThread();
+  jest.spyOn(device.files, 'toFormPart').mockImplementationOnce(() => {
+    throw Object.assign(new Error('no file exists at uri'), { code: 'file_missing' });
+  });
+  await attachFiles(device, [buildFile('purged.txt'), buildFile('notes.txt')]);
+
+  await sendComment('Notes');
+
+  await screen.findByLabelText('Open notes.txt, 3 B');
+  expect(screen.getByText('No longer on this device. Attach it again.')).toBeOnTheScreen();
 });
 
 it('deletes a comment without text when its only upload is cancelled', async () => {

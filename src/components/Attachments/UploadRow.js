@@ -6,7 +6,7 @@ import { spacing, useTheme } from '../../theme';
 import { IconButton, ProgressBar, Text } from '../ui';
 import { FileRow } from './FileRow';
 
-const PERMANENT_ERROR_CODES = ['payload_too_large', 'too_many_attachments'];
+const PERMANENT_ERROR_CODES = ['payload_too_large', 'too_many_attachments', 'file_missing'];
 
 /**
  * @param {{upload: import('../../session/createUploadQueue').Upload, onCancel: () => void,

@@ -24,7 +24,7 @@ export function useImport(projectId) {
 
   useEffect(() => () => checkController.current?.abort(), []);
 
-  function uploadFile(file, options) {
+  async function uploadFile(file, options) {
     const filePart = files.toFormPart(file);
     return api.imports.upload(projectId, { filePart, onProgress: setUploadRatio, ...options });
   }
