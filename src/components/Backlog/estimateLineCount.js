@@ -1,14 +1,23 @@
 // Advance widths of the card title font, in em, rounded up. A low estimate would cut a title short.
 const EM_WIDTHS = new Map(
   Object.entries({
-    ' ': 0.2,
-    ijlI: 0.28,
-    "frt1J.,:;!()'’": 0.42,
-    'acehknsuvxyzEFLTZ235679"*-/?[]{}|“”': 0.62,
-    'bdgopq48$+<=>^_~–': 0.68,
-    ABDHKNPRSUVXY0: 0.75,
-    'C€…': 0.78,
-    'mwGMOQ@#&': 0.94,
+    ' ': 0.18,
+    ijl: 0.26,
+    "I'": 0.32,
+    'r.,:!()’': 0.38,
+    'ftJ1;[]{}|': 0.42,
+    'sz"/': 0.52,
+    'xLT7*“”': 0.56,
+    'akvZ?': 0.585,
+    'hnuyEF2-': 0.6,
+    ce3569: 0.615,
+    'goPS48$–': 0.655,
+    'bdpqKRXY+<=>^_~': 0.68,
+    ABUV0: 0.72,
+    DHN: 0.745,
+    'CG&€…': 0.81,
+    wMOQ: 0.895,
+    'm@#': 0.93,
   }).flatMap(([characters, width]) => [...characters].map((character) => [character, width]))
 );
 const LOWER_CASE_EM_WIDTH = 0.75;

@@ -8,6 +8,7 @@ const getLineCount = (title, viewport = PHONE) =>
 describe('createRowLayout', () => {
   it.each([
     ['Email a receipt after checkout', 1],
+    ['Sort search results by unit price', 1],
     ['Show stock level on the product page', 2],
     ['W'.repeat(200), 2],
     ['o'.repeat(25), 2],

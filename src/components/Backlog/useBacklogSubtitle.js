@@ -11,11 +11,10 @@ export function useBacklogSubtitle({ openStories, storyCounts, view, filters }) 
   if (storyCounts[view] === 0) return projectName;
 
   const stories = t('common:stories', { count: storyCounts[view] });
-  return [
-    projectName,
-    hasActiveFilter(filters)
-      ? t('filteredCount', { matchCount: openStories.length, stories })
-      : stories,
-    t('common:pointsShort', { count: sumPoints(openStories) }),
-  ].join(' · ');
+  const points = t('common:pointsShort', { count: sumPoints(openStories) });
+  // A phone's header has no room for the project's name beside "4 of 21 stories".
+  const parts = hasActiveFilter(filters)
+    ? [t('filteredCount', { matchCount: openStories.length, stories }), points]
+    : [projectName, stories, points];
+  return parts.join(' · ');
 }
