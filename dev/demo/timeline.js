@@ -66,7 +66,9 @@ function createTimeline() {
 }
 
 function groupByDay(steps) {
-  const dayOffsets = [...new Set(steps.map((step) => step.dayOffset))].sort((a, b) => a - b);
+  const dayOffsets = [...new Set(steps.map((step) => step.dayOffset))].sort(
+    (first, second) => first - second
+  );
   return dayOffsets.map((day) => [day, steps.filter((step) => step.dayOffset === day)]);
 }
 

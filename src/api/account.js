@@ -10,10 +10,7 @@ export function createAccountApi(http) {
     uploadAvatar(filePart) {
       const form = new FormData();
       form.append('file', filePart);
-      return http.request('put', '/me/avatar', form, {
-        headers: { 'Content-Type': 'multipart/form-data' },
-        timeout: UPLOAD_TIMEOUT_MS,
-      });
+      return http.request('put', '/me/avatar', form, { timeout: UPLOAD_TIMEOUT_MS });
     },
     /** @param {{currentPassword: string, newPassword: string}} passwords */
     changePassword: (passwords) => http.request('put', '/me/password', passwords),

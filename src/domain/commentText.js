@@ -58,7 +58,8 @@ export function parseComment({ body, mentions }, { projectKey, members }) {
 
   const segments = [];
   let index = 0;
-  for (const { start, end, ...segment } of ranges.sort((a, b) => a.start - b.start)) {
+  ranges.sort((first, second) => first.start - second.start);
+  for (const { start, end, ...segment } of ranges) {
     if (start < index) continue;
     segments.push({ type: 'text', text: body.slice(index, start) });
     segments.push({ ...segment, text: body.slice(start, end) });

@@ -1,4 +1,5 @@
 import { getFirstName } from './names';
+import { foldText } from './textMatch';
 import { LIMITS } from './validation';
 
 /** @typedef {{userId: string, displayName: string}} Member */
@@ -31,7 +32,9 @@ export function findMentions(text, members) {
     const lengths = members.map((member) => measureName(text, index + 1, member));
     const longest = Math.max(0, ...lengths);
     if (longest === 0) return [];
-    const userIds = members.filter((_, i) => lengths[i] === longest).map(({ userId }) => userId);
+    const userIds = members
+      .filter((_, memberIndex) => lengths[memberIndex] === longest)
+      .map(({ userId }) => userId);
     return [{ start: index, end: index + 1 + longest, userIds }];
   });
 }
@@ -58,12 +61,10 @@ export function findMentionQuery(text, cursor) {
   return { start, end, prefix };
 }
 
-const foldName = (name) => name.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
-
 /** Returns the members with a name that starts with `prefix`, ignoring case and accents. */
 export function suggestMembers(members, prefix) {
-  const foldedPrefix = ` ${foldName(prefix)}`;
-  return members.filter(({ displayName }) => ` ${foldName(displayName)}`.includes(foldedPrefix));
+  const foldedPrefix = ` ${foldText(prefix)}`;
+  return members.filter(({ displayName }) => ` ${foldText(displayName)}`.includes(foldedPrefix));
 }
 
 /**

@@ -1,3 +1,5 @@
+import { foldText } from './textMatch';
+
 const MIN_KEY_LENGTH = 2;
 const MAX_KEY_LENGTH = 6;
 const SHORT_WORD_LENGTH = 4;
@@ -12,9 +14,8 @@ const ABBREVIATION_LENGTH = 3;
  */
 export function suggestProjectKey(name, usedKeys) {
   const words =
-    name
-      .normalize('NFD')
-      .replace(/[\u0300-\u036f'’]/g, '')
+    foldText(name)
+      .replaceAll("'", '')
       .toUpperCase()
       .match(/[A-Z]+/g) ?? [];
   const letters = words.join('');

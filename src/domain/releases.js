@@ -1,3 +1,4 @@
+import { compareValues } from './compareValues';
 import { addCalendarDays } from './dates';
 import { countUnresolvedIssues } from './issues';
 import { formatItemKey } from './itemKey';
@@ -6,8 +7,6 @@ import { searchItems } from './search';
 import { isFinished } from './status';
 
 const SUGGESTED_LENGTH_DAYS = 28;
-
-const compareValues = (first, second) => Number(first > second) - Number(first < second);
 
 function compareReleases(first, second) {
   if (first.state !== second.state) return first.state === 'open' ? -1 : 1;

@@ -1,11 +1,11 @@
+import { compareValues } from './compareValues';
+import { countRangeDays } from './dateRange';
 import { addCalendarDays, getDaysBetween } from './dates';
 import { isFinished } from './status';
 
 const STATE_ORDER = ['active', 'planned', 'closed'];
 const CADENCE_DAYS = 14;
 const MIN_CADENCE_SPRINT_DAYS = 11;
-
-const compareText = (first, second) => Number(first > second) - Number(first < second);
 
 function compareSprints(first, second) {
   if (first.state !== second.state) {
@@ -14,8 +14,8 @@ function compareSprints(first, second) {
   const dateOrder =
     first.state === 'closed'
       ? Date.parse(second.closedAt) - Date.parse(first.closedAt)
-      : compareText(first.startDate, second.startDate);
-  return dateOrder || compareText(first.id, second.id);
+      : compareValues(first.startDate, second.startDate);
+  return dateOrder || compareValues(first.id, second.id);
 }
 
 /** Returns the active sprint, then planned ones by start date, then closed ones, latest first. */
@@ -34,7 +34,7 @@ export function getPlannedSprints(sprints) {
 }
 
 function getDatesFollowing(previous) {
-  const dayCount = getDaysBetween(previous.startDate, previous.endDate) + 1;
+  const dayCount = countRangeDays(previous);
   // A two-week sprint that leaves out a weekend keeps its weekdays: 4–15 January, then 18–29.
   if (dayCount >= MIN_CADENCE_SPRINT_DAYS && dayCount <= CADENCE_DAYS) {
     return {
@@ -54,7 +54,9 @@ function getTwoWeeksFrom(startDate) {
  * @returns {{startDate: string, endDate: string}}
  */
 export function getDefaultSprintDates(sprints, today) {
-  const [latest] = [...sprints].sort((first, second) => compareText(second.endDate, first.endDate));
+  const [latest] = [...sprints].sort((first, second) =>
+    compareValues(second.endDate, first.endDate)
+  );
   const dates = latest && getDatesFollowing(latest);
   return dates && dates.startDate >= today ? dates : getTwoWeeksFrom(today);
 }

@@ -1,3 +1,4 @@
+import { compareValues } from './compareValues';
 import { foldText, parseTerms } from './textMatch';
 // Hermes lacks Intl.supportedValuesOf, so the IANA names and their countries ship with the app.
 import REGIONS_BY_ZONE from './timeZoneRegions.json';
@@ -15,7 +16,7 @@ export function findTimeZones(query, pinnedIds) {
   const terms = parseTerms(query);
   const listedIds = Object.keys(REGIONS_BY_ZONE)
     .map(describeTimeZone)
-    .sort((first, second) => (first.city < second.city ? -1 : 1))
+    .sort((first, second) => compareValues(first.city, second.city))
     .map(({ id }) => id);
   return Array.from(new Set([...pinnedIds, 'UTC', ...listedIds]), describeTimeZone).filter(
     ({ id, region = '' }) => {

@@ -12,17 +12,18 @@ export function useAuthActions() {
 
   const createAuthClient = (baseUrl) =>
     createApiClient({ baseUrl, getToken: () => null, adapter: httpAdapter }).auth;
+  const storeSession = ({ token, user }) => startSession({ serverUrl, token, user });
 
   return {
     async signIn({ email, password }) {
-      const result = await createAuthClient(serverUrl).logIn({ email: email.trim(), password });
-      await startSession({ serverUrl, token: result.token, user: result.user });
+      await storeSession(
+        await createAuthClient(serverUrl).logIn({ email: email.trim(), password })
+      );
     },
 
     async signUp({ displayName, email, password }) {
       const account = { displayName: displayName.trim(), email: email.trim(), password };
-      const result = await createAuthClient(serverUrl).signUp(account);
-      await startSession({ serverUrl, token: result.token, user: result.user });
+      await storeSession(await createAuthClient(serverUrl).signUp(account));
     },
 
     /** Resolves the same way whether or not `email` has an account. */
@@ -36,8 +37,7 @@ export function useAuthActions() {
 
     /** Sets the password and signs in. */
     async resetPassword(fields) {
-      const result = await createAuthClient(serverUrl).resetPassword(fields);
-      await startSession({ serverUrl, token: result.token, user: result.user });
+      await storeSession(await createAuthClient(serverUrl).resetPassword(fields));
     },
 
     /** Stores `url` as the server if its health check passes. */

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 
 import { getLastWorkingDay, groupMyWork } from '../domain/myWork';
+import { findActiveSprint } from '../domain/sprints';
 import { useItems, useProject, useSprints, useToday } from './useProjectData';
 import { useSyncClient } from './useSyncClient';
 
@@ -12,7 +13,7 @@ export function useMyWork() {
   const { userId } = useSyncClient();
   const items = useItems();
   const { timeZone } = useProject();
-  const activeSprintId = useSprints().find((sprint) => sprint.state === 'active')?.id;
+  const activeSprintId = findActiveSprint(useSprints())?.id;
   const sinceDate = getLastWorkingDay(useToday());
   const groups = useMemo(
     () => groupMyWork({ items, userId, activeSprintId, sinceDate, timeZone }),

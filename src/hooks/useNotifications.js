@@ -34,16 +34,17 @@ export function useNotifications() {
     };
   }, [loadedPages, mutations]);
 
-  const enqueue = (kind, targetId) => sync.enqueue({ kind, targetId, projectId: null, fields: {} });
+  const enqueueRead = (kind, targetId) =>
+    sync.enqueue({ kind, targetId, projectId: null, fields: {} });
 
   function markRead({ id, read }) {
-    if (!read) enqueue('readNotification', id);
+    if (!read) enqueueRead('readNotification', id);
   }
 
   function markAllRead() {
     // Sent after an outage, "read all" would also cover notifications that the user never saw.
     if (selectConnectionStatus(sync.store.getState()) !== 'online') notifications.forEach(markRead);
-    else enqueue('readAllNotifications', sync.userId);
+    else enqueueRead('readAllNotifications', sync.userId);
   }
 
   return { notifications, unreadCount, query, markRead, markAllRead };

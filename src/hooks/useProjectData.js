@@ -30,6 +30,10 @@ export function useCurrentMember() {
   return useMember(useSyncClient().userId);
 }
 
+export function useIsAdmin() {
+  return useCurrentMember()?.role === 'admin';
+}
+
 /** Stories, tasks and issues in rank order. */
 export function useItems() {
   return useSyncStore((state) => state.view.items.list);

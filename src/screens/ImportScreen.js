@@ -4,12 +4,12 @@ import { ImportFlow } from '../components/Import/ImportFlow';
 import { ProjectStatusGate } from '../components/Project/ProjectStatusGate';
 import { StackScreen } from '../components/Settings/StackScreen';
 import { EmptyState } from '../components/ui';
-import { useCurrentMember, useProject } from '../hooks/useProjectData';
+import { useIsAdmin, useProject } from '../hooks/useProjectData';
 
 export function ImportScreen() {
   const { t } = useTranslation('import');
   const project = useProject();
-  const isAdmin = useCurrentMember()?.role === 'admin';
+  const isAdmin = useIsAdmin();
   return (
     <StackScreen title={t('title')} subtitle={project?.name}>
       <ProjectStatusGate>

@@ -1,11 +1,9 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DateRangeFields } from '../components/Form/DateRangeFields';
-import { useDiscardGuard } from '../components/Form/useDiscardGuard';
 import { useReleaseForm } from '../components/Release/useReleaseForm';
 import { useSaveRelease } from '../components/Release/useSaveRelease';
-import { Button, FormScreen, InlineError, TextField } from '../components/ui';
+import { TimeboxFormScreen } from '../components/Timebox/TimeboxFormScreen';
 import { LIMITS } from '../domain/validation';
 import { useProject, useRelease } from '../hooks/useProjectData';
 
@@ -18,32 +16,20 @@ function useSubtitle({ planItemIds, sourceReleaseId }) {
 }
 
 /** Creates a release, or edits the one in `releaseId`. `useSaveRelease` describes the params. */
-export function ReleaseFormScreen({ navigation, route: { params = {} } }) {
+export function ReleaseFormScreen({ route: { params = {} } }) {
   const { t } = useTranslation('release');
   const subtitle = useSubtitle(params);
   const form = useReleaseForm(params.releaseId);
   const saveRelease = useSaveRelease(params);
-  const saveOnce = useDiscardGuard(form.hasChanges);
-  const [isSubmitted, setIsSubmitted] = useState(false);
-
-  function handleSubmit() {
-    setIsSubmitted(true);
-    if (form.isValid) saveOnce(() => saveRelease(form));
-  }
 
   return (
-    <FormScreen
+    <TimeboxFormScreen
+      namespace="release"
       title={t(params.releaseId ? 'form.editTitle' : 'newRelease')}
       subtitle={subtitle}
-      onBack={() => navigation.goBack()}>
-      <TextField
-        label={t('form.name')}
-        value={form.values.name}
-        error={isSubmitted ? form.errors.name : null}
-        autoComplete="off"
-        returnKeyType="done"
-        onChangeText={(name) => form.updateValues({ name })}
-      />
+      isNew={!params.releaseId}
+      form={form}
+      onSave={saveRelease}>
       <DateRangeFields
         range={form.range}
         endLabel={t('form.end')}
@@ -51,8 +37,6 @@ export function ReleaseFormScreen({ navigation, route: { params = {} } }) {
         dayLimits={LIMITS.releaseDays}
         onChange={form.updateRange}
       />
-      <InlineError message={form.errors.release} />
-      <Button label={t(params.releaseId ? 'common:save' : 'form.create')} onPress={handleSubmit} />
-    </FormScreen>
+    </TimeboxFormScreen>
   );
 }

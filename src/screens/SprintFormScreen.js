@@ -1,11 +1,10 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DateRangeFields } from '../components/Form/DateRangeFields';
-import { useDiscardGuard } from '../components/Form/useDiscardGuard';
 import { useSaveSprint } from '../components/Sprint/useSaveSprint';
 import { useSprintForm } from '../components/Sprint/useSprintForm';
-import { Button, FormScreen, InlineError, TextField } from '../components/ui';
+import { TimeboxFormScreen } from '../components/Timebox/TimeboxFormScreen';
+import { TextField } from '../components/ui';
 import { LIMITS } from '../domain/validation';
 import { useProject, useSprint } from '../hooks/useProjectData';
 
@@ -18,32 +17,20 @@ function useSubtitle({ planItemIds, closeSprintId }) {
 }
 
 /** Creates a sprint, or edits the one in `sprintId`. `useSaveSprint` describes the other params. */
-export function SprintFormScreen({ navigation, route: { params = {} } }) {
+export function SprintFormScreen({ route: { params = {} } }) {
   const { t } = useTranslation('sprint');
   const subtitle = useSubtitle(params);
   const form = useSprintForm(params.sprintId);
   const saveSprint = useSaveSprint(params);
-  const saveOnce = useDiscardGuard(form.hasChanges);
-  const [isSubmitted, setIsSubmitted] = useState(false);
-
-  function handleSubmit() {
-    setIsSubmitted(true);
-    if (form.isValid) saveOnce(() => saveSprint(form));
-  }
 
   return (
-    <FormScreen
+    <TimeboxFormScreen
+      namespace="sprint"
       title={t(params.sprintId ? 'form.editTitle' : 'newSprint')}
       subtitle={subtitle}
-      onBack={() => navigation.goBack()}>
-      <TextField
-        label={t('form.name')}
-        value={form.values.name}
-        error={isSubmitted ? form.errors.name : null}
-        autoComplete="off"
-        returnKeyType="done"
-        onChangeText={(name) => form.updateValues({ name })}
-      />
+      isNew={!params.sprintId}
+      form={form}
+      onSave={saveSprint}>
       <DateRangeFields
         range={form.values}
         endLabel={t('dates.end')}
@@ -61,8 +48,6 @@ export function SprintFormScreen({ navigation, route: { params = {} } }) {
         submitBehavior="blurAndSubmit"
         onChangeText={(goal) => form.updateValues({ goal })}
       />
-      <InlineError message={form.errors.sprint} />
-      <Button label={t(params.sprintId ? 'common:save' : 'form.create')} onPress={handleSubmit} />
-    </FormScreen>
+    </TimeboxFormScreen>
   );
 }

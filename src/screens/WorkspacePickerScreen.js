@@ -1,4 +1,3 @@
-import { useNavigationState } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ConnectionBanner } from '../components/Project/ConnectionBanner';
@@ -7,19 +6,20 @@ import { PickerList } from '../components/Workspaces/PickerList';
 import { ReceivedInviteCard } from '../components/Workspaces/ReceivedInviteCard';
 import { TileCard } from '../components/Workspaces/TileCard';
 import { useConfirmSignOut } from '../hooks/useConfirmSignOut';
+import { useGoBack } from '../hooks/useGoBack';
 import { useReceivedInvites } from '../hooks/useInvites';
 import { useSession } from '../hooks/useSession';
 import { useWorkspaces } from '../hooks/useWorkspaces';
 import { sizes } from '../theme';
 
-export function WorkspacePickerScreen({ navigation, route }) {
+export function WorkspacePickerScreen({ navigation }) {
   const { t } = useTranslation('workspaces');
   const { user } = useSession();
   const confirmSignOut = useConfirmSignOut();
   const query = useWorkspaces();
   const invitesQuery = useReceivedInvites();
   const invites = invitesQuery.data ?? [];
-  const isFirstScreen = useNavigationState((state) => state.routes[0].key === route.key);
+  const goBack = useGoBack();
 
   const renderWorkspace = ({ id, name, role, projectCount, memberCount }) => (
     <TileCard
@@ -39,8 +39,8 @@ export function WorkspacePickerScreen({ navigation, route }) {
       <ScreenHeader
         title={t('workspaces.title')}
         subtitle={user.email}
-        leading={isFirstScreen && <Logo size={sizes.touchTarget} />}
-        onBack={isFirstScreen ? undefined : () => navigation.goBack()}
+        leading={!goBack && <Logo size={sizes.touchTarget} />}
+        onBack={goBack}
         actions={
           <>
             <IconButton

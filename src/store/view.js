@@ -1,4 +1,5 @@
 import { shallow } from 'zustand/vanilla/shallow';
+import { compareValues } from '../domain/compareValues';
 import { compareByRank } from '../domain/rank';
 import { EMPTY_COLLECTION, reconcileCollection, updateSortedList } from './sortedCollection';
 
@@ -25,21 +26,18 @@ export const EMPTY_VIEW = {
   tasksByStoryId: new Map(),
 };
 
-function compareText(first, second) {
-  return first < second ? -1 : Number(first > second);
-}
-
 function compareByDisplayName(first, second) {
   return (
-    first.displayName.localeCompare(second.displayName) || compareText(first.userId, second.userId)
+    first.displayName.localeCompare(second.displayName) ||
+    compareValues(first.userId, second.userId)
   );
 }
 
 function compareByStartDate(first, second) {
   return (
-    compareText(first.startDate, second.startDate) ||
-    compareText(first.name, second.name) ||
-    compareText(first.id, second.id)
+    compareValues(first.startDate, second.startDate) ||
+    compareValues(first.name, second.name) ||
+    compareValues(first.id, second.id)
   );
 }
 

@@ -31,15 +31,16 @@ function deriveView(previousView, state) {
   const { replica } = state;
   if (!replica) return EMPTY_VIEW;
   const mutations = selectOverlayingMutations(state);
-  const overlay = (name) => applyPendingMutations(name, replica[name], mutations, replica);
-  const items = overlay('items');
+  const overlayCollection = (name) =>
+    applyPendingMutations(name, replica[name], mutations, replica);
+  const items = overlayCollection('items');
   alignTasksWithStories(items);
   return buildView(previousView, {
     project: replica.project,
-    members: overlay('members'),
+    members: overlayCollection('members'),
     items,
-    sprints: overlay('sprints'),
-    releases: overlay('releases'),
+    sprints: overlayCollection('sprints'),
+    releases: overlayCollection('releases'),
   });
 }
 

@@ -42,7 +42,7 @@ export function createMutationQueue({ store, storage, cache, clock, createId, us
     isStored = isSaved || (isStored && !hasUnsentWork);
   }
 
-  function update(changes) {
+  function updateQueue(changes) {
     commitChanges(store, changes);
     save();
   }
@@ -84,7 +84,7 @@ export function createMutationQueue({ store, storage, cache, clock, createId, us
       acknowledgedVersion: null,
     };
     client = { ...client, nextSequence: client.nextSequence + 1 };
-    update({
+    updateQueue({
       mutations: [...state.mutations, mutation],
       conflicts: filterValues(state.conflicts, (_, itemId) => itemId !== draft.targetId),
     });
@@ -99,18 +99,20 @@ export function createMutationQueue({ store, storage, cache, clock, createId, us
       const storedVersion = cache.getStoredVersion(mutation.projectId);
       return mutation.acknowledgedVersion > Math.min(cursor, storedVersion);
     });
-    if (remaining.length < mutations.length) update({ mutations: remaining });
+    if (remaining.length < mutations.length) updateQueue({ mutations: remaining });
   }
 
   function remove(mutation) {
-    update({ mutations: store.getState().mutations.filter((other) => other !== mutation) });
+    updateQueue({ mutations: store.getState().mutations.filter((other) => other !== mutation) });
   }
 
   function acknowledge(mutation, version) {
     if (mutation.projectId === null) return remove(mutation);
     const acknowledged = { ...mutation, acknowledgedVersion: version };
     const { mutations } = store.getState();
-    update({ mutations: mutations.map((other) => (other === mutation ? acknowledged : other)) });
+    updateQueue({
+      mutations: mutations.map((other) => (other === mutation ? acknowledged : other)),
+    });
     removeConfirmed();
   }
 
@@ -130,7 +132,7 @@ export function createMutationQueue({ store, storage, cache, clock, createId, us
     );
     const conflict = { updatedBy, expiresAt: clock.now() + CONFLICT_MARK_DURATION_MS };
 
-    update({
+    updateQueue({
       mutations: remaining,
       rejectedCount: rejectedCount + removed.size,
       unsavedTexts: mergeUnsavedTexts(unsavedTexts, texts),
@@ -159,7 +161,7 @@ export function createMutationQueue({ store, storage, cache, clock, createId, us
       const unsent = mutations.filter(
         (mutation) => !isKept(mutation) && isUnacknowledged(mutation)
       );
-      update({
+      updateQueue({
         mutations: mutations.filter(isKept),
         unsavedTexts: unsavedTexts.filter(isKept),
         rejectedCount: rejectedCount + unsent.length,
@@ -169,7 +171,9 @@ export function createMutationQueue({ store, storage, cache, clock, createId, us
 
     removeExpiredConflicts() {
       const { conflicts } = store.getState();
-      update({ conflicts: filterValues(conflicts, ({ expiresAt }) => expiresAt > clock.now()) });
+      updateQueue({
+        conflicts: filterValues(conflicts, ({ expiresAt }) => expiresAt > clock.now()),
+      });
     },
 
     /** Keeps text that cannot be sent, such as a description over the length limit. */
@@ -177,7 +181,7 @@ export function createMutationQueue({ store, storage, cache, clock, createId, us
       const { projectId, unsavedTexts } = store.getState();
       const draft = { kind: 'updateItem', projectId, targetId: itemId, fields: { [field]: text } };
       const texts = extractUnsavedTexts(draft, { reason: 'refused' });
-      update({ unsavedTexts: mergeUnsavedTexts(unsavedTexts, texts) });
+      updateQueue({ unsavedTexts: mergeUnsavedTexts(unsavedTexts, texts) });
     },
 
     /** Keeps the text of a comment that was being written when its item was deleted. */
@@ -186,17 +190,17 @@ export function createMutationQueue({ store, storage, cache, clock, createId, us
       const fields = { itemId, body: text };
       const draft = { kind: 'createComment', projectId, targetId: createId(), fields };
       const texts = extractUnsavedTexts(draft, { reason: 'itemDeleted' });
-      update({ unsavedTexts: mergeUnsavedTexts(unsavedTexts, texts) });
+      updateQueue({ unsavedTexts: mergeUnsavedTexts(unsavedTexts, texts) });
     },
 
     retryUnsavedText(id) {
       const { drafts, remainingTexts } = planRetry(store.getState().unsavedTexts, id);
       drafts.forEach(enqueue);
-      update({ unsavedTexts: remainingTexts });
+      updateQueue({ unsavedTexts: remainingTexts });
     },
 
     discardUnsavedText(id) {
-      update({ unsavedTexts: store.getState().unsavedTexts.filter((text) => text.id !== id) });
+      updateQueue({ unsavedTexts: store.getState().unsavedTexts.filter((text) => text.id !== id) });
     },
   };
 }

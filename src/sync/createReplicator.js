@@ -83,7 +83,7 @@ export function createReplicator(context) {
     }
   }
 
-  function open(projectId) {
+  function subscribeToProject(projectId) {
     const current = { projectId };
     const cacheLoaded = context.waitUntilLoaded().then(async () => {
       const replica = await cache.load(projectId);
@@ -120,7 +120,7 @@ export function createReplicator(context) {
       if (!isOpen(projectId)) {
         stop();
         subscription = null;
-        if (projectId) open(projectId);
+        if (projectId) subscribeToProject(projectId);
         else commitChanges(store, { projectId: null, replica: null, projectStatus: 'loading' });
       }
       return pull();

@@ -36,7 +36,7 @@ export function createSocketConnection(options) {
 
   function handleFailure() {
     closeSocket();
-    backoff.schedule(connect);
+    backoff.schedule(openSocket);
     onDisconnect();
   }
 
@@ -61,7 +61,7 @@ export function createSocketConnection(options) {
     if (message) onMessage(message);
   }
 
-  function connect() {
+  function openSocket() {
     const current = createSocket(api.getSocketUrl());
     const ignoreIfReplaced = (handler) => (event) => current === socket && handler(event);
     socket = current;
@@ -78,7 +78,7 @@ export function createSocketConnection(options) {
       if (isOpen) sendHeartbeat();
       if (socket) return;
       backoff.reset();
-      connect();
+      openSocket();
     },
     disconnect() {
       backoff.reset();

@@ -96,7 +96,7 @@ export function createSyncClient(options) {
     onConnect() {
       reportOutcome(null);
       queries.invalidateAll();
-      synchronize();
+      exchangeChanges();
     },
     // A socket does not say why it failed. A request tells an outage from an ended session.
     onDisconnect: replicator.pull,
@@ -114,7 +114,7 @@ export function createSyncClient(options) {
     eventListeners.forEach((listener) => listener(message));
   }
 
-  function synchronize() {
+  function exchangeChanges() {
     sender.sendNow();
     return replicator.pull();
   }
@@ -122,7 +122,7 @@ export function createSyncClient(options) {
   async function reconnect() {
     await loaded;
     if (canConnect()) socket.connectNow();
-    await synchronize();
+    await exchangeChanges();
   }
 
   function disconnect() {
@@ -131,7 +131,7 @@ export function createSyncClient(options) {
     replicator.stop();
   }
 
-  async function load(shouldReload) {
+  async function loadStoredState(shouldReload) {
     if (shouldReload) await removeAllCaches(storage);
     else await cache.initialize();
     await queue.load({ shouldReload });
@@ -192,7 +192,7 @@ export function createSyncClient(options) {
      */
     async start({ shouldReload = false } = {}) {
       isRunning = true;
-      loading ??= load(shouldReload);
+      loading ??= loadStoredState(shouldReload);
       await loading;
       reconnect();
     },

@@ -54,7 +54,6 @@ export function createSocketHub({ db, clock, isOffline }) {
     publish: (event) =>
       broadcast((user) => isMember(user, db.projects.get(event.projectId)) && event),
     sendToUser: (userId, event) => broadcast((user) => user.id === userId && event),
-    sendHeartbeats: () => broadcast(buildHeartbeat),
     dropAll: () => tokensBySocket.forEach((_, socket) => close(socket, ABNORMAL_CLOSE_CODE)),
   };
 }

@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useOpenItem } from '../../hooks/useOpenItem';
 import { useItem, useItemKey } from '../../hooks/useProjectData';
 import { Badge, Button, OptionRow, SheetContent, useOverlay } from '../ui';
 
@@ -9,7 +9,7 @@ const PAGE_SIZE = 25;
 
 function StoryRow({ story, isReestimated }) {
   const { t } = useTranslation('analytics');
-  const navigation = useNavigation();
+  const openItem = useOpenItem();
   const { closeSheet } = useOverlay();
   const itemKey = useItemKey(story);
   const isDeleted = useItem(story.id) === null;
@@ -22,7 +22,7 @@ function StoryRow({ story, isReestimated }) {
 
   function handlePress() {
     closeSheet();
-    navigation.navigate('ItemDetail', { itemId: story.id });
+    openItem(story.id);
   }
 
   return (

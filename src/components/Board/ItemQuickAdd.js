@@ -9,9 +9,9 @@ import { SeverityOptions } from './SeverityOptions';
  * Creates one item for each title that is typed. An issue also takes a severity.
  *
  * @param {object} props
- * @param {'story' | 'issue'} props.type
+ * @param {'story' | 'task' | 'issue'} props.type
  * @param {object} [props.fields] Further fields of each item, such as its release.
- * @param {string} [props.destinationName] The release that receives the items.
+ * @param {string} [props.destinationName] The release, sprint or story that receives the items.
  * @param {(itemId: string) => void} props.onAdded
  * @param {() => void} props.onClose
  */

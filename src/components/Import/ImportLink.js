@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useCurrentMember } from '../../hooks/useProjectData';
+import { useIsAdmin } from '../../hooks/useProjectData';
 import { Button } from '../ui';
 
 /** Opens Import from the empty Backlog. Only admins see it. */
 export function ImportLink() {
   const { t } = useTranslation('import');
   const navigation = useNavigation();
-  if (useCurrentMember()?.role !== 'admin') return null;
+  if (!useIsAdmin()) return null;
   return (
     <Button
       variant="link"

@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useOpenItem } from '../../hooks/useOpenItem';
 import { useItem, useItemKey, useSprint } from '../../hooks/useProjectData';
 import { spacing } from '../../theme';
 import { Card, Text, Touchable } from '../ui';
@@ -20,7 +20,7 @@ import { TypeIcon } from './TypeIcon';
  */
 export function ItemSummaryCard({ item, title = item.title, keyText, excerpt }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openItem = useOpenItem();
   const itemKey = useItemKey(item);
   const story = useItem(item.parentId);
   const sprint = useSprint(item.sprintId);
@@ -31,7 +31,7 @@ export function ItemSummaryCard({ item, title = item.title, keyText, excerpt }) 
         label={[item.title, `${t(`type.${item.type}`)} ${itemKey}`, context]
           .filter(Boolean)
           .join(', ')}
-        onPress={() => navigation.navigate('ItemDetail', { itemId: item.id })}
+        onPress={() => openItem(item.id)}
         style={styles.summary}>
         <Text variant="cardTitle" numberOfLines={3}>
           {title}

@@ -1,8 +1,6 @@
-import { useEffect } from 'react';
-
 import { useProjectActions } from '../../hooks/useProjectActions';
 import { useItem } from '../../hooks/useProjectData';
-import { useOverlay } from '../ui';
+import { useCloseSheetWhen } from './useCloseSheetWhen';
 
 /**
  * Reads the item that a sheet edits, and closes the sheet if the item is deleted.
@@ -10,13 +8,10 @@ import { useOverlay } from '../ui';
  * @returns {{item?: object, subtitle?: string}} `subtitle` is the item's key and title.
  */
 export function useSheetItem(itemId) {
-  const { closeSheet } = useOverlay();
   const { getItemKey } = useProjectActions();
   const item = useItem(itemId);
 
-  useEffect(() => {
-    if (!item) closeSheet();
-  }, [item, closeSheet]);
+  useCloseSheetWhen(!item);
 
   return item ? { item, subtitle: `${getItemKey(item)} · ${item.title}` } : {};
 }

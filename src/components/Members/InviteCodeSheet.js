@@ -26,9 +26,9 @@ export function InviteCodeSheet({ invite }) {
   const { email, code, isEmailQueued } = invite;
 
   const showFailure = () => setErrorMessage(t('failed'));
-  const share = () => shareText(t('shareText', { workspace: workspace?.name, baseUrl, code }));
+  const shareCode = () => shareText(t('shareText', { workspace: workspace?.name, baseUrl, code }));
 
-  async function copy() {
+  async function copyCode() {
     await copyText(code);
     setIsCopied(true);
     AccessibilityInfo.announceForAccessibility(t('copied'));
@@ -55,13 +55,13 @@ export function InviteCodeSheet({ invite }) {
           variant="secondary"
           icon={isCopied ? 'check' : 'copy'}
           label={t(isCopied ? 'copied' : 'copy')}
-          onPress={() => copy().catch(showFailure)}
+          onPress={() => copyCode().catch(showFailure)}
           style={styles.button}
         />
         <Button
           icon="share"
           label={t('share')}
-          onPress={() => share().catch(showFailure)}
+          onPress={() => shareCode().catch(showFailure)}
           style={styles.button}
         />
       </View>

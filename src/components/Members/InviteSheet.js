@@ -16,11 +16,11 @@ export function InviteSheet({ invite }) {
   const isOnline = useIsOnline();
   const { id, email, invitedByName } = invite;
 
-  async function resend() {
+  async function resendCode() {
     openSheet(<InviteCodeSheet invite={await resendInvite(id)} />);
   }
 
-  async function revoke() {
+  async function revokeInvite() {
     const isConfirmed = await confirm({
       title: t('revoke.title'),
       message: t('revoke.message', { email }),
@@ -38,14 +38,14 @@ export function InviteSheet({ invite }) {
       title: t('resend'),
       subtitle: t('resendHint'),
       isDisabled: !isOnline,
-      onPress: () => runWithToast(resend),
+      onPress: () => runWithToast(resendCode),
     },
     {
       icon: 'x-circle',
       title: t('revoke.action'),
       isDestructive: true,
       isDisabled: !isOnline,
-      onPress: () => runWithToast(revoke),
+      onPress: () => runWithToast(revokeInvite),
     },
   ];
 

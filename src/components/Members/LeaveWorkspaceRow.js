@@ -17,7 +17,7 @@ export function LeaveWorkspaceRow({ member, members }) {
   const returnToPicker = useReturnToPicker();
   const name = useWorkspace(member.workspaceId)?.name ?? t('thisWorkspace');
 
-  async function leave() {
+  async function leaveWorkspace() {
     const isConfirmed = await confirm({
       title: t('leave.title', { name }),
       message: t('leave.message'),
@@ -37,7 +37,7 @@ export function LeaveWorkspaceRow({ member, members }) {
       icon="log-out"
       title={t('leave.action')}
       disabledReason={isLastAdmin(members, member) ? t('lastAdmin') : null}
-      onPress={() => runWithToast(leave)}
+      onPress={() => runWithToast(leaveWorkspace)}
     />
   );
 }

@@ -36,7 +36,7 @@ export function MemberSheet({ member, members, isSelf }) {
     return t(`roleChanged.${role}`, { name });
   }
 
-  async function remove() {
+  async function confirmRemoveMember() {
     if (!(await confirmAction('remove'))) return;
     await removeMember(member);
     return t('remove.done', { name });
@@ -56,7 +56,7 @@ export function MemberSheet({ member, members, isSelf }) {
       title: t('remove.action'),
       isDestructive: true,
       isDisabled: !isOnline,
-      onPress: () => runWithToast(remove),
+      onPress: () => runWithToast(confirmRemoveMember),
     },
   ];
 

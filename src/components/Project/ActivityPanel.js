@@ -1,6 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { useOpenItem } from '../../hooks/useOpenItem';
 import { ActivityFeed } from '../Activity/ActivityFeed';
 import { IconButton, ScreenHeader } from '../ui';
 
@@ -10,11 +10,11 @@ import { IconButton, ScreenHeader } from '../ui';
  */
 export function ActivityPanel({ filter, subtitle, isDocked, onClose }) {
   const { t } = useTranslation('navigation');
-  const navigation = useNavigation();
+  const openItem = useOpenItem();
 
   function handleOpenItem(itemId) {
     if (!isDocked) onClose();
-    navigation.navigate('ItemDetail', { itemId });
+    openItem(itemId);
   }
 
   return (

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useProjectActions } from '../../hooks/useProjectActions';
-import { useCurrentMember, useRelease } from '../../hooks/useProjectData';
+import { useIsAdmin, useRelease } from '../../hooks/useProjectData';
 import { useIsOnline } from '../../hooks/useSyncState';
 import { SheetNote } from '../Timebox/SheetNote';
 import { useConfirmDelete } from '../Timebox/useConfirmDelete';
@@ -22,7 +22,7 @@ export function ReleaseMenuSheet({ releaseId }) {
   const { t } = useTranslation('release');
   const { openSheet } = useOverlay();
   const isOnline = useIsOnline();
-  const isAdmin = useCurrentMember()?.role === 'admin';
+  const isAdmin = useIsAdmin();
   const release = useSheetRecord(useRelease(releaseId));
   const subtitle = useReleaseSubtitle(release);
   const { doneCount } = useReleaseSummary(releaseId);

@@ -32,7 +32,7 @@ export function useReleaseForm(releaseId) {
   const nameErrorKey = validateName(name);
   const errors = {
     name: nameErrorKey && t(`common:validation.${nameErrorKey}`),
-    release: releaseId && !release ? t('form.deleted') : null,
+    record: releaseId && !release ? t('form.deleted') : null,
   };
 
   return {
@@ -41,6 +41,6 @@ export function useReleaseForm(releaseId) {
     updateRange: (next) => form.updateValues({ startDate: next.startDate, dueDate: next.endDate }),
     suggestedDueDate: getSuggestedDueDate(startDate, today),
     errors,
-    isValid: !errors.name && !errors.release && !validateDateRange(range, LIMITS.releaseDays),
+    isValid: !errors.name && !errors.record && !validateDateRange(range, LIMITS.releaseDays),
   };
 }

@@ -1,8 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
-
-import { usePlanItems } from '../../hooks/usePlanItems';
 import { useProjectActions } from '../../hooks/useProjectActions';
-import { useOverlay } from '../ui';
+import { useSaveTimebox } from '../Timebox/useSaveTimebox';
 import { MarkReleasedSheet } from './MarkReleasedSheet';
 
 /**
@@ -13,27 +10,18 @@ import { MarkReleasedSheet } from './MarkReleasedSheet';
  * @param {string} [params.sourceReleaseId] A release whose unfinished work can move to the new one.
  */
 export function useSaveRelease({ releaseId, planItemIds, sourceReleaseId }) {
-  const navigation = useNavigation();
-  const { openSheet } = useOverlay();
   const { createRelease, updateRelease } = useProjectActions();
-  const planItems = usePlanItems();
+  const renderSourceSheet = (createdId) => (
+    <MarkReleasedSheet releaseId={sourceReleaseId} suggestedTargetId={createdId} />
+  );
 
-  return function saveRelease({ fields, changes, hasChanges }) {
-    if (releaseId) {
-      // Only changed fields are sent, so a teammate's edit of another field survives.
-      if (hasChanges) updateRelease(releaseId, changes);
-      navigation.goBack();
-      return;
-    }
-    const createdId = createRelease(fields);
-    if (planItemIds) {
-      planItems(planItemIds, { releaseId: createdId });
-      navigation.goBack();
-    } else if (sourceReleaseId) {
-      openSheet(<MarkReleasedSheet releaseId={sourceReleaseId} suggestedTargetId={createdId} />);
-      navigation.goBack();
-    } else {
-      navigation.popTo('ReleaseBoard', { releaseId: createdId });
-    }
-  };
+  return useSaveTimebox({
+    idField: 'releaseId',
+    recordId: releaseId,
+    createRecord: createRelease,
+    updateRecord: updateRelease,
+    planItemIds,
+    renderSourceSheet: sourceReleaseId && renderSourceSheet,
+    boardRouteName: 'ReleaseBoard',
+  });
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { UNASSIGNED } from '../../domain/filters';
 import { useOpenBoard } from '../../hooks/useOpenBoard';
 import { useAssigneeFilterName } from '../Item/useAssigneeFilterName';
 import { EmptyState } from '../ui';
@@ -14,7 +15,7 @@ export function BoardEmptyState({ assigneeFilter, onClearFilter }) {
       <EmptyState
         icon="filter"
         title={t('noMatch.title')}
-        message={t(assigneeFilter === 'unassigned' ? 'noMatch.unassigned' : 'noMatch.assigned', {
+        message={t(assigneeFilter === UNASSIGNED ? 'noMatch.unassigned' : 'noMatch.assigned', {
           name,
         })}
         action={{ label: t('filter.clear'), icon: 'x', onPress: onClearFilter }}

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useCurrentMember, useProject } from '../../hooks/useProjectData';
+import { useIsAdmin, useProject } from '../../hooks/useProjectData';
 import { ExportProjectRow } from '../Import/ExportProjectRow';
 import { SettingsRow } from './SettingsRow';
 import { SettingsSection } from './SettingsSection';
@@ -12,7 +12,7 @@ export function ProjectSection() {
   const { t } = useTranslation('settings');
   const navigation = useNavigation();
   const project = useProject();
-  const isAdmin = useCurrentMember()?.role === 'admin';
+  const isAdmin = useIsAdmin();
 
   return (
     <SettingsSection title={t('project.section')}>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useProjectActions } from '../../hooks/useProjectActions';
-import { useCurrentMember, useSprint } from '../../hooks/useProjectData';
+import { useIsAdmin, useSprint } from '../../hooks/useProjectData';
 import { useIsOnline } from '../../hooks/useSyncState';
 import { SheetNote } from '../Timebox/SheetNote';
 import { useConfirmDelete } from '../Timebox/useConfirmDelete';
@@ -21,7 +21,7 @@ export function SprintMenuSheet({ sprintId }) {
   const { t } = useTranslation('sprint');
   const { openSheet } = useOverlay();
   const isOnline = useIsOnline();
-  const isAdmin = useCurrentMember()?.role === 'admin';
+  const isAdmin = useIsAdmin();
   const sprint = useSheetRecord(useSprint(sprintId));
   const subtitle = useSprintSubtitle(sprint);
   const openSprintForm = useOpenForm('SprintForm');

@@ -1,8 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
-
-import { usePlanItems } from '../../hooks/usePlanItems';
 import { useProjectActions } from '../../hooks/useProjectActions';
-import { useOverlay } from '../ui';
+import { useSaveTimebox } from '../Timebox/useSaveTimebox';
 import { CloseSprintSheet } from './CloseSprintSheet';
 
 /**
@@ -13,27 +10,18 @@ import { CloseSprintSheet } from './CloseSprintSheet';
  * @param {string} [params.closeSprintId] A sprint to offer closing into the new one.
  */
 export function useSaveSprint({ sprintId, planItemIds, closeSprintId }) {
-  const navigation = useNavigation();
-  const { openSheet } = useOverlay();
   const { createSprint, updateSprint } = useProjectActions();
-  const planItems = usePlanItems();
+  const renderSourceSheet = (createdId) => (
+    <CloseSprintSheet sprintId={closeSprintId} suggestedTargetId={createdId} />
+  );
 
-  return function saveSprint({ fields, changes, hasChanges }) {
-    if (sprintId) {
-      // Only changed fields are sent, so a teammate's edit of another field survives.
-      if (hasChanges) updateSprint(sprintId, changes);
-      navigation.goBack();
-      return;
-    }
-    const createdId = createSprint(fields);
-    if (planItemIds) {
-      planItems(planItemIds, { sprintId: createdId });
-      navigation.goBack();
-    } else if (closeSprintId) {
-      openSheet(<CloseSprintSheet sprintId={closeSprintId} suggestedTargetId={createdId} />);
-      navigation.goBack();
-    } else {
-      navigation.popTo('ScrumBoard', { sprintId: createdId });
-    }
-  };
+  return useSaveTimebox({
+    idField: 'sprintId',
+    recordId: sprintId,
+    createRecord: createSprint,
+    updateRecord: updateSprint,
+    planItemIds,
+    renderSourceSheet: closeSprintId && renderSourceSheet,
+    boardRouteName: 'ScrumBoard',
+  });
 }

@@ -38,7 +38,7 @@ export function useSprintForm(sprintId) {
   const errors = {
     name: translateError(validateName(fields.name)),
     goal: translateError(validateGoal(fields.goal)),
-    sprint: getSprintError(),
+    record: getSprintError(),
   };
 
   return {

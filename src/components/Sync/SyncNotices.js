@@ -48,17 +48,20 @@ export function SyncNotices() {
   }
 
   useSyncNotices((notice) => {
-    const review = (sheet) => ({
+    const buildReviewAction = (sheet) => ({
       actionLabel: t('unsaved.review'),
       onAction: () => openSheet(sheet),
     });
     const messages = addToBurst(formatNotice(notice));
     if (messages.length > 1) {
       const message = t('burst.toast', { count: messages.length });
-      showToast({ message, ...review(<NoticesSheet messages={messages} />) });
+      showToast({ message, ...buildReviewAction(<NoticesSheet messages={messages} />) });
     } else {
       const hasAction = notice.hasUnsavedText && canReview;
-      showToast({ message: messages[0], ...(hasAction && review(<UnsavedTextsSheet />)) });
+      showToast({
+        message: messages[0],
+        ...(hasAction && buildReviewAction(<UnsavedTextsSheet />)),
+      });
     }
   });
 

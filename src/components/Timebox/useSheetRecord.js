@@ -1,16 +1,12 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
-import { useOverlay } from '../ui';
+import { useCloseSheetWhen } from '../Item/useCloseSheetWhen';
 
 /** Returns a sheet's record. If it is deleted, the sheet closes and keeps its content meanwhile. */
 export function useSheetRecord(record) {
-  const { closeSheet } = useOverlay();
   const [initialRecord] = useState(record);
-  const isDeleted = !record;
 
-  useEffect(() => {
-    if (isDeleted) closeSheet();
-  }, [isDeleted, closeSheet]);
+  useCloseSheetWhen(!record);
 
   return record ?? initialRecord;
 }

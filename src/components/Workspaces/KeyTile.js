@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { getDefaultColorIndex } from '../../domain/members';
 import { radius, sizes } from '../../theme';
 import { Gradient, Text } from '../ui';
 
@@ -18,14 +19,12 @@ function wrapKey(key) {
  * @param {{text: string}} props
  */
 export function KeyTile({ text }) {
-  const letters = Array.from(text);
-  const codeSum = letters.reduce((sum, letter) => sum + letter.codePointAt(0), 0);
-  const fontSize = FONT_SIZES_BY_LENGTH[letters.length];
+  const fontSize = FONT_SIZES_BY_LENGTH[Array.from(text).length];
 
   return (
     <Gradient
       aria-hidden
-      name={GRADIENT_NAMES[codeSum % GRADIENT_NAMES.length]}
+      name={GRADIENT_NAMES[getDefaultColorIndex(text, GRADIENT_NAMES.length)]}
       style={styles.tile}>
       <Text
         weight="extrabold"

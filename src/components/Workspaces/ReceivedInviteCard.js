@@ -22,7 +22,7 @@ export function ReceivedInviteCard({ invite }) {
   const expiry = useInviteExpiry(invite);
   const isOnline = useIsOnline();
 
-  async function decline() {
+  async function declineInvite() {
     const isConfirmed = await confirm({
       title: t('declineTitle'),
       message: t('declineMessage'),
@@ -51,7 +51,7 @@ export function ReceivedInviteCard({ invite }) {
           variant="secondary"
           label={t('decline')}
           isDisabled={!isOnline}
-          onPress={() => runWithToast(decline)}
+          onPress={() => runWithToast(declineInvite)}
           style={styles.button}
         />
         <Button
