@@ -10,28 +10,31 @@ function getDatabaseUrl(databaseName) {
   return url.href;
 }
 
-/** A Playwright fixture: the real server, on a new database, with its own mail catcher. */
-export async function provideBackend({ baseURL }, provide, testInfo) {
+/**
+ * Runs the real server on a new database, with its own mail catcher, until `provide` resolves.
+ * @param {{storageDirectory: string, onLog: (line: string) => void}} options
+ * @param {(backend: object) => Promise<void>} provide
+ */
+export async function runBackend({ storageDirectory, onLog }, provide) {
   const binaryPath = process.env.FURLONG_SERVER_BINARY;
   const databaseName = `furlong_e2e_${randomBytes(6).toString('hex')}`;
   const emails = [];
-  const logLines = [];
   let server;
 
   createDatabase(binaryPath, getDatabaseUrl(databaseName));
   const mailCatcher = await startMailCatcher((email) => emails.push(email));
   const environment = {
     ...mailCatcher.environment,
-    CORS_ORIGINS: new URL(baseURL).origin,
+    CORS_ORIGINS: new URL(process.env.FURLONG_APP_URL).origin,
     DATABASE_URL: getDatabaseUrl(databaseName),
     JWT_SECRET: randomBytes(32).toString('hex'),
-    STORAGE_DIRECTORY: testInfo.outputPath('storage'),
+    STORAGE_DIRECTORY: storageDirectory,
   };
 
   async function start() {
     server = await startServer(binaryPath, {
       environment: { ...environment, BIND_ADDRESS: `127.0.0.1:${server?.port ?? 0}` },
-      onLog: (line) => logLines.push(line),
+      onLog,
     });
   }
 
@@ -56,6 +59,17 @@ export async function provideBackend({ baseURL }, provide, testInfo) {
     await mailCatcher.stop();
     const maintenanceUrl = getDatabaseUrl('postgres');
     execFileSync('dropdb', ['--force', '--maintenance-db', maintenanceUrl, databaseName]);
+  }
+}
+
+/** A Playwright fixture: a backend for one test, with its log attached to the report. */
+// eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies here.
+export async function provideBackend({}, provide, testInfo) {
+  const logLines = [];
+  const storageDirectory = testInfo.outputPath('storage');
+  try {
+    await runBackend({ storageDirectory, onLog: (line) => logLines.push(line) }, provide);
+  } finally {
     await testInfo.attach('server log', { body: logLines.join('\n') });
   }
 }

@@ -1,10 +1,18 @@
 import path from 'node:path';
 import { ROOT_DIRECTORY } from '../../dev/backend/environment';
-import { loadDemoData } from '../../dev/demo';
-import { test } from '.';
+import { test as baseTest } from '.';
+import { provideDemoBackend } from './demoBackend';
 
 const STABLE_INTERVAL_MS = 300;
 const MAX_CAPTURE_COUNT = 8;
+
+const test = baseTest.extend({
+  demoBackend: [provideDemoBackend, { scope: 'worker' }],
+  async backend({ demoBackend }, provide) {
+    await demoBackend.reset();
+    await provide(demoBackend);
+  },
+});
 
 /** Captures until two pictures match, so no sheet is caught halfway. A spinner never settles. */
 async function captureStableScreenshot(page, filePath) {
@@ -26,7 +34,7 @@ async function captureStableScreenshot(page, filePath) {
  */
 export function defineScene(name, arrange) {
   test(name, async ({ page, touch, backend, openApp }, testInfo) => {
-    const demo = await loadDemoData(backend.url, backend.databaseUrl);
+    const { demo } = backend;
     const openDemo = (screen) =>
       openApp({ account: demo.accounts.maya, project: demo.project, screen });
     await arrange({ page, touch, backend, openApp, demo, openDemo });
