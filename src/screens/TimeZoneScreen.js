@@ -11,7 +11,7 @@ import { describeTimeZone } from '../domain/timeZones';
 import { useProjectSettings } from '../hooks/useProjectSettings';
 import { useRunWithToast } from '../hooks/useRunWithToast';
 import { useIsOnline } from '../hooks/useSyncState';
-import { sizes, spacing } from '../theme';
+import { spacing } from '../theme';
 
 export function TimeZoneScreen({ route }) {
   const { t } = useTranslation('settings', { keyPrefix: 'timeZone' });
@@ -59,9 +59,6 @@ export function TimeZoneScreen({ route }) {
 
 const styles = StyleSheet.create({
   search: {
-    width: '100%',
-    maxWidth: sizes.contentWidth,
-    alignSelf: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.screen,
     paddingBottom: spacing.md,

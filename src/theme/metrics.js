@@ -21,5 +21,7 @@ export const sizes = {
   activityPanel: 320,
   /** Maximum width of forms, sheets and toasts. */
   contentWidth: 560,
+  /** Minimum window width for two columns of cards, at the default font scale. */
+  twoColumnWidth: 680,
   tabletBreakpoint: 768,
 };

@@ -58,7 +58,7 @@ export function UnloadedCard({ title, query, height }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm, paddingVertical: spacing.md, overflow: 'hidden' },
+  card: { flexGrow: 1, gap: spacing.sm, paddingVertical: spacing.md, overflow: 'hidden' },
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',

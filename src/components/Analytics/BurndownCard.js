@@ -5,18 +5,20 @@ import { useToday } from '../../hooks/useProjectData';
 import { useTheme } from '../../theme';
 import { ChartLegend } from '../Chart/ChartLegend';
 import { LineChart } from '../Chart/LineChart';
+import { useIsTablet } from '../ui';
 import { AnalyticsCard, CardNote, UnloadedCard } from './AnalyticsCard';
 import { describeBurndown } from './describeBurndown';
 
-const HEIGHT = 176;
+const HEIGHTS = { phone: 176, tablet: 360 };
 
 /** @param {{burndown: import('../../domain/burndown').BurndownDay[], query: object}} props */
 export function BurndownCard({ burndown, query }) {
   const { t } = useTranslation('analytics');
   const { colors } = useTheme();
   const today = useToday();
+  const height = useIsTablet() ? HEIGHTS.tablet : HEIGHTS.phone;
   const title = t('burndown.title');
-  if (!query.data) return <UnloadedCard title={title} query={query} height={HEIGHT} />;
+  if (!query.data) return <UnloadedCard title={title} query={query} height={height} />;
 
   const buildSeries = (key, field, appearance) => ({
     name: t(`burndown.${key}`),
@@ -57,7 +59,7 @@ export function BurndownCard({ burndown, query }) {
         today={today}
         unit={t('unit.points')}
         summary={`${describeBurndown(burndown, t)}. ${scopeSummary}`}
-        height={HEIGHT}
+        height={height}
       />
       {!hasIdealLine && <CardNote>{t('burndown.noDueDate')}</CardNote>}
     </AnalyticsCard>

@@ -92,7 +92,7 @@ export function ForecastCard({ release, summary }) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  paces: { flexDirection: 'row', gap: spacing.sm },
+  paces: { flexDirection: 'row', marginTop: 'auto', gap: spacing.sm },
   pace: {
     flex: 1,
     padding: spacing.sm,

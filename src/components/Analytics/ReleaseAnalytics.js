@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { Columns, useIsTablet } from '../ui';
 import { AnalyticsScrollView } from './AnalyticsScrollView';
 import { BurndownCard } from './BurndownCard';
 import { ForecastCard } from './ForecastCard';
@@ -27,17 +28,31 @@ function ReleaseStats({ summary }) {
 export function ReleaseAnalytics({ release }) {
   const { t } = useTranslation('analytics');
   const { summary, burndown, pointsByStatus, issueCounts, query } = useReleaseAnalytics(release);
-  return (
-    <AnalyticsScrollView>
-      <ReleaseStats summary={summary} />
-      {release.state === 'open' && <ForecastCard release={release} summary={summary} />}
-      <BurndownCard burndown={burndown} query={query} />
+  const isTablet = useIsTablet();
+  const forecast = release.state === 'open' && <ForecastCard release={release} summary={summary} />;
+  const breakdown = (
+    <>
       <PointsByStatusCard
         pointsByStatus={pointsByStatus}
         unestimatedCount={summary.unestimatedCount}
         query={query}
       />
       <IssuesCard issueCounts={issueCounts} emptyMessage={t('issues.emptyRelease')} query={query} />
+    </>
+  );
+  return (
+    <AnalyticsScrollView>
+      <ReleaseStats summary={summary} />
+      {!isTablet && forecast}
+      <BurndownCard burndown={burndown} query={query} />
+      {isTablet && forecast ? (
+        <Columns>
+          {forecast}
+          {breakdown}
+        </Columns>
+      ) : (
+        breakdown
+      )}
     </AnalyticsScrollView>
   );
 }

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { calculateAverageVelocity } from '../../domain/progress';
 import { useSprints } from '../../hooks/useProjectData';
+import { Columns } from '../ui';
 import { AnalyticsScrollView } from './AnalyticsScrollView';
 import { BurndownCard } from './BurndownCard';
 import { formatChange } from './formatChange';
@@ -48,8 +49,14 @@ export function SprintAnalytics({ sprint }) {
         unestimatedCount={progress.unestimatedCount}
         query={query}
       />
-      <VelocityCard />
-      <IssuesCard issueCounts={issueCounts} emptyMessage={t('issues.emptySprint')} query={query} />
+      <Columns>
+        <VelocityCard />
+        <IssuesCard
+          issueCounts={issueCounts}
+          emptyMessage={t('issues.emptySprint')}
+          query={query}
+        />
+      </Columns>
       <SprintReportCard sprint={sprint} report={report} query={query} />
     </AnalyticsScrollView>
   );

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { createStyles, radius, sizes, spacing } from '../../theme';
-import { Icon, Text, Touchable, useOverlay } from '../ui';
+import { Columns, Icon, Text, Touchable, useOverlay } from '../ui';
 import { AnalyticsCard, CardNote, UnloadedCard } from './AnalyticsCard';
 import { formatChange } from './formatChange';
 import { ReportStoriesSheet } from './ReportStoriesSheet';
@@ -74,25 +74,29 @@ export function SprintReportCard({ sprint, report, query }) {
   const isClosed = sprint.state === 'closed';
   return (
     <AnalyticsCard title={title} accessory={<CardNote>{t('unit.points')}</CardNote>}>
-      <View>
-        <FigureRow name="committed" figure={committed} />
-        <FigureRow name="added" figure={added} value={formatChange(added.points)} />
-        <FigureRow name="removed" figure={removed} value={formatChange(-removed.points)} />
-        <FigureRow
-          name="reestimated"
-          figure={reestimated}
-          value={formatChange(reestimated.points)}
-        />
-        <View accessible style={[styles.row, styles.totalRow]}>
-          <Text weight="bold" style={styles.names}>
-            {t(isClosed ? 'report.finalScope' : 'report.currentScope')}
-          </Text>
-          <Text variant="cardTitle">{done.points + carriedOver.points}</Text>
-          <View style={styles.chevron} />
-        </View>
-        <FigureRow name="done" figure={done} />
-        <FigureRow name={isClosed ? 'carriedOver' : 'unfinished'} figure={carriedOver} />
-      </View>
+      <Columns rowGap={0} columnGap={2 * spacing.xl}>
+        <>
+          <FigureRow name="committed" figure={committed} />
+          <FigureRow name="added" figure={added} value={formatChange(added.points)} />
+          <FigureRow name="removed" figure={removed} value={formatChange(-removed.points)} />
+          <FigureRow
+            name="reestimated"
+            figure={reestimated}
+            value={formatChange(reestimated.points)}
+          />
+        </>
+        <>
+          <View accessible style={[styles.row, styles.totalRow]}>
+            <Text weight="bold" style={styles.names}>
+              {t(isClosed ? 'report.finalScope' : 'report.currentScope')}
+            </Text>
+            <Text variant="cardTitle">{done.points + carriedOver.points}</Text>
+            <View style={styles.chevron} />
+          </View>
+          <FigureRow name="done" figure={done} />
+          <FigureRow name={isClosed ? 'carriedOver' : 'unfinished'} figure={carriedOver} />
+        </>
+      </Columns>
     </AnalyticsCard>
   );
 }

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { radius, spacing } from '../../theme';
-import { Gradient, Text } from '../ui';
+import { Gradient, Text, useIsTablet } from '../ui';
 
 const GRADIENT_NAMES = ['brand', 'blue', 'red'];
 
@@ -14,14 +14,18 @@ function StatText(props) {
  * @param {{stats: {title: string, value: string|number, unit?: string, description: string}[]}} props
  */
 export function StatCards({ stats }) {
+  const isTablet = useIsTablet();
   return (
     <View style={styles.row}>
       {stats.map(({ title, value, unit, description }, index) => (
-        <Gradient key={title} name={GRADIENT_NAMES[index]} style={styles.card}>
+        <Gradient
+          key={title}
+          name={GRADIENT_NAMES[index]}
+          style={[styles.card, isTablet && styles.tabletCard]}>
           <View accessible role="summary" aria-label={description}>
             <StatText variant="label">{title}</StatText>
             <View style={styles.figure}>
-              <StatText variant="title">{value}</StatText>
+              <StatText variant={isTablet ? 'figure' : 'title'}>{value}</StatText>
               {unit && <StatText variant="control">{unit}</StatText>}
             </View>
           </View>
@@ -43,5 +47,6 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
     borderRadius: radius.card,
   },
+  tabletCard: { paddingLeft: spacing.lg, paddingTop: spacing.lg, paddingBottom: spacing.md },
   figure: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 2 },
 });

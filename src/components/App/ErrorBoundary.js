@@ -8,6 +8,7 @@ function CrashNotice({ onRestart }) {
   return (
     <Screen>
       <EmptyState
+        isScrollable
         icon="alert-triangle"
         title={t('crash.title')}
         message={t('crash.message')}

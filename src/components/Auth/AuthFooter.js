@@ -24,10 +24,12 @@ export function AuthFooter({ isSpread, children }) {
         label={t('server.changeFrom', { address })}
         onPress={() => navigation.navigate('ServerAddress')}
         style={styles.server}>
-        <Icon name="server" size={13} color="secondaryText" />
-        <Text variant="metadata" color="secondaryText" numberOfLines={1} style={styles.address}>
-          {address} ·
-        </Text>
+        <View style={styles.host}>
+          <Icon name="server" size={13} color="secondaryText" />
+          <Text variant="metadata" color="secondaryText" numberOfLines={1} style={styles.address}>
+            {address} ·
+          </Text>
+        </View>
         <Text variant="metadata" weight="bold" color="accent">
           {t('server.change')}
         </Text>
@@ -49,9 +51,12 @@ const styles = StyleSheet.create({
   server: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.xs,
+    columnGap: spacing.xs,
   },
-  address: { flexShrink: 1, marginLeft: spacing.xs },
+  host: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  address: { flexShrink: 1 },
 });

@@ -2,9 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { radius, spacing, useTheme } from '../../theme';
-import { Text } from '../ui';
+import { Text, useIsNarrowerThan } from '../ui';
 import { BOARD_COLUMNS } from './boardColumns';
-import { useIsNarrowerThan } from './useIsNarrowerThan';
 
 const UPPER_CASE_MIN_WIDTH = 390;
 

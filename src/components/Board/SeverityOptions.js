@@ -4,8 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SEVERITIES } from '../../domain/issues';
 import { spacing } from '../../theme';
 import { SEVERITY_APPEARANCE } from '../Item/itemAppearance';
-import { Pill } from '../ui';
-import { useIsNarrowerThan } from './useIsNarrowerThan';
+import { Pill, useIsNarrowerThan } from '../ui';
 
 const ICON_MIN_WIDTH = 380;
 

@@ -2,9 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { spacing } from '../../theme';
-import { SettingsSection } from '../Settings/SettingsSection';
-import { useColumnStyle } from '../Settings/useColumnStyle';
-import { Text } from '../ui';
+import { SectionHeading } from '../Settings/SectionHeading';
+import { Card, Columns, Text, usePageStyle } from '../ui';
 import { ImportBanner } from './ImportBanner';
 import { InfoRow } from './InfoRow';
 
@@ -18,20 +17,18 @@ const SOURCES = [
 /** Says which files an import reads, and how to get them. */
 export function ImportIntro() {
   const { t } = useTranslation('import');
-  const columnStyle = useColumnStyle();
+  const pageStyle = usePageStyle();
   return (
-    <ScrollView contentContainerStyle={columnStyle}>
+    <ScrollView contentContainerStyle={pageStyle}>
       <ImportBanner icon="download" title={t('intro.title')} message={t('intro.message')} />
-      <SettingsSection title={t('intro.heading')}>
+      <SectionHeading title={t('intro.heading')} />
+      <Columns>
         {SOURCES.map(({ source, ...appearance }) => (
-          <InfoRow
-            key={source}
-            title={t(`source.${source}`)}
-            message={t(`intro.${source}`)}
-            {...appearance}
-          />
+          <Card key={source} style={styles.source}>
+            <InfoRow title={t(`source.${source}`)} message={t(`intro.${source}`)} {...appearance} />
+          </Card>
         ))}
-      </SettingsSection>
+      </Columns>
       <Text variant="metadata" color="secondaryText" style={styles.limits}>
         {t('intro.limits')}
       </Text>
@@ -39,4 +36,7 @@ export function ImportIntro() {
   );
 }
 
-const styles = StyleSheet.create({ limits: { marginTop: spacing.xs, textAlign: 'center' } });
+const styles = StyleSheet.create({
+  source: { flexGrow: 1, padding: 0 },
+  limits: { marginTop: spacing.xs, textAlign: 'center' },
+});

@@ -17,7 +17,7 @@ export function ImportProgress({ phase, fileName, uploadRatio, children }) {
   const title = t(isUploading ? 'uploading' : phase);
   useAnnouncement(title);
   return (
-    <EmptyState icon="file-text" title={title} message={fileName}>
+    <EmptyState isScrollable icon="file-text" title={title} message={fileName}>
       <View style={styles.indicator}>
         {isUploading ? (
           <ProgressBar ratio={uploadRatio} label={title} barColor={colors.primary} />

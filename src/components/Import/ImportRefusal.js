@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Badge, EmptyState } from '../ui';
 import { useAnnouncement } from './useAnnouncement';
@@ -10,12 +10,10 @@ import { useAnnouncement } from './useAnnouncement';
 export function ImportRefusal({ title, fileName, message }) {
   useAnnouncement(`${title}. ${message}`);
   return (
-    <ScrollView contentContainerStyle={styles.content}>
-      <EmptyState icon="alert-triangle" title={title} message={message}>
-        <Badge icon="file-text" label={fileName} style={styles.fileName} />
-      </EmptyState>
-    </ScrollView>
+    <EmptyState isScrollable icon="alert-triangle" title={title} message={message}>
+      <Badge icon="file-text" label={fileName} style={styles.fileName} />
+    </EmptyState>
   );
 }
 
-const styles = StyleSheet.create({ content: { flexGrow: 1 }, fileName: { maxWidth: '100%' } });
+const styles = StyleSheet.create({ fileName: { maxWidth: '100%' } });

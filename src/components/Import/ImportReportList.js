@@ -1,12 +1,11 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { countImportedItems, groupReportRows } from '../../domain/importReport';
 import { spacing } from '../../theme';
 import { Notice } from '../Form/Notice';
-import { useColumnStyle } from '../Settings/useColumnStyle';
-import { Pill } from '../ui';
+import { CardList, Pill } from '../ui';
 import { ImportBanner } from './ImportBanner';
 import { ImportCounts } from './ImportCounts';
 import { LeftOutSection } from './LeftOutSection';
@@ -22,7 +21,6 @@ const renderRow = ({ item }) => <ReportRow row={item} />;
  */
 export function ImportReportList({ report, fileName, isDone }) {
   const { t } = useTranslation('import');
-  const columnStyle = useColumnStyle();
   const groups = useMemo(() => groupReportRows(report), [report]);
   const groupNames = Object.keys(groups).filter((name) => groups[name].length > 0);
   const [selectedName, setSelectedName] = useState(groupNames[0]);
@@ -61,12 +59,11 @@ export function ImportReportList({ report, fileName, isDone }) {
     </View>
   );
   return (
-    <FlatList
+    <CardList
       data={groups[selectedName]}
       keyExtractor={getRowKey}
       renderItem={renderRow}
       ListHeaderComponent={header}
-      contentContainerStyle={columnStyle}
     />
   );
 }

@@ -30,7 +30,7 @@ export const ReportRow = memo(function ReportRow({ row: { row, title, isSkipped,
 });
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.xs, paddingVertical: spacing.md },
+  card: { flexGrow: 1, gap: spacing.xs, paddingVertical: spacing.md },
   heading: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
   title: { flex: 1 },
 });

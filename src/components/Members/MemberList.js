@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { FlatList } from 'react-native-gesture-handler';
 
 import { useInvites } from '../../hooks/useInvites';
 import { useSession } from '../../hooks/useSession';
@@ -8,9 +7,8 @@ import { useSocketEvent } from '../../hooks/useSocketEvent';
 import { spacing } from '../../theme';
 import { SectionHeading } from '../Settings/SectionHeading';
 import { SettingsSection } from '../Settings/SettingsSection';
-import { useColumnStyle } from '../Settings/useColumnStyle';
 import { WorkspaceNameRow } from '../Settings/WorkspaceNameRow';
-import { useRefreshControl } from '../ui';
+import { CardList, useRefreshControl } from '../ui';
 import { InviteBanner } from './InviteBanner';
 import { LeaveWorkspaceRow } from './LeaveWorkspaceRow';
 import { MemberRow } from './MemberRow';
@@ -23,7 +21,6 @@ import { PendingInvites } from './PendingInvites';
 export function MemberList({ workspaceId, members, onRefresh }) {
   const { t } = useTranslation('members');
   const { user } = useSession();
-  const columnStyle = useColumnStyle();
   const invitesQuery = useInvites(workspaceId);
   const refreshControl = useRefreshControl(() =>
     Promise.all([onRefresh(), invitesQuery.refetch()])
@@ -35,7 +32,7 @@ export function MemberList({ workspaceId, members, onRefresh }) {
   const isAdmin = currentMember?.role === 'admin';
 
   return (
-    <FlatList
+    <CardList
       data={members}
       keyExtractor={({ userId }) => userId}
       renderItem={({ item }) => (
@@ -47,7 +44,6 @@ export function MemberList({ workspaceId, members, onRefresh }) {
         />
       )}
       refreshControl={refreshControl}
-      contentContainerStyle={columnStyle}
       ListHeaderComponentStyle={styles.group}
       ListHeaderComponent={
         <>

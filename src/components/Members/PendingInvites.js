@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useIsOnline } from '../../hooks/useSyncState';
 import { spacing } from '../../theme';
 import { SectionHeading } from '../Settings/SectionHeading';
-import { Button, InlineError } from '../ui';
+import { Button, Columns, InlineError } from '../ui';
 import { InviteRow } from './InviteRow';
 
 /**
@@ -32,9 +32,11 @@ export function PendingInvites({ query, canManage }) {
   return (
     <View style={styles.list}>
       <SectionHeading title={t('pendingInvites', { count: query.data.length })} />
-      {query.data.map((invite) => (
-        <InviteRow key={invite.id} invite={invite} canManage={canManage} />
-      ))}
+      <Columns>
+        {query.data.map((invite) => (
+          <InviteRow key={invite.id} invite={invite} canManage={canManage} />
+        ))}
+      </Columns>
     </View>
   );
 }

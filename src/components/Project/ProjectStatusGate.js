@@ -31,6 +31,7 @@ function RemovedProjectState() {
 
   return (
     <EmptyState
+      isScrollable
       icon="slash"
       title={t('title')}
       message={t('message')}
@@ -48,7 +49,7 @@ export function ProjectStatusGate({ children }) {
   if (status === 'loading') return <DelayedSkeleton />;
   if (status === 'removed') return <RemovedProjectState />;
   if (status === 'error') {
-    return <ErrorState message={t('loadError')} onRetry={() => sync.refresh()} />;
+    return <ErrorState isScrollable message={t('loadError')} onRetry={() => sync.refresh()} />;
   }
   return children;
 }

@@ -9,14 +9,13 @@ import { CARD_ACCESSORY_SIZE } from '../Board/BoardCard';
 import { COLUMN_GROUP } from '../Board/boardZones';
 import { Draggable } from '../Board/Draggable';
 import { useCardProps } from '../Board/useCardProps';
-import { useIsNarrowerThan } from '../Board/useIsNarrowerThan';
 import { useItemLabel } from '../Board/useItemLabel';
 import { AssigneeButton } from '../Item/AssigneeButton';
 import { ItemSyncMark } from '../Item/ItemSyncMark';
 import { PointsChip } from '../Item/PointsChip';
 import { StatusBadge } from '../Item/StatusBadge';
 import { TypeIcon } from '../Item/TypeIcon';
-import { Icon, IconButton, Text, Touchable } from '../ui';
+import { Icon, IconButton, Text, Touchable, useIsNarrowerThan } from '../ui';
 import { LaneMenuButton } from './LaneMenuButton';
 import { useLaneStyles } from './useLaneStyles';
 

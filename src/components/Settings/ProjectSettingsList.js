@@ -6,57 +6,63 @@ import { describeTimeZone } from '../../domain/timeZones';
 import { useCurrentMember } from '../../hooks/useProjectData';
 import { ExportProjectRow } from '../Import/ExportProjectRow';
 import { ImportProjectRow } from '../Import/ImportProjectRow';
-import { EmptyState } from '../ui';
+import { Columns, EmptyState, usePageStyle } from '../ui';
 import { SettingsRow } from './SettingsRow';
 import { SettingsSection } from './SettingsSection';
-import { useColumnStyle } from './useColumnStyle';
 
 /** @param {{project: object}} props The open project. */
 export function ProjectSettingsList({ project }) {
   const { t } = useTranslation('settings');
   const navigation = useNavigation();
-  const columnStyle = useColumnStyle();
+  const pageStyle = usePageStyle();
   const isAdmin = useCurrentMember()?.role === 'admin';
   const { city, region } = describeTimeZone(project.timeZone);
   const openForm = (routeName) => navigation.navigate(routeName, { project });
 
   if (!isAdmin) {
     return (
-      <EmptyState icon="lock" title={t('project.adminsOnly')} message={t('project.askAdmin')} />
+      <EmptyState
+        isScrollable
+        icon="lock"
+        title={t('project.adminsOnly')}
+        message={t('project.askAdmin')}
+      />
     );
   }
   return (
-    <ScrollView contentContainerStyle={columnStyle}>
-      <SettingsSection title={t('project.general')}>
-        <SettingsRow
-          needsConnection
-          icon="folder"
-          title={t('workspaces:projects.name')}
-          subtitle={project.name}
-          onPress={() => openForm('ProjectName')}
-        />
-        <SettingsRow
-          needsConnection
-          icon="globe"
-          title={t('timeZone.title')}
-          subtitle={[city, region].filter(Boolean).join(' · ')}
-          onPress={() => openForm('TimeZone')}
-        />
-      </SettingsSection>
-      <SettingsSection title={t('import:section')}>
-        <ImportProjectRow />
-        <ExportProjectRow />
-      </SettingsSection>
-      <SettingsSection title={t('project.permanent')}>
-        <SettingsRow
-          isDestructive
-          needsConnection
-          icon="trash-2"
-          title={t('deleteProject.title')}
-          subtitle={t('deleteProject.summary')}
-          onPress={() => openForm('DeleteProject')}
-        />
-      </SettingsSection>
+    <ScrollView contentContainerStyle={pageStyle}>
+      <Columns>
+        <SettingsSection title={t('project.general')}>
+          <SettingsRow
+            needsConnection
+            icon="folder"
+            title={t('workspaces:projects.name')}
+            subtitle={project.name}
+            onPress={() => openForm('ProjectName')}
+          />
+          <SettingsRow
+            needsConnection
+            icon="globe"
+            title={t('timeZone.title')}
+            subtitle={[city, region].filter(Boolean).join(' · ')}
+            onPress={() => openForm('TimeZone')}
+          />
+        </SettingsSection>
+        <SettingsSection title={t('import:section')}>
+          <ImportProjectRow />
+          <ExportProjectRow />
+        </SettingsSection>
+        <SettingsSection title={t('project.permanent')}>
+          <SettingsRow
+            isDestructive
+            needsConnection
+            icon="trash-2"
+            title={t('deleteProject.title')}
+            subtitle={t('deleteProject.summary')}
+            onPress={() => openForm('DeleteProject')}
+          />
+        </SettingsSection>
+      </Columns>
     </ScrollView>
   );
 }

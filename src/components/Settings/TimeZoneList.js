@@ -1,13 +1,12 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, FlatList } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 
 import { findTimeZones, formatTimeInZone } from '../../domain/timeZones';
 import { useDevice } from '../../hooks/useDevice';
 import { useNow } from '../../hooks/useNow';
 import { useTheme } from '../../theme';
-import { EmptyState, OptionRow, Text } from '../ui';
-import { useColumnStyle } from './useColumnStyle';
+import { CardList, EmptyState, OptionRow, Text } from '../ui';
 
 /**
  * The zones that match `query`, starting with the selected one and the device's.
@@ -22,7 +21,6 @@ import { useColumnStyle } from './useColumnStyle';
 export function TimeZoneList({ query, selectedId, savingId, isDisabled, onSelect, onClearQuery }) {
   const { t } = useTranslation('settings', { keyPrefix: 'timeZone' });
   const { colors } = useTheme();
-  const columnStyle = useColumnStyle();
   const now = useNow();
   const deviceZoneId = useDevice().getTimeZone();
   const zones = useMemo(
@@ -50,14 +48,13 @@ export function TimeZoneList({ query, selectedId, savingId, isDisabled, onSelect
   );
 
   return (
-    <FlatList
+    <CardList
       data={zones}
       renderItem={renderZone}
       windowSize={5}
       automaticallyAdjustKeyboardInsets
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerStyle={columnStyle}
       ListEmptyComponent={
         <EmptyState
           icon="globe"

@@ -9,6 +9,7 @@ export function NoSprintState() {
   const navigation = useNavigation();
   return (
     <EmptyState
+      isScrollable
       icon="columns"
       title={t('empty.title')}
       message={t('empty.message')}

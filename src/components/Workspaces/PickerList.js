@@ -1,11 +1,9 @@
 import { StyleSheet } from 'react-native';
-import { FlatList } from 'react-native-gesture-handler';
 
 import { useIsOnline } from '../../hooks/useSyncState';
 import { spacing } from '../../theme';
 import { OfflineHint } from '../Form/OfflineHint';
-import { useColumnStyle } from '../Settings/useColumnStyle';
-import { Button, EmptyState, useRefreshControl } from '../ui';
+import { Button, CardList, EmptyState, useIsTablet, useRefreshControl } from '../ui';
 import { QueryPlaceholder } from './QueryPlaceholder';
 
 /**
@@ -30,7 +28,7 @@ export function PickerList({
   header,
   onRefresh = query.refetch,
 }) {
-  const columnStyle = useColumnStyle();
+  const isTablet = useIsTablet();
   const isOnline = useIsOnline();
   const refreshControl = useRefreshControl(onRefresh);
   if (!query.data) return <QueryPlaceholder query={query} />;
@@ -45,11 +43,10 @@ export function PickerList({
   );
 
   return (
-    <FlatList
+    <CardList
       data={query.data}
       renderItem={({ item }) => renderRecord(item)}
       refreshControl={refreshControl}
-      contentContainerStyle={columnStyle}
       ListHeaderComponentStyle={styles.header}
       ListHeaderComponent={header}
       ListEmptyComponent={
@@ -59,7 +56,7 @@ export function PickerList({
           </EmptyState>
         ) : null
       }
-      ListFooterComponentStyle={styles.footer}
+      ListFooterComponentStyle={[styles.footer, isTablet && styles.tabletFooter]}
       ListFooterComponent={
         isEmpty ? null : (
           <>
@@ -75,4 +72,5 @@ export function PickerList({
 const styles = StyleSheet.create({
   header: { gap: spacing.sm },
   footer: { gap: spacing.sm, marginTop: spacing.sm },
+  tabletFooter: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xxl },
 });

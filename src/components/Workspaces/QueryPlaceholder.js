@@ -1,7 +1,4 @@
-import { StyleSheet } from 'react-native';
-
 import { useErrorMessage } from '../../hooks/useErrorMessage';
-import { sizes } from '../../theme';
 import { ErrorState, SkeletonList } from '../ui';
 
 /**
@@ -10,10 +7,12 @@ import { ErrorState, SkeletonList } from '../ui';
  */
 export function QueryPlaceholder({ query }) {
   const getErrorMessage = useErrorMessage();
-  if (!query.isError) return <SkeletonList rowCount={3} style={styles.column} />;
-  return <ErrorState message={getErrorMessage(query.error)} onRetry={() => query.refetch()} />;
+  if (!query.isError) return <SkeletonList rowCount={3} />;
+  return (
+    <ErrorState
+      isScrollable
+      message={getErrorMessage(query.error)}
+      onRetry={() => query.refetch()}
+    />
+  );
 }
-
-const styles = StyleSheet.create({
-  column: { width: '100%', maxWidth: sizes.contentWidth, alignSelf: 'center' },
-});

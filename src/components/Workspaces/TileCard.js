@@ -37,6 +37,12 @@ export function TileCard({ tileText, title, subtitle, badge, icon = 'chevron-rig
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
+  card: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+  },
   texts: { flex: 1 },
 });

@@ -1,14 +1,25 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '../../theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsNarrowerThan } from './useIsNarrowerThan';
 
 // Below this width, four buttons leave too little room for a full-size title.
 const REGULAR_MIN_WIDTH = 375;
+const MAX_FONT_SCALE = 1.5;
+const MAX_UNBROKEN_LENGTH = 16;
+
+/** Makes "Planned · 18 – 29 Jan" wrap at a separator instead of inside one of its short parts. */
+function preventInnerBreaks(subtitle) {
+  return subtitle
+    .split(' · ')
+    .map((part) => (part.length <= MAX_UNBROKEN_LENGTH ? part.replaceAll(' ', '\u00A0') : part))
+    .join('\u00A0· ');
+}
 
 /**
  * @param {object} props
@@ -30,7 +41,7 @@ export function ScreenHeader({
   actions,
 }) {
   const { t } = useTranslation();
-  const isCompact = useWindowDimensions().width < REGULAR_MIN_WIDTH;
+  const isCompact = useIsNarrowerThan(REGULAR_MIN_WIDTH);
   const onPress = onTitlePress ?? onSubtitlePress;
   const titles = (
     <>
@@ -39,8 +50,8 @@ export function ScreenHeader({
           role="heading"
           variant={isCompact ? 'section' : 'title'}
           weight="extrabold"
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.4}
+          numberOfLines={isCompact ? 2 : 1}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={styles.title}>
           {title}
         </Text>
@@ -52,9 +63,9 @@ export function ScreenHeader({
             style={styles.title}
             variant="metadata"
             color="secondaryText"
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.4}>
-            {subtitle}
+            numberOfLines={isCompact ? 2 : 1}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {preventInnerBreaks(subtitle)}
           </Text>
           {onSubtitlePress && <Icon name="chevron-down" size={14} color="secondaryText" />}
         </View>
