@@ -1,6 +1,8 @@
 import { drawWireframe } from '../../dev/demo/wireframe';
 import { getButton, tapButtons } from '../support/buttons';
 import { attachFiles, getComment, getCommentInput, sendComment } from '../support/comments';
+import { failRequests, goOffline, stallRequests } from '../support/network';
+import { createProject, createUser } from '../support/project';
 import { defineScene } from '../support/scene';
 
 const buildPdf = (name, sizeBytes) => ({
@@ -28,6 +30,12 @@ async function openEmptyThread({ page, openDemo }) {
   await page.getByText('No comments yet').waitFor();
 }
 
+async function openCommentedStory({ page, openDemo }) {
+  await openDemo('ScrumBoard');
+  await page.getByText('Guest checkout', { exact: true }).first().tap();
+  await getCommentInput(page).waitFor();
+}
+
 async function openMenu(fixtures) {
   await openMention(fixtures);
   const byline = fixtures.page.getByText(/^Maya · /);
@@ -38,6 +46,33 @@ async function openMenu(fixtures) {
 }
 
 defineScene('notifications', openNotifications);
+
+defineScene('notifications-empty', async ({ page, backend, openApp }) => {
+  const project = await createProject(backend.url, await createUser(backend.url, 'Noor Haddad'));
+  await openApp({ project });
+  await tapButtons(page, 'Notifications');
+  await page.getByText('No notifications yet').waitFor();
+});
+
+defineScene('notifications-error', async ({ page, openDemo }) => {
+  await failRequests(page, /\/notifications/);
+  await openDemo('Backlog');
+  await tapButtons(page, /^Notifications/);
+  await getButton(page, 'Retry').waitFor();
+});
+
+defineScene('comments-loading', async (fixtures) => {
+  await stallRequests(fixtures.page, /\/comments/);
+  await openCommentedStory(fixtures);
+  await fixtures.page.getByRole('progressbar', { name: 'Loading' }).last().scrollIntoViewIfNeeded();
+});
+
+defineScene('comments-error', async (fixtures) => {
+  await failRequests(fixtures.page, /\/comments/);
+  await openCommentedStory(fixtures);
+  await getButton(fixtures.page, 'Retry').scrollIntoViewIfNeeded();
+});
+
 defineScene('comments-thread', openMention);
 defineScene('comments-menu', openMenu);
 
@@ -77,11 +112,7 @@ defineScene('comments-uploads', async (fixtures) => {
 
 defineScene('comments-offline', async (fixtures) => {
   await openEmptyThread(fixtures);
-  // A browser downloads each font at its first use, which would be after the network is cut.
-  await fixtures.page.evaluate(async () => {
-    await Promise.all(Array.from(document.fonts, (font) => font.load()));
-  });
-  await fixtures.page.context().setOffline(true);
+  await goOffline(fixtures.page);
   await sendComment(fixtures.page, `@Sam I'll pick this up tomorrow. ${'W'.repeat(60)}`);
   await getComment(fixtures.page, 'Waiting to send').waitFor();
 });

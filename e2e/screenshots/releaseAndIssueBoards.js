@@ -1,5 +1,6 @@
-import { getCard, getColumnPoint } from '../support/board';
+import { dragToColumn, getCard, getColumnPoint } from '../support/board';
 import { getButton, tapButtons } from '../support/buttons';
+import { goOffline } from '../support/network';
 import { createProject, createUser } from '../support/project';
 import { defineScene } from '../support/scene';
 import { getCenter } from '../support/touch';
@@ -46,6 +47,10 @@ defineReleaseScene(
   openByTaps(['Add to this release', /^Add existing items/, /^Search ignores accents/], '1 added')
 );
 defineReleaseScene('-form', openByTaps(['New release', 'Add an end date'], '29 days'));
+defineReleaseScene('-offline', async ({ page, touch }) => {
+  await goOffline(page);
+  await dragToColumn({ page, touch }, ISSUE_TITLE, 'in_progress');
+});
 
 defineIssueScene('');
 defineIssueScene('-drag', async ({ page, touch }) => {
@@ -63,6 +68,10 @@ defineIssueScene(
   '-no-match',
   openByTaps(['Filter by severity', 'Critical', 'Filter by assignee', /^Ada/], 'No issues match')
 );
+defineIssueScene('-offline', async ({ page }) => {
+  await goOffline(page);
+  await tapButtons(page, `Options for ${ISSUE_TITLE}`, 'Move to Fixed');
+});
 
 /** Defines a scene in a new project with the longest key, which `fillProject` can fill. */
 function defineNewProjectScene(name, screen, buttonName, fillProject) {
