@@ -7,11 +7,11 @@ import { renderApp } from '../../../test/renderApp';
 async function renderBacklog({ title = 'Checkout' } = {}) {
   const story = buildItem({ title });
   const sprint = buildSprint();
-  const { fakeApi, workspace } = await renderApp({ items: [story], sprints: [sprint] });
+  const { fakeApi, workspace, setOffline } = await renderApp({ items: [story], sprints: [sprint] });
   const teammate = fakeApi.connectAs(fakeApi.addMember(workspace.id, { displayName: 'Sam Lee' }));
   await screen.findByText(title);
   const updateStory = (changes) => act(() => teammate.updateItem(story.id, changes));
-  return { fakeApi, sprint, updateStory };
+  return { fakeApi, sprint, updateStory, setOffline };
 }
 
 const findRow = (name) => screen.findByRole('button', { name });
@@ -74,6 +74,17 @@ it('loads after Retry when the first request failed', async () => {
   fakeApi.setOffline(false);
 
   await pressButton('Retry');
+
+  expect(await screen.findByText('No activity yet')).toBeOnTheScreen();
+});
+
+it('waits while the device is offline, and loads when it reconnects', async () => {
+  const { setOffline } = await renderBacklog();
+  await setOffline(true);
+  await pressButton('Activity');
+  await screen.findByText('Waiting for a connection');
+
+  await setOffline(false);
 
   expect(await screen.findByText('No activity yet')).toBeOnTheScreen();
 });

@@ -5,10 +5,23 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useNow } from '../../hooks/useNow';
-import { sizes, spacing } from '../../theme';
+import { useConnection } from '../../hooks/useSyncState';
+import { spacing } from '../../theme';
 import { Button, EmptyState, ErrorState, InlineError, useRefreshControl } from '../ui';
 import { ActivitySkeleton } from './ActivitySkeleton';
 import { DayHeading } from './DayHeading';
+
+/** Says why a feed has no rows. After a reconnect, its query refetches by itself. */
+function FeedError({ query }) {
+  const { t } = useTranslation('activity');
+  const getErrorMessage = useErrorMessage();
+  if (useConnection().status === 'offline') {
+    return (
+      <EmptyState icon="cloud-off" title={t('offline.title')} message={t('offline.message')} />
+    );
+  }
+  return <ErrorState message={getErrorMessage(query.error)} onRetry={() => query.refetch()} />;
+}
 
 /**
  * A paged list under day headings, with its loading, error and empty states. It fills its parent.
@@ -33,7 +46,7 @@ export function DayFeed({ label, query, rows, renderEntry, emptyState }) {
   function renderEmpty() {
     if (query.isPending) return <ActivitySkeleton rowCount={6} />;
     if (query.data) return <EmptyState {...emptyState} />;
-    return <ErrorState message={getErrorMessage(query.error)} onRetry={() => query.refetch()} />;
+    return <FeedError query={query} />;
   }
 
   function renderFooter() {
@@ -64,11 +77,5 @@ export function DayFeed({ label, query, rows, renderEntry, emptyState }) {
 }
 
 const styles = StyleSheet.create({
-  content: {
-    flexGrow: 1,
-    width: '100%',
-    maxWidth: sizes.tabletBreakpoint,
-    alignSelf: 'center',
-    paddingHorizontal: spacing.screen,
-  },
+  content: { flexGrow: 1, paddingHorizontal: spacing.screen },
 });

@@ -59,7 +59,7 @@ export function ItemSummaryCard({ item, title = item.title, keyText, excerpt }) 
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'flex-start', padding: 0, marginBottom: spacing.sm },
+  card: { flexGrow: 1, flexDirection: 'row', padding: 0 },
   summary: {
     flex: 1,
     alignItems: 'flex-start',
@@ -70,5 +70,5 @@ const styles = StyleSheet.create({
   },
   details: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6 },
   context: { flexShrink: 1 },
-  status: { alignSelf: 'stretch', paddingTop: spacing.md, paddingRight: spacing.md },
+  status: { paddingTop: spacing.md, paddingRight: spacing.md },
 });

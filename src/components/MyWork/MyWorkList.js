@@ -1,7 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { formatCalendarDate } from '../../domain/dates';
 import { useMyWork } from '../../hooks/useMyWork';
@@ -10,9 +9,34 @@ import { useSyncClient } from '../../hooks/useSyncClient';
 import { createStyles, radius, spacing } from '../../theme';
 import { STATUS_APPEARANCE } from '../Item/itemAppearance';
 import { ItemSummaryCard } from '../Item/ItemSummaryCard';
-import { EmptyState, Icon, Text, useRefreshControl } from '../ui';
+import {
+  Columns,
+  EmptyState,
+  Icon,
+  Text,
+  useIsTablet,
+  usePageStyle,
+  useRefreshControl,
+} from '../ui';
 
 const WorkCard = memo(ItemSummaryCard);
+
+/** SectionList has no `numColumns`, so each of its rows holds up to `columnCount` items. */
+function splitIntoRows(items, columnCount) {
+  return Array.from({ length: Math.ceil(items.length / columnCount) }, (_, index) =>
+    items.slice(index * columnCount, (index + 1) * columnCount)
+  );
+}
+
+function renderRow({ item: row }) {
+  return (
+    <Columns>
+      {row.map((item) => (
+        <WorkCard key={item.id} item={item} />
+      ))}
+    </Columns>
+  );
+}
 
 function SectionHeader({ column, title, count }) {
   const styles = useStyles();
@@ -33,19 +57,25 @@ function SectionHeader({ column, title, count }) {
 export function MyWorkList() {
   const { t } = useTranslation('myWork');
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const pageStyle = usePageStyle();
+  const columnCount = useIsTablet() ? 2 : 1;
   const openBoard = useOpenBoard();
   const refreshControl = useRefreshControl(useSyncClient().refresh);
   const { groups, sinceDate } = useMyWork();
   const day = formatCalendarDate(sinceDate, 'EEEE');
-  const sections = Object.entries(groups).map(([key, data]) => ({ key, data }));
+  const sections = Object.entries(groups).map(([key, items]) => ({
+    key,
+    count: items.length,
+    data: splitIntoRows(items, columnCount),
+  }));
   const hasWork = sections.some(({ data }) => data.length > 0);
   return (
     <SectionList
       sections={hasWork ? sections : []}
-      renderItem={({ item }) => <WorkCard item={item} />}
-      renderSectionHeader={({ section: { key, data } }) => (
-        <SectionHeader column={key} title={t(`groups.${key}`, { day })} count={data.length} />
+      keyExtractor={([firstItem]) => firstItem.id}
+      renderItem={renderRow}
+      renderSectionHeader={({ section: { key, count } }) => (
+        <SectionHeader column={key} title={t(`groups.${key}`, { day })} count={count} />
       )}
       renderSectionFooter={({ section: { key, data } }) =>
         data.length === 0 && (
@@ -65,23 +95,21 @@ export function MyWorkList() {
       stickySectionHeadersEnabled
       windowSize={5}
       refreshControl={refreshControl}
-      contentContainerStyle={[styles.list, { paddingBottom: insets.bottom + spacing.lg }]}
+      contentContainerStyle={pageStyle}
     />
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  list: { flexGrow: 1, paddingHorizontal: spacing.screen },
   header: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    paddingVertical: spacing.sm,
+    paddingVertical: spacing.xs,
     backgroundColor: colors.background,
   },
   title: { flexShrink: 1 },
   emptyGroup: {
-    marginBottom: spacing.sm,
     padding: spacing.lg,
     borderRadius: radius.card,
     backgroundColor: colors.surface,

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useProfile } from '../../hooks/useAccount';
 import { useConfirmSignOut } from '../../hooks/useConfirmSignOut';
@@ -12,12 +13,13 @@ import { IconButton, Text } from '../ui';
 export function MenuAccount() {
   const { t } = useTranslation('auth');
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
   const profile = useProfile();
   const members = useMembers();
   const confirmSignOut = useConfirmSignOut();
 
   return (
-    <View style={styles.account}>
+    <View style={[styles.account, { marginBottom: insets.bottom }]}>
       <PersonAvatar person={profile} team={members} size={40} />
       <View style={styles.texts}>
         <Text variant="cardTitle" numberOfLines={1}>

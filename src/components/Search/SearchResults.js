@@ -1,13 +1,10 @@
 import { memo, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useProject } from '../../hooks/useProjectData';
 import { useSearch } from '../../hooks/useSearch';
-import { spacing } from '../../theme';
-import { EmptyState } from '../ui';
+import { CardList, EmptyState, usePageStyle } from '../ui';
 import { SearchResultCard } from './SearchResultCard';
 import { TypeFilter } from './TypeFilter';
 
@@ -15,7 +12,7 @@ import { TypeFilter } from './TypeFilter';
 export const SearchResults = memo(function SearchResults({ query }) {
   const { t } = useTranslation('search');
   const project = useProject();
-  const insets = useSafeAreaInsets();
+  const pageStyle = usePageStyle();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   const [type, setType] = useState(null);
   const { matches, terms, keyDigits } = useSearch(query);
@@ -43,7 +40,7 @@ export const SearchResults = memo(function SearchResults({ query }) {
   return (
     <>
       {matches.length > 0 && <TypeFilter matches={matches} value={type} onChange={setType} />}
-      <FlatList
+      <CardList
         ref={listRef}
         data={visibleMatches}
         renderItem={({ item }) => (
@@ -56,12 +53,10 @@ export const SearchResults = memo(function SearchResults({ query }) {
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[
-          styles.list,
-          { paddingBottom: Math.max(insets.bottom, keyboardHeight) },
+          pageStyle,
+          { paddingBottom: Math.max(pageStyle.paddingBottom, keyboardHeight) },
         ]}
       />
     </>
   );
 });
-
-const styles = StyleSheet.create({ list: { flexGrow: 1, paddingHorizontal: spacing.screen } });

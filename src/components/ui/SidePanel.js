@@ -15,7 +15,8 @@ const SWIPE_CLOSE_DISTANCE = 64;
 
 /**
  * A panel that slides over its parent from one side. A tap outside, a swipe or Back closes it.
- * Make it a sibling after the Screen, so that it covers the insets too.
+ * Make it a sibling after the Screen, so that it covers the insets too. Content handles the bottom
+ * inset.
  * @param {object} props
  * @param {'left' | 'right'} props.side
  * @param {number} props.width
@@ -87,7 +88,7 @@ function SlidingPanel({ side, width: preferredWidth, isOpen, onClose, children }
           style={[
             styles.panel,
             styles[side],
-            { width, paddingTop: insets.top, paddingBottom: insets.bottom },
+            { width, paddingTop: insets.top },
             { [side === 'left' ? 'paddingLeft' : 'paddingRight']: insets[side] },
             slideStyle,
           ]}>
