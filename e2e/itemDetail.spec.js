@@ -1,16 +1,11 @@
 import { expect, test } from './support';
+import { getButton } from './support/buttons';
 
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const getTitleInput = (page) => page.getByRole('textbox', { name: 'Title', exact: true });
 
 async function openStory(page, title) {
   await page.getByTestId('backlog-story').filter({ hasText: title }).tap();
   await expect(getTitleInput(page)).toHaveValue(title);
-}
-
-async function fetchItem(project, id) {
-  const { items } = await project.fetchRecords();
-  return items.find((item) => item.id === id);
 }
 
 test('saves each field of a story as it is changed', async ({ page, project, openApp }) => {
@@ -33,7 +28,7 @@ test('saves each field of a story as it is changed', async ({ page, project, ope
   await page.getByRole('button', { name: /^Sprint 1/ }).tap();
 
   await expect
-    .poll(() => fetchItem(project, story.id))
+    .poll(() => project.fetchItem(story.id))
     .toMatchObject({
       title: 'Guest checkout',
       description: 'No account\nneeded',
@@ -82,7 +77,7 @@ test('moves a task to another story and its sprint', async ({ page, project, ope
   await page.getByRole('button', { name: /^Gift cards/ }).tap();
 
   await expect
-    .poll(() => fetchItem(project, task.id))
+    .poll(() => project.fetchItem(task.id))
     .toMatchObject({ parentId: target.id, sprintId: sprint.id });
 });
 
@@ -101,7 +96,7 @@ test('offers back a title that lost to a teammate', async ({ page, project, open
   await expect(getTitleInput(page)).toHaveValue('Theirs');
   await getButton(page, 'Retry').tap();
 
-  await expect.poll(() => fetchItem(project, story.id)).toMatchObject({ title: 'Mine' });
+  await expect.poll(() => project.fetchItem(story.id)).toMatchObject({ title: 'Mine' });
 });
 
 test('deletes a story with its tasks', async ({ page, project, openApp }) => {

@@ -8,7 +8,6 @@ let sam;
 let story;
 let task;
 
-const fetchItem = (project, { id }) => project.admin.request('GET', `/items/${id}`);
 const expectTaskIn = (page, column) =>
   expect(getCell(page, story, column).getByText('Form', { exact: true })).toBeVisible();
 const listStoredKeys = (page, text) =>
@@ -62,7 +61,7 @@ test.describe('on the Scrum Board', () => {
 
     await expect(page.getByText('All changes synced')).toBeVisible();
     await expect(page.getByLabel('Waiting to sync')).toHaveCount(0);
-    expect(await fetchItem(project, task)).toMatchObject({ status: 'done' });
+    expect(await project.fetchItem(task.id)).toMatchObject({ status: 'done' });
   });
 
   test('shows a pending move after a cold start with no network', async ({
@@ -94,7 +93,7 @@ test.describe('on the Scrum Board', () => {
     await backend.start();
 
     await expect(page.getByText('All changes synced')).toBeVisible();
-    expect(await fetchItem(project, task)).toMatchObject({ status: 'done' });
+    expect(await project.fetchItem(task.id)).toMatchObject({ status: 'done' });
   });
 
   test("keeps both an offline drag and a teammate's new title", async ({
@@ -110,7 +109,7 @@ test.describe('on the Scrum Board', () => {
 
     await expect(getCell(page, story, 'done').getByText('Address form')).toBeVisible();
     await expect
-      .poll(() => fetchItem(project, task))
+      .poll(() => project.fetchItem(task.id))
       .toMatchObject({ title: 'Address form', status: 'done' });
     await expect(page.getByText('Updated by')).toHaveCount(0);
   });

@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { measure } from 'react-native-reanimated';
 
+import { findAncestor } from './findAncestor';
+
 // Jest has no layout engine. This lays the Scrum Board out on a grid for Reanimated's `measure`,
 // which the test file must mock.
 
@@ -16,11 +18,6 @@ const BOARD_PAGE_Y = 100;
 
 const hasTestIdPrefix = (prefix) => (element) => element.props.testID?.startsWith(prefix);
 const isLane = (element) => /^lane-(?!list)/.test(element.props.testID);
-
-function findAncestor(element, predicate) {
-  if (!element.parent) return null;
-  return predicate(element.parent) ? element.parent : findAncestor(element.parent, predicate);
-}
 
 function getLaneTop(element) {
   return screen.root.queryAll(isLane).indexOf(findAncestor(element, isLane)) * LANE_HEIGHT;

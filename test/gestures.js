@@ -2,6 +2,8 @@ import { act, fireEvent } from '@testing-library/react-native';
 import { DeviceEventEmitter, View } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 
+import { findAncestor } from './findAncestor';
+
 const TOUCHES_DOWN = 1;
 const LIST_WIDTH = 390;
 const LIST_ROW_HEIGHT = 60;
@@ -92,10 +94,6 @@ export async function swipe(element, offsetX) {
 
 const isListCell = (element) => element.props.cellKey !== undefined;
 const isScrollView = (element) => element.type === 'RCTScrollView';
-
-function findAncestor(element, predicate) {
-  return predicate(element) ? element : findAncestor(element.parent, predicate);
-}
 
 /** Jest has no layout engine, so this reports a list that shows all its mounted rows. */
 async function layOutList(list) {

@@ -37,20 +37,20 @@ function expandPastStory([title, points, assignee, doneDay, options = {}], start
 }
 
 async function createPlans({ accounts, project }) {
-  const create = (route, fields) =>
+  const createRecord = (route, fields) =>
     accounts.maya.request('POST', route, { ...fields, projectId: project.id });
   const sprints = [];
   for (const [index, { goal }] of SPRINTS.entries()) {
     const startDate = formatDayOffset(getStartDay(index));
     const endDate = formatDayOffset(getStartDay(index) + SPRINT_LAST_DAY);
     sprints.push(
-      await create('/sprints', { name: `Sprint ${index + 1}`, goal, startDate, endDate })
+      await createRecord('/sprints', { name: `Sprint ${index + 1}`, goal, startDate, endDate })
     );
   }
   const releases = {};
   for (const [key, { name, startDay, dueDay }] of Object.entries(RELEASES)) {
     const dates = { startDate: formatDayOffset(startDay), dueDate: formatDayOffset(dueDay) };
-    releases[key] = await create('/releases', { name, ...dates });
+    releases[key] = await createRecord('/releases', { name, ...dates });
   }
   return { sprints, releases };
 }
@@ -99,11 +99,11 @@ function scheduleStories(context, sprintIndex) {
 }
 
 function scheduleLifecycles({ accounts, sprints, releases, timeline, itemsById, closedIds }) {
-  const post = (route, body) => accounts.maya.request('POST', route, body);
+  const postAsAdmin = (route, body) => accounts.maya.request('POST', route, body);
   for (const [index, { id }] of sprints.slice(0, ACTIVE_INDEX + 1).entries()) {
     timeline.schedule(
       getStartDay(index),
-      async () => (await post(`/sprints/${id}/start`)).startedAt
+      async () => (await postAsAdmin(`/sprints/${id}/start`)).startedAt
     );
     if (index === ACTIVE_INDEX) break;
     timeline.schedule(getStartDay(index) + SPRINT_LAST_DAY, async () => {
@@ -112,12 +112,12 @@ function scheduleLifecycles({ accounts, sprints, releases, timeline, itemsById, 
       for (const item of itemsById.values()) {
         if (item.sprintId === id && item.status !== 'done') item.sprintId = targetSprintId;
       }
-      return (await post(`/sprints/${id}/close`, { targetSprintId })).closedAt;
+      return (await postAsAdmin(`/sprints/${id}/close`, { targetSprintId })).closedAt;
     });
   }
   timeline.schedule(
     RELEASES.released.dueDay,
-    async () => (await post(`/releases/${releases.released.id}/release`, {})).releasedAt
+    async () => (await postAsAdmin(`/releases/${releases.released.id}/release`, {})).releasedAt
   );
 }
 

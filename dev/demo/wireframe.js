@@ -3,19 +3,23 @@ const { crc32, deflateSync } = require('node:zlib');
 const WIDTH = 960;
 const HEIGHT = 540;
 const SCREEN_WIDTH = 240;
-const [GROUND, PAPER, INK, FIELD, ACCENT] = [0xbfe0f8, 0xffffff, 0x2a2a2a, 0xefe3c8, 0xff943a];
+const BACKGROUND_COLOR = 0xbfe0f8;
+const SCREEN_COLOR = 0xffffff;
+const TEXT_COLOR = 0x2a2a2a;
+const FIELD_COLOR = 0xefe3c8;
+const BUTTON_COLOR = 0xff943a;
 
 /** Returns `[x, y, width, height, color]` of a form with `fieldCount` fields. */
 function listScreenRectangles(left, fieldCount) {
   const fields = Array.from({ length: fieldCount }, (_, index) => [
-    [left + 24, 140 + index * 72, 64, 8, INK],
-    [left + 24, 156 + index * 72, 192, 36, FIELD],
+    [left + 24, 140 + index * 72, 64, 8, TEXT_COLOR],
+    [left + 24, 156 + index * 72, 192, 36, FIELD_COLOR],
   ]);
   return [
-    [left, 50, SCREEN_WIDTH, 440, PAPER],
-    [left + 24, 82, 120, 20, INK],
+    [left, 50, SCREEN_WIDTH, 440, SCREEN_COLOR],
+    [left + 24, 82, 120, 20, TEXT_COLOR],
     ...fields.flat(),
-    [left + 24, 430, 192, 40, ACCENT],
+    [left + 24, 430, 192, 40, BUTTON_COLOR],
   ];
 }
 
@@ -34,7 +38,10 @@ function drawWireframe() {
   const screens = [2, 4, 3].flatMap((count, index) =>
     listScreenRectangles(60 + index * 300, count)
   );
-  for (const [x, y, width, height, color] of [[0, 0, WIDTH, HEIGHT, GROUND], ...screens]) {
+  for (const [x, y, width, height, color] of [
+    [0, 0, WIDTH, HEIGHT, BACKGROUND_COLOR],
+    ...screens,
+  ]) {
     const pixel = Buffer.from([color >> 16, color >> 8, color]);
     for (let row = y; row < y + height; row += 1) {
       const start = row * rowLength + 1 + x * 3;

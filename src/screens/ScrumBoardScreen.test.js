@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-
 import { AccessibilityInfo } from 'react-native';
 
 import { buildSprint } from '../../test/builders';
+import { pressButton } from '../../test/interactions';
 import { renderApp } from '../../test/renderApp';
 import { getCardLabel, renderScrumBoard } from '../../test/renderScrumBoard';
 
@@ -11,7 +12,6 @@ const STORIES = [
 ];
 
 const getCard = (title) => screen.getByLabelText(getCardLabel(title));
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 const listActions = (title) => getCard(title).props.accessibilityActions.map(({ label }) => label);
 const performAction = (title, actionName) =>
   fireEvent(getCard(title), 'accessibilityAction', { nativeEvent: { actionName } });

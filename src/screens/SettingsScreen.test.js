@@ -2,13 +2,12 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { Appearance } from 'react-native';
 
 import { createFakeApi, PASSWORD } from '../../test/fakeApi';
-import { fillField, pressButton } from '../../test/interactions';
+import { fillField, findButton, pressButton } from '../../test/interactions';
 import { renderApp } from '../../test/renderApp';
 
 const PHOTO = { uri: 'file:///me.jpg', name: 'me.jpg', mimeType: 'image/jpeg', sizeBytes: 10 };
 
 const renderSettings = (options) => renderApp({ screen: 'Settings', ...options });
-const findButton = (name) => screen.findByRole('button', { name });
 
 async function deleteAccount() {
   await pressButton('Delete account');

@@ -5,12 +5,10 @@ import { Platform } from 'react-native';
 
 import { buildItem, buildSprint } from '../../test/builders';
 import { renderApp } from '../../test/renderApp';
-import { findButton, pressButtons } from '../../test/interactions';
+import { fillField, findButton, pressButtons } from '../../test/interactions';
 import { buildActiveSprint, getRelativeDate, renderScrumBoard } from '../../test/sprintScenario';
 
 const listSprints = (fakeApi) => [...fakeApi.db.sprints.values()];
-const fillField = async (label, text) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
 
 async function pickDate(label, date) {
   await pressButtons(label);

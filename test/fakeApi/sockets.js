@@ -7,25 +7,25 @@ const ABNORMAL_CLOSE_CODE = 1006;
 /** In-memory sockets with the WebSocket interface. Callbacks run asynchronously, in order. */
 export function createSocketHub({ db, clock, isOffline }) {
   const tokensBySocket = new Map();
-  const schedule = (callback) => Promise.resolve().then(callback);
+  const scheduleCallback = (callback) => Promise.resolve().then(callback);
   const isMember = (user, project) => findMembership(db, project.workspaceId, user.id);
 
-  function close(socket, code) {
+  function closeSocket(socket, code) {
     tokensBySocket.delete(socket);
-    schedule(() => socket.onclose?.({ code }));
+    scheduleCallback(() => socket.onclose?.({ code }));
   }
 
   /** Sends `buildMessage(user)` unless it is falsy, after checking the session again. */
-  function deliver(socket, buildMessage) {
+  function sendMessage(socket, buildMessage) {
     const session = findSession({ db, clock }, tokensBySocket.get(socket));
-    if (!session) return close(socket, SESSION_ENDED_CLOSE_CODE);
+    if (!session) return closeSocket(socket, SESSION_ENDED_CLOSE_CODE);
     const message = buildMessage(session.user);
     const data = JSON.stringify(message);
-    if (message) schedule(() => socket.onmessage?.({ data }));
+    if (message) scheduleCallback(() => socket.onmessage?.({ data }));
   }
 
-  function broadcast(buildMessage) {
-    Array.from(tokensBySocket.keys()).forEach((socket) => deliver(socket, buildMessage));
+  function broadcastMessage(buildMessage) {
+    Array.from(tokensBySocket.keys()).forEach((socket) => sendMessage(socket, buildMessage));
   }
 
   function buildHeartbeat(user) {
@@ -38,22 +38,22 @@ export function createSocketHub({ db, clock, isOffline }) {
     createSocket(url) {
       const token = decodeURIComponent(url.split('token=')[1]);
       const socket = {
-        send: () => tokensBySocket.has(socket) && deliver(socket, buildHeartbeat),
+        send: () => tokensBySocket.has(socket) && sendMessage(socket, buildHeartbeat),
         close: () => tokensBySocket.delete(socket),
       };
       if (isOffline() || !findSession({ db, clock }, token)) {
-        close(socket, ABNORMAL_CLOSE_CODE);
+        closeSocket(socket, ABNORMAL_CLOSE_CODE);
       } else {
         tokensBySocket.set(socket, token);
-        schedule(() => socket.onopen?.());
-        deliver(socket, buildHeartbeat);
+        scheduleCallback(() => socket.onopen?.());
+        sendMessage(socket, buildHeartbeat);
       }
       return socket;
     },
     /** Sends `event` to the members of its project. */
     publish: (event) =>
-      broadcast((user) => isMember(user, db.projects.get(event.projectId)) && event),
-    sendToUser: (userId, event) => broadcast((user) => user.id === userId && event),
-    dropAll: () => tokensBySocket.forEach((_, socket) => close(socket, ABNORMAL_CLOSE_CODE)),
+      broadcastMessage((user) => isMember(user, db.projects.get(event.projectId)) && event),
+    sendToUser: (userId, event) => broadcastMessage((user) => user.id === userId && event),
+    dropAll: () => tokensBySocket.forEach((_, socket) => closeSocket(socket, ABNORMAL_CLOSE_CODE)),
   };
 }

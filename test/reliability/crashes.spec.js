@@ -60,9 +60,9 @@ async function expectEveryEditStoredOnce({ reader, writers }) {
   const isCaughtUp = (client) => client.getState().replica.version === version;
   await waitUntil(() => clients.every(isCaughtUp), `version ${version} on every client`);
 
-  const summarize = ({ id, title, status }) => `${id} ${title} ${status}`;
+  const summarizeItem = ({ id, title, status }) => `${id} ${title} ${status}`;
   const expectedItems = writers.flatMap((writer) => writer.expectedItems);
-  expect(items.map(summarize).sort()).toEqual(expectedItems.map(summarize).sort());
+  expect(items.map(summarizeItem).sort()).toEqual(expectedItems.map(summarizeItem).sort());
   expect(Math.max(...items.map(({ number }) => number))).toBe(items.length);
   const indexById = (records) => Object.fromEntries(records.map((record) => [record.id, record]));
   for (const client of clients) {

@@ -2,8 +2,8 @@ import { createHash } from 'node:crypto';
 
 /** Returns random helpers whose results depend only on `seed`. */
 export function createRandom(seed) {
-  const hash = (text) => createHash('md5').update(`${seed}:${text}`).digest('hex');
-  let state = parseInt(hash('state').slice(0, 8), 16) || 1;
+  const hashText = (text) => createHash('md5').update(`${seed}:${text}`).digest('hex');
+  let state = parseInt(hashText('state').slice(0, 8), 16) || 1;
   let idCount = 0;
 
   // Xorshift32.
@@ -19,7 +19,7 @@ export function createRandom(seed) {
   return {
     getFraction,
     /** A factor that is fixed for `name`, so that each seed favors a few kinds of edit. */
-    getBias: (name) => [0.1, 0.1, 1, 10][parseInt(hash(name)[0], 16) % 4],
+    getBias: (name) => [0.1, 0.1, 1, 10][parseInt(hashText(name)[0], 16) % 4],
     /** From 0 up to, but not including, `limit`. */
     getInteger,
     isTrue: (probability) => getFraction() < probability,
@@ -31,7 +31,7 @@ export function createRandom(seed) {
     },
     createId() {
       idCount += 1;
-      return hash(idCount).replace(/^(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-');
+      return hashText(idCount).replace(/^(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-');
     },
   };
 }

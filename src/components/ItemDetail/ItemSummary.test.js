@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 
+import { setAppState } from '../../../test/appState';
 import { pressButton } from '../../../test/interactions';
 import { openItem, renderItemDetail } from '../../../test/renderItemDetail';
 
@@ -12,13 +12,6 @@ async function typeText(label, text) {
   await fireEvent(screen.getByLabelText(label), 'focus');
   await fireEvent.changeText(screen.getByLabelText(label), text);
 }
-
-function moveToBackground() {
-  const listeners = AppState.addEventListener.mock.calls.filter(([type]) => type === 'change');
-  return act(() => listeners.forEach(([, listener]) => listener('background')));
-}
-
-beforeEach(() => AppState.addEventListener.mockClear());
 
 describe('valid text', () => {
   it('is saved while the input still has the focus', async () => {
@@ -43,7 +36,7 @@ describe('valid text', () => {
     await setOffline(true);
     await typeText('Title', 'Guest checkout');
 
-    await moveToBackground();
+    await setAppState('background');
 
     expect(screen.getByLabelText('Waiting to sync')).toBeOnTheScreen();
   });
@@ -94,7 +87,7 @@ describe('invalid text', () => {
     await renderItemDetail();
     await typeText('Title', OVERLONG_TITLE);
 
-    await moveToBackground();
+    await setAppState('background');
 
     expect(screen.getByText(OVERLONG_TITLE)).toBeOnTheScreen();
   });
