@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
-import { DeviceEventEmitter } from 'react-native';
+import { AppState, DeviceEventEmitter } from 'react-native';
 import { PASSWORD } from './fakeApi';
 
 export const findButton = (name) => screen.findByRole('button', { name });
@@ -17,6 +17,12 @@ export async function pressButtons(...names) {
 /** Presses Android's Back. iOS ignores it. */
 export function pressHardwareBack() {
   return act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+}
+
+/** Returns the app to the foreground. Clear `AppState.addEventListener`'s mock before rendering. */
+export function enterForeground() {
+  const listeners = AppState.addEventListener.mock.calls.filter(([type]) => type === 'change');
+  return act(() => listeners.forEach(([, listener]) => listener('active')));
 }
 
 /** Waits for the field labeled `label`, and replaces its text. */

@@ -1,12 +1,11 @@
 import { useEffect, useState } from 'react';
 import { getTodayInZone } from '../domain/dates';
 import { selectItemKey, selectRecord, selectTasks } from '../store/selectors';
+import { subscribeToTime } from './subscribeToTime';
 import { useSyncClient, useSyncStore } from './useSyncClient';
 
 // These hooks read the open project with pending mutations applied. A missing record is null.
 // Lists are shared between components: copy one before sorting it.
-
-const DATE_CHECK_INTERVAL_MS = 60000;
 
 export function useProject() {
   return useSyncStore((state) => state.view.project);
@@ -77,11 +76,10 @@ export function useToday() {
   const [instant, setInstant] = useState(clock.now);
 
   useEffect(() => {
-    const interval = setInterval(() => {
+    return subscribeToTime(() => {
       const now = clock.now();
       if (getTodayInZone(timeZone, now) !== getTodayInZone(timeZone, instant)) setInstant(now);
-    }, DATE_CHECK_INTERVAL_MS);
-    return () => clearInterval(interval);
+    });
   }, [clock, timeZone, instant]);
 
   return getTodayInZone(timeZone, instant);

@@ -1,8 +1,15 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { buildItem } from '../../test/builders';
-import { addStory, fillField, pressButton, pressButtons, signIn } from '../../test/interactions';
+import {
+  addStory,
+  enterForeground,
+  fillField,
+  pressButton,
+  pressButtons,
+  signIn,
+} from '../../test/interactions';
 import { renderApp } from '../../test/renderApp';
 import { renderItemDetail } from '../../test/renderItemDetail';
 import { SESSION_KEY } from './sessionStore';
@@ -52,11 +59,6 @@ async function renderWithTokenAge(dayCount) {
   } finally {
     spy.mockRestore();
   }
-}
-
-function enterForeground() {
-  const listeners = AppState.addEventListener.mock.calls.filter(([type]) => type === 'change');
-  return act(() => listeners.forEach(([, listener]) => listener('active')));
 }
 
 beforeEach(() => AppState.addEventListener.mockClear());

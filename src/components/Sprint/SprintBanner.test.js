@@ -1,7 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
+import { subDays } from 'date-fns';
+import { AppState } from 'react-native';
 
 import { buildItem, buildSprint } from '../../../test/builders';
-import { pressButtons } from '../../../test/interactions';
+import { enterForeground, pressButtons } from '../../../test/interactions';
 import { buildActiveSprint, getRelativeDate, renderScrumBoard } from '../../../test/sprintScenario';
 
 const findChart = (name) => screen.findByRole('img', { name });
@@ -28,6 +30,19 @@ it.each([
   await renderScrumBoard({ sprints: [sprint], items });
 
   expect(await screen.findByText(expected)).toBeOnTheScreen();
+});
+
+it('counts the days from the new date as soon as the app returns to the foreground', async () => {
+  const { sprint, items } = buildActiveSprint();
+  const getRealTime = Date.now;
+  const spy = jest.spyOn(Date, 'now').mockImplementation(() => subDays(getRealTime(), 1).getTime());
+  AppState.addEventListener.mockClear();
+  await renderScrumBoard({ sprints: [sprint], items });
+  await screen.findByText('5 days left').finally(() => spy.mockRestore());
+
+  await enterForeground();
+
+  expect(screen.getByText('4 days left')).toBeOnTheScreen();
 });
 
 it('summarizes the burndown for screen readers', async () => {
