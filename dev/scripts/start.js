@@ -76,6 +76,8 @@ function startExpo(expoPort, serverPort) {
 
 async function runDevelopmentStack() {
   loadEnvironment();
+  // A line for each request would scroll the logins, the QR code and the emails out of view.
+  process.env.RUST_LOG ??= 'warn';
   const binaryPath = buildServer();
   createDatabase(binaryPath, process.env.DATABASE_URL);
 
