@@ -25,7 +25,7 @@ export function App({ device, defaultServerUrl }) {
     createSessionStore({ storage, secureStorage, defaultServerUrl })
   );
 
-  if (!sessionStore || !(areFontsLoaded || fontError)) return null;
+  if (!sessionStore) return null;
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
@@ -33,7 +33,7 @@ export function App({ device, defaultServerUrl }) {
           <I18nextProvider i18n={i18n}>
             <DeviceContext value={device}>
               <SessionStoreContext value={sessionStore}>
-                <RootNavigator />
+                <RootNavigator areFontsReady={areFontsLoaded || fontError !== null} />
               </SessionStoreContext>
             </DeviceContext>
           </I18nextProvider>

@@ -65,18 +65,21 @@ function SignedInNavigator({ stacksByUserId }) {
   );
 }
 
-/** Shows the sign-in screens, or the signed-in user's screens with their services. */
-export function RootNavigator() {
+/**
+ * Shows the sign-in screens, or the signed-in user's screens with their services.
+ * @param {{areFontsReady: boolean}} props Only the screens wait for it, so the cache loads meanwhile.
+ */
+export function RootNavigator({ areFontsReady }) {
   const isSignedIn = useSessionState((state) => state.session !== null);
   const [stacksByUserId] = useState(() => new Map());
   return (
     <IncomingLinkProvider>
       {isSignedIn ? (
         <UserServicesProvider>
-          <SignedInNavigator stacksByUserId={stacksByUserId} />
+          {areFontsReady && <SignedInNavigator stacksByUserId={stacksByUserId} />}
         </UserServicesProvider>
       ) : (
-        <SignedOutNavigator />
+        areFontsReady && <SignedOutNavigator />
       )}
     </IncomingLinkProvider>
   );
