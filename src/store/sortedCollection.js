@@ -59,6 +59,10 @@ export function reconcileCollection(previous, { confirmed, overrides }, compare)
   const difference = { removed: [], added: [] };
   candidateIds.forEach((id) => {
     const previousRecord = getRecord(previous, id);
+    // Once the override is dropped, the record then keeps its identity.
+    if (overrides.has(id) && shallow(overrides.get(id), confirmed.get(id))) {
+      overrides.set(id, confirmed.get(id));
+    }
     const record = getRecord({ confirmed, overrides }, id);
     if (overrides.has(id) && shallow(previousRecord, record)) {
       overrides.set(id, previousRecord);
