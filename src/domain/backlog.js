@@ -87,6 +87,23 @@ export function buildBacklogRows({ openStories, doneStories, capacity, isDoneExp
   return isDoneExpanded ? rows.concat(doneStories) : rows;
 }
 
+function hasSameRowLayout(first, second) {
+  if (first.type !== 'story') return Object.keys(first).every((key) => first[key] === second[key]);
+  return (
+    first.id === second.id &&
+    first.title === second.title &&
+    isFinished(first.status) === isFinished(second.status)
+  );
+}
+
+/** Whether two results of `buildBacklogRows` have the same order, heights and draggable rows. */
+export function haveSameLayout(firstRows, secondRows) {
+  return (
+    firstRows.length === secondRows.length &&
+    firstRows.every((row, index) => hasSameRowLayout(row, secondRows[index]))
+  );
+}
+
 /** Only open stories are ranked, planned and selected from the backlog. */
 export function isOpenStory(row) {
   return row.type === 'story' && !isFinished(row.status);

@@ -3,6 +3,7 @@ import {
   countStoriesInOneSprint,
   filterStories,
   getMoveTargets,
+  haveSameLayout,
   NO_FILTERS,
   selectStoriesByView,
 } from './backlog';
@@ -102,6 +103,27 @@ describe('buildBacklogRows', () => {
   it('inserts the divider after one sprint of stories', () => {
     const rows = buildBacklogRows({ ...backlog, doneStories: [], capacity: 10 });
     expect(getIds(rows)).toEqual(['a', 'sprintDivider', 'b']);
+  });
+});
+
+describe('haveSameLayout', () => {
+  const [first, second] = [buildStory('a'), buildStory('b')];
+  const doneHeader = { id: 'doneHeader', type: 'doneHeader', storyCount: 1, isExpanded: false };
+  const rows = [first, second, doneHeader];
+
+  it('holds after a change to the points, assignee or progress of a story', () => {
+    const edited = { ...first, points: 5, assigneeId: 'user', status: 'in_progress' };
+    expect(haveSameLayout(rows, [edited, second, { ...doneHeader }])).toBe(true);
+  });
+
+  it.each([
+    ['the order', [second, first, doneHeader]],
+    ['a title', [{ ...first, title: 'Another title' }, second, doneHeader]],
+    ['whether a story is done', [first, { ...second, status: 'done' }, doneHeader]],
+    ['the count of the done group', [first, second, { ...doneHeader, storyCount: 2 }]],
+    ['the row count', [first, second]],
+  ])('fails after a change to %s', (_change, changedRows) => {
+    expect(haveSameLayout(rows, changedRows)).toBe(false);
   });
 });
 

@@ -1,5 +1,5 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 
 import {
   buildBacklogRows,
@@ -18,10 +18,13 @@ function useBacklogView() {
   const { params } = useRoute();
   const [storedView, setStoredView] = usePreference('backlogView', 'unplanned');
 
-  function selectView(view) {
-    setStoredView(view);
-    navigation.setParams({ view: undefined });
-  }
+  const selectView = useCallback(
+    (view) => {
+      setStoredView(view);
+      navigation.setParams({ view: undefined });
+    },
+    [navigation, setStoredView]
+  );
 
   return [params?.view ?? storedView, selectView];
 }
@@ -35,6 +38,10 @@ export function useBacklog() {
   const [isDoneExpanded, setIsDoneExpanded] = useState(false);
 
   const storiesByView = useMemo(() => selectStoriesByView(items), [items]);
+
+  const unplanned = storiesByView.unplanned.openStories.length;
+  const noSprint = storiesByView.noSprint.openStories.length;
+  const storyCounts = useMemo(() => ({ unplanned, noSprint }), [unplanned, noSprint]);
 
   const { openStories, rows } = useMemo(() => {
     const stories = storiesByView[view];
@@ -52,10 +59,7 @@ export function useBacklog() {
     rows,
     openStories,
     hasStories: items.some((item) => item.type === 'story'),
-    storyCounts: {
-      unplanned: storiesByView.unplanned.openStories.length,
-      noSprint: storiesByView.noSprint.openStories.length,
-    },
+    storyCounts,
     view,
     selectView,
     filters,

@@ -21,7 +21,7 @@ export function useStorySelection(stories) {
     selectedIds,
     selectedStories: selectedIds ? stories.filter((story) => selectedIds.has(story.id)) : [],
     toggleStory,
-    startSelecting: () => setSelectedIds(new Set()),
-    stopSelecting: () => setSelectedIds(null),
+    startSelecting: useCallback(() => setSelectedIds(new Set()), []),
+    stopSelecting: useCallback(() => setSelectedIds(null), []),
   };
 }

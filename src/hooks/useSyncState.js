@@ -14,11 +14,21 @@ export function useIsOnline() {
   return useSyncStore((state) => selectConnectionStatus(state) === 'online');
 }
 
-/** @returns {{isPending: boolean, updatedBy: string|null}} `updatedBy` won a recent conflict. */
-export function useItemSyncState(id) {
-  const isPending = useSyncStore((state) => selectIsPending(state, id));
-  const updatedBy = useSyncStore((state) => state.conflicts[id]?.updatedBy ?? null);
-  return { isPending, updatedBy };
+/** Whether the server has yet to acknowledge a change to the record. */
+export function useIsPending(id) {
+  return useSyncStore((state) => selectIsPending(state, id));
+}
+
+/** Online, a change is pending for milliseconds, and this stays false. */
+export function useIsAwaitingConnection(id) {
+  return useSyncStore(
+    (state) => selectIsPending(state, id) && selectConnectionStatus(state) !== 'online'
+  );
+}
+
+/** @returns {string|null} The name of the teammate who won a recent conflict on the item. */
+export function useConflictWinner(itemId) {
+  return useSyncStore((state) => state.conflicts[itemId]?.updatedBy ?? null);
 }
 
 /**

@@ -4,7 +4,7 @@ import { flushPromises } from '../../test/manualClock';
 import { setUpSync } from '../../test/syncHarness';
 import { useItem, useItemKey, useTasks } from './useProjectData';
 import { SyncContext } from './useSyncClient';
-import { useConnection, useItemSyncState, useSyncNotices } from './useSyncState';
+import { useConnection, useIsPending, useSyncNotices } from './useSyncState';
 
 const [story, otherStory] = [buildItem(), buildItem()];
 
@@ -24,7 +24,7 @@ function setPoints(phone, item) {
 it('marks and counts an edit until the server has it', async () => {
   const { result, phone } = await renderSyncHook(() => ({
     ...useConnection(),
-    ...useItemSyncState(story.id),
+    isPending: useIsPending(story.id),
   }));
   await act(() => phone.setOnline(false));
 
@@ -38,7 +38,7 @@ it('marks and counts an edit until the server has it', async () => {
 it("does not render a row's hooks again when another item is edited", async () => {
   const onRender = jest.fn();
   const { phone } = await renderSyncHook(() =>
-    onRender(useItemKey(useItem(story.id)), useTasks(story.id), useItemSyncState(story.id))
+    onRender(useItemKey(useItem(story.id)), useTasks(story.id), useIsPending(story.id))
   );
 
   await setPoints(phone, otherStory);

@@ -8,7 +8,7 @@ import { useBacklogSubtitle } from '../components/Backlog/useBacklogSubtitle';
 import { NewItemBar } from '../components/Item/NewItemBar';
 import { ProjectScreen } from '../components/Project/ProjectScreen';
 import { SearchButton } from '../components/Search/SearchButton';
-import { Fab } from '../components/ui';
+import { Fab, useLatestCallback } from '../components/ui';
 import { NO_FILTERS } from '../domain/backlog';
 import { useBacklog } from '../hooks/useBacklog';
 import { useStorySelection } from '../hooks/useStorySelection';
@@ -23,12 +23,12 @@ export function BacklogScreen() {
   const [isAdding, setIsAdding] = useState(false);
   const [lastAddedId, setLastAddedId] = useState(null);
 
-  function startAdding() {
+  const startAdding = useLatestCallback(() => {
     // A filter could hide the new story.
     backlog.setFilters(NO_FILTERS);
     selection.stopSelecting();
     setIsAdding(true);
-  }
+  });
 
   return (
     <ProjectScreen
@@ -37,7 +37,17 @@ export function BacklogScreen() {
       actions={<SearchButton />}
       activity={{ filter: ACTIVITY_FILTER, subtitle: t('title') }}>
       {!isAdding && backlog.hasStories && (
-        <BacklogToolbar backlog={backlog} selection={selection} />
+        <BacklogToolbar
+          view={backlog.view}
+          storyCounts={backlog.storyCounts}
+          filters={backlog.filters}
+          hasOpenStories={backlog.openStories.length > 0}
+          isSelecting={selection.isSelecting}
+          onSelectView={backlog.selectView}
+          onChangeFilters={backlog.setFilters}
+          onStartSelecting={selection.startSelecting}
+          onStopSelecting={selection.stopSelecting}
+        />
       )}
       <BacklogList
         backlog={backlog}

@@ -7,11 +7,13 @@ import { useProjectActions } from '../../hooks/useProjectActions';
 import { useSyncClient } from '../../hooks/useSyncClient';
 import { sizes, spacing } from '../../theme';
 import { ReorderableList } from '../Reorder/ReorderableList';
+import { useLatestCallback } from '../ui';
 import { BacklogEmptyState } from './BacklogEmptyState';
 import { DoneGroupHeader } from './DoneGroupHeader';
 import { createRowLayout } from './rowLayout';
 import { SprintDivider } from './SprintDivider';
 import { StoryRow } from './StoryRow';
+import { useLayoutRows } from './useLayoutRows';
 import { useStoryActions } from './useStoryActions';
 
 // With the header's share of the window, so that the first render fills the list and no more.
@@ -26,7 +28,8 @@ const TYPICAL_ROW_HEIGHT = 100;
  * @param {() => void} props.onAddPress
  */
 export function BacklogList({ backlog, selection, isAdding, lastAddedId, onAddPress }) {
-  const { rows, openStories, setIsDoneExpanded } = backlog;
+  const { openStories, setIsDoneExpanded } = backlog;
+  const rows = useLayoutRows(backlog.rows);
   const { isSelecting, selectedIds, toggleStory } = selection;
   const sync = useSyncClient();
   const { moveItem } = useProjectActions();
@@ -42,7 +45,7 @@ export function BacklogList({ backlog, selection, isAdding, lastAddedId, onAddPr
   );
 
   function scrollToLastOpenStory(animated) {
-    const item = openStories.at(-1);
+    const item = rows.findLast(isOpenStory);
     if (item)
       listRef.current.scrollToItem({ item, viewPosition: 1, viewOffset: -spacing.sm, animated });
   }
@@ -52,10 +55,11 @@ export function BacklogList({ backlog, selection, isAdding, lastAddedId, onAddPr
     if (lastAddedId) revealAddedStory();
   }, [lastAddedId]);
 
-  function handleLayout({ nativeEvent }) {
+  const handleLayout = useLatestCallback(({ nativeEvent }) => {
     setWidth(nativeEvent.layout.width);
     if (isAdding) scrollToLastOpenStory(false);
-  }
+  });
+  const closeSwipe = useCallback(() => setSwipedId(null), []);
 
   const renderItem = useCallback(
     ({ item: row, startDrag, cancelDrag, isDragging }) => {
@@ -68,7 +72,7 @@ export function BacklogList({ backlog, selection, isAdding, lastAddedId, onAddPr
       }
       return (
         <StoryRow
-          story={row}
+          listedStory={row}
           height={height}
           lineCount={lineCount}
           actions={actions}
@@ -87,6 +91,9 @@ export function BacklogList({ backlog, selection, isAdding, lastAddedId, onAddPr
   );
 
   const hasFab = !isAdding && !isSelecting;
+  const paddingBottom = hasFab ? insets.bottom + sizes.fabClearance : spacing.sm;
+  const contentStyle = useMemo(() => ({ flexGrow: 1, paddingBottom }), [paddingBottom]);
+  const hasEmptyState = rows.length === 0 && !isAdding;
   return (
     <ReorderableList
       ref={listRef}
@@ -97,17 +104,14 @@ export function BacklogList({ backlog, selection, isAdding, lastAddedId, onAddPr
       getItemLayout={getItemLayout}
       initialNumToRender={Math.ceil(windowHeight / TYPICAL_ROW_HEIGHT)}
       keyboardShouldPersistTaps="always"
-      contentContainerStyle={{
-        flexGrow: 1,
-        paddingBottom: hasFab ? insets.bottom + sizes.fabClearance : spacing.sm,
-      }}
+      contentContainerStyle={contentStyle}
       ListEmptyComponent={
-        isAdding ? null : <BacklogEmptyState backlog={backlog} onAddPress={onAddPress} />
+        hasEmptyState ? <BacklogEmptyState backlog={backlog} onAddPress={onAddPress} /> : null
       }
       onMove={moveItem}
       onRefresh={sync.refresh}
       onLayout={handleLayout}
-      onScrollBeginDrag={() => setSwipedId(null)}
+      onScrollBeginDrag={closeSwipe}
     />
   );
 }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -9,14 +10,18 @@ import { useFilterNames } from './useFilterNames';
 
 const MIN_WIDTH_FOR_COUNTS = 370;
 
-/**
- * @param {object} props
- * @param {object} props.backlog From `useBacklog`.
- * @param {object} props.selection From `useStorySelection`.
- */
-export function BacklogToolbar({ backlog, selection }) {
-  const { view, selectView, storyCounts, filters, setFilters, openStories } = backlog;
-  const { isSelecting, startSelecting, stopSelecting } = selection;
+/** Its props come from `useBacklog` and `useStorySelection`, and survive an edit to a story. */
+export const BacklogToolbar = memo(function BacklogToolbar({
+  view,
+  storyCounts,
+  filters,
+  hasOpenStories,
+  isSelecting,
+  onSelectView,
+  onChangeFilters,
+  onStartSelecting,
+  onStopSelecting,
+}) {
   const { t } = useTranslation('backlog');
   const { openSheet } = useOverlay();
   const isFiltered = hasActiveFilter(filters);
@@ -34,7 +39,7 @@ export function BacklogToolbar({ backlog, selection }) {
               key={name}
               label={t(`view.${name}`) + (hasCounts ? ` ${storyCounts[name]}` : '')}
               isSelected={name === view}
-              onPress={() => selectView(name)}
+              onPress={() => onSelectView(name)}
             />
           ))}
         </ScrollView>
@@ -43,19 +48,21 @@ export function BacklogToolbar({ backlog, selection }) {
           icon="filter"
           color={isFiltered ? 'accent' : 'text'}
           label={t(isFiltered ? 'filter.active' : 'filter.title')}
-          onPress={() => openSheet(<BacklogFilterSheet filters={filters} onChange={setFilters} />)}
+          onPress={() =>
+            openSheet(<BacklogFilterSheet filters={filters} onChange={onChangeFilters} />)
+          }
         />
         <Button
           variant="link"
           label={t(isSelecting ? 'common:cancel' : 'selection.start')}
-          isDisabled={!isSelecting && openStories.length === 0}
-          onPress={isSelecting ? stopSelecting : startSelecting}
+          isDisabled={!isSelecting && !hasOpenStories}
+          onPress={isSelecting ? onStopSelecting : onStartSelecting}
         />
       </View>
-      {isFiltered && <ActiveFilters filters={filters} onChange={setFilters} />}
+      {isFiltered && <ActiveFilters filters={filters} onChange={onChangeFilters} />}
     </View>
   );
-}
+});
 
 function ActiveFilters({ filters, onChange }) {
   const { t } = useTranslation('backlog');

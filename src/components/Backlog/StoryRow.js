@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { isOpenStory } from '../../domain/backlog';
+import { useItem } from '../../hooks/useProjectData';
 import { spacing } from '../../theme';
 import { LONG_PRESS_DURATION_MS } from '../Board/dragTiming';
 import { ROW_GAP } from './rowLayout';
@@ -14,7 +15,7 @@ import { SWIPE_ACTIONS_WIDTH, SwipeActions } from './SwipeActions';
  * Every prop is a primitive or keeps its identity, so a change to another story skips this row.
  */
 export const StoryRow = memo(function StoryRow({
-  story,
+  listedStory,
   height,
   lineCount,
   actions,
@@ -27,6 +28,8 @@ export const StoryRow = memo(function StoryRow({
   onSwipeChange,
   onToggle,
 }) {
+  // A story that a teammate deletes during a drag stays listed until the drop.
+  const story = useItem(listedStory.id) ?? listedStory;
   const isSelectable = isSelecting && isOpenStory(story);
   const isMovable = !isSelecting && isOpenStory(story);
   const closeSwipe = () => onSwipeChange(null);

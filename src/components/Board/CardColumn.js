@@ -3,7 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { useSyncClient } from '../../hooks/useSyncClient';
 import { createStyles, radius, sizes } from '../../theme';
-import { useLatestCallback, useRefreshControl } from '../ui';
+import { useRefreshControl } from '../ui';
 import { IsDraggingContext } from './dragContexts';
 import { CARD_SPACING } from './dragGeometry';
 import { DragList } from './DragList';
@@ -30,8 +30,7 @@ export function CardColumn({ rows, revealedId, scrollOffset, ...listProps }) {
   const isDragging = useContext(IsDraggingContext);
   const refreshControl = useRefreshControl(useSyncClient().refresh, !isDragging);
   const displayedRows = useFrozenDuringDrag(rows);
-  const reveal = useRowReveal(displayedRows);
-  const revealRow = useLatestCallback(reveal.revealRow);
+  const { revealRow, listProps: revealProps } = useRowReveal(displayedRows);
   useEffect(() => revealRow(revealedId), [revealRow, revealedId]);
   // A column mounts at its top, whatever an earlier one left in the shared value.
   useEffect(() => scrollOffset.set(0), [scrollOffset]);
@@ -48,7 +47,7 @@ export function CardColumn({ rows, revealedId, scrollOffset, ...listProps }) {
         showsVerticalScrollIndicator={false}
         refreshControl={refreshControl}
         contentContainerStyle={styles.content}
-        {...reveal.listProps}
+        {...revealProps}
         {...listProps}
       />
     </View>

@@ -1,4 +1,4 @@
-import { useCallback, useLayoutEffect, useState } from 'react';
+import { useCallback, useLayoutEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
@@ -59,15 +59,19 @@ export function DragBoard({ renderPreview, onDrop, children }) {
     controller.target.set(null);
   }, [controller, lifted]);
 
+  const preview = useMemo(
+    () =>
+      lifted.item && <DragPreview width={lifted.width}>{renderPreview(lifted.item)}</DragPreview>,
+    [lifted, renderPreview]
+  );
+
   return (
     <DragControllerContext value={controller}>
       <GestureDetector gesture={gesture}>
         <View style={styles.board}>
           <Animated.View ref={boardRef} collapsable={false} style={styles.board}>
             <IsDraggingContext value={lifted.isDragging}>{children}</IsDraggingContext>
-            {lifted.item && (
-              <DragPreview width={lifted.width}>{renderPreview(lifted.item)}</DragPreview>
-            )}
+            {preview}
           </Animated.View>
         </View>
       </GestureDetector>

@@ -1,4 +1,4 @@
-import { useContext, useId, useMemo } from 'react';
+import { memo, useContext, useId, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedRef, useAnimatedScrollHandler } from 'react-native-reanimated';
 
@@ -14,7 +14,12 @@ import { useRegistration } from './useRegistration';
  * @param {object} props.scrollOffset A shared value that the list keeps current.
  * @param {boolean} [props.hasAutoScroll] Pass false when no drop zone scrolls with the list.
  */
-export function DragList({ scrollRef, scrollOffset, hasAutoScroll = true, ...listProps }) {
+export const DragList = memo(function DragList({
+  scrollRef,
+  scrollOffset,
+  hasAutoScroll = true,
+  ...listProps
+}) {
   const { lists } = useContext(DragControllerContext);
   const id = useId();
   const viewportRef = useAnimatedRef();
@@ -48,6 +53,6 @@ export function DragList({ scrollRef, scrollOffset, hasAutoScroll = true, ...lis
       </Animated.View>
     </ListIdContext>
   );
-}
+});
 
 const styles = StyleSheet.create({ viewport: { flex: 1 } });

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BOARD_COLUMNS, COLUMN_GAP } from './boardColumns';
@@ -10,7 +11,7 @@ import { DropZone } from './DropZone';
  *
  * @param {{storyId?: string, style?: object}} props
  */
-export function ZoneOverlay({ storyId, style }) {
+export const ZoneOverlay = memo(function ZoneOverlay({ storyId, style }) {
   return (
     <View style={[StyleSheet.absoluteFill, styles.row, style]}>
       {BOARD_COLUMNS.map((column) => (
@@ -23,7 +24,7 @@ export function ZoneOverlay({ storyId, style }) {
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: COLUMN_GAP, pointerEvents: 'none' },

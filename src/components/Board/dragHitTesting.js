@@ -67,6 +67,12 @@ export function findCardAt(controller, board, point) {
 
 export function findZoneAt(controller, board, point, group) {
   'worklet';
+  // In most frames the finger is still in the target, and no other zone has to be measured.
+  const targetId = controller.target.get()?.zoneId;
+  const isTarget = (zone) => zone.id === targetId;
+  const [target] = measureReachableEntries(board, controller.zones, point, isTarget);
+  if (target && getDistanceToRect(point, target.rect) === 0) return target;
+
   const acceptsGroup = (zone) => zone.group === group;
   return findNearestZone(
     measureReachableEntries(board, controller.zones, point, acceptsGroup),

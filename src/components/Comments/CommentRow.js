@@ -7,7 +7,7 @@ import { parseComment } from '../../domain/commentText';
 import { getFirstName } from '../../domain/names';
 import { useDevice } from '../../hooks/useDevice';
 import { useMember, useMembers, useProject } from '../../hooks/useProjectData';
-import { useIsOnline, useItemSyncState } from '../../hooks/useSyncState';
+import { useIsOnline, useIsPending } from '../../hooks/useSyncState';
 import { createStyles, radius, sizes, spacing } from '../../theme';
 import { formatAge } from '../Activity/formatAge';
 import { CommentFiles } from '../Attachments/CommentFiles';
@@ -20,7 +20,7 @@ import { useCommentOptions } from './useCommentOptions';
 /** Returns what follows the author's name: the time or the delivery state, and the edit mark. */
 function useCommentStatus({ id, createdAt, editedAt }, now) {
   const { t } = useTranslation('comments');
-  const { isPending } = useItemSyncState(id);
+  const isPending = useIsPending(id);
   const isOnline = useIsOnline();
   const time = formatAge(
     t,

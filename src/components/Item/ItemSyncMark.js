@@ -1,19 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useIsOnline, useItemSyncState } from '../../hooks/useSyncState';
+import { useConflictWinner, useIsAwaitingConnection } from '../../hooks/useSyncState';
 import { Icon, Text } from '../ui';
 
-/**
- * Shows that the item's changes wait for a connection, and otherwise `fallback`.
- * @param {{itemId: string, fallback?: import('react').ReactNode}} props
- */
-export function PendingMark({ itemId, fallback = null }) {
+// Every card has these marks and few show them, so the texts are looked up in separate components.
+
+function PendingIcon() {
   const { t } = useTranslation('item');
-  const { isPending } = useItemSyncState(itemId);
-  const isOnline = useIsOnline();
-  // Online, a change is pending for milliseconds, and a mark would only flicker.
-  if (!isPending || isOnline) return fallback;
   return (
     <View role="img" aria-label={t('sync.pending')}>
       <Icon name="upload-cloud" size={12} color="secondaryText" />
@@ -21,19 +15,30 @@ export function PendingMark({ itemId, fallback = null }) {
   );
 }
 
+function UpdatedByText({ name }) {
+  const { t } = useTranslation('item');
+  return (
+    <Text variant="caption" color="accent" numberOfLines={2} style={styles.updatedBy}>
+      {t('sync.updatedBy', { name })}
+    </Text>
+  );
+}
+
+/**
+ * Shows that the item's changes wait for a connection, and otherwise `fallback`.
+ * @param {{itemId: string, fallback?: import('react').ReactNode}} props
+ */
+export function PendingMark({ itemId, fallback = null }) {
+  return useIsAwaitingConnection(itemId) ? <PendingIcon /> : fallback;
+}
+
 /**
  * Shows who won a recent conflict on the item.
  * @param {{itemId: string}} props
  */
 export function ConflictMark({ itemId }) {
-  const { t } = useTranslation('item');
-  const { updatedBy } = useItemSyncState(itemId);
-  if (!updatedBy) return null;
-  return (
-    <Text variant="caption" color="accent" numberOfLines={2} style={styles.updatedBy}>
-      {t('sync.updatedBy', { name: updatedBy })}
-    </Text>
-  );
+  const name = useConflictWinner(itemId);
+  return name ? <UpdatedByText name={name} /> : null;
 }
 
 /** @param {{itemId: string}} props */

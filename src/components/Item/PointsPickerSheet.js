@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -5,10 +6,27 @@ import { POINT_VALUES } from '../../domain/points';
 import { useDevice } from '../../hooks/useDevice';
 import { useProjectActions } from '../../hooks/useProjectActions';
 import { createStyles, radius, spacing } from '../../theme';
-import { Gradient, SheetContent, Text, Touchable, useOverlay } from '../ui';
+import { Gradient, SheetContent, Text, Touchable, useLatestCallback, useOverlay } from '../ui';
 import { useSheetItem } from './useSheetItem';
 
 const CHOICES = [...POINT_VALUES, null];
+
+const PointsKey = memo(function PointsKey({ points, isSelected, onSelect }) {
+  const { t } = useTranslation('item');
+  const styles = useStyles();
+  return (
+    <Touchable
+      label={points === null ? t('points.none') : t('common:points', { count: points })}
+      aria-selected={isSelected}
+      onPress={() => onSelect(points)}
+      style={styles.key}>
+      {isSelected && <Gradient style={StyleSheet.absoluteFill} />}
+      <Text variant="title" color={isSelected ? 'onPrimary' : 'text'}>
+        {points ?? '?'}
+      </Text>
+    </Touchable>
+  );
+});
 
 /** @param {{itemId: string}} props */
 export function PointsPickerSheet({ itemId }) {
@@ -18,33 +36,25 @@ export function PointsPickerSheet({ itemId }) {
   const { closeSheet } = useOverlay();
   const { updateItem } = useProjectActions();
   const { item, subtitle } = useSheetItem(itemId);
-  if (!item) return null;
 
-  function handleSelect(points) {
+  const handleSelect = useLatestCallback((points) => {
     haptics.select();
     closeSheet();
     updateItem(itemId, { points });
-  }
+  });
 
+  if (!item) return null;
   return (
     <SheetContent title={t('points.title')} subtitle={subtitle}>
       <View style={styles.grid}>
-        {CHOICES.map((points) => {
-          const isSelected = points === item.points;
-          return (
-            <Touchable
-              key={String(points)}
-              label={points === null ? t('points.none') : t('common:points', { count: points })}
-              aria-selected={isSelected}
-              onPress={() => handleSelect(points)}
-              style={styles.key}>
-              {isSelected && <Gradient style={StyleSheet.absoluteFill} />}
-              <Text variant="title" color={isSelected ? 'onPrimary' : 'text'}>
-                {points ?? '?'}
-              </Text>
-            </Touchable>
-          );
-        })}
+        {CHOICES.map((points) => (
+          <PointsKey
+            key={String(points)}
+            points={points}
+            isSelected={points === item.points}
+            onSelect={handleSelect}
+          />
+        ))}
       </View>
     </SheetContent>
   );

@@ -1,4 +1,4 @@
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useDeferredValue, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
@@ -17,6 +17,8 @@ import { ParentStoryCard } from './ParentStoryCard';
 import { TaskListFooter, TaskListGap, TaskListHeader } from './TaskListFrame';
 import { TaskRow } from './TaskRow';
 
+const NO_TASKS = [];
+
 const renderTaskListGap = () => <TaskListGap />;
 
 /**
@@ -34,6 +36,8 @@ export function ItemDetailBody({ item, commentId, onOpenItem }) {
   const { frameProps, targetRef, scrollToAnchor, followEnd } = useThreadScroll(listRef);
   const [isAddingTask, setIsAddingTask] = useState(false);
   const [isEditingText, setIsEditingText] = useState(false);
+  // The screen starts to slide in with the item's fields, and the rest follows in the next render.
+  const hasDetails = useDeferredValue(true, false);
   const isStory = item.type === 'story';
 
   const renderTask = useCallback(
@@ -52,7 +56,7 @@ export function ItemDetailBody({ item, commentId, onOpenItem }) {
       <View style={styles.frame} {...frameProps}>
         <ReorderableList
           ref={listRef}
-          data={tasks}
+          data={hasDetails ? tasks : NO_TASKS}
           renderItem={renderTask}
           renderPlaceholder={renderTaskListGap}
           onMove={moveItem}
@@ -67,13 +71,13 @@ export function ItemDetailBody({ item, commentId, onOpenItem }) {
             <View style={styles.header}>
               <ItemSummary item={item} onFocusChange={setIsEditingText} />
               {item.type === 'task' && <ParentStoryCard task={item} onOpenItem={onOpenItem} />}
-              {isStory && <TaskListHeader tasks={tasks} />}
+              {hasDetails && isStory && <TaskListHeader tasks={tasks} />}
             </View>
           }
           ListFooterComponent={
             <>
-              {isStory && <TaskListFooter onAdd={() => setIsAddingTask(true)} />}
-              {!isAddingTask && (
+              {hasDetails && isStory && <TaskListFooter onAdd={() => setIsAddingTask(true)} />}
+              {hasDetails && !isAddingTask && (
                 <CommentThread
                   item={item}
                   targetId={commentId}
@@ -85,7 +89,7 @@ export function ItemDetailBody({ item, commentId, onOpenItem }) {
           }
         />
       </View>
-      {!isAddingTask && !isEditingText && (
+      {hasDetails && !isAddingTask && !isEditingText && (
         <CommentComposer itemId={item.id} onCompose={followEnd} />
       )}
       {isAddingTask && <AddTaskBar storyId={item.id} onClose={() => setIsAddingTask(false)} />}

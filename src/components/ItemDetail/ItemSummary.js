@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -23,7 +23,7 @@ function isLongText(text) {
  * The card of an item's editable fields, followed by any text of the user's that was not saved.
  * @param {{item: object, onFocusChange: (isFocused: boolean) => void}} props
  */
-export function ItemSummary({ item, onFocusChange }) {
+export const ItemSummary = memo(function ItemSummary({ item, onFocusChange }) {
   const { t } = useTranslation('item');
   const sync = useSyncClient();
   const unsavedTexts = useUnsavedTexts(item.id);
@@ -83,7 +83,7 @@ export function ItemSummary({ item, onFocusChange }) {
       ))}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: 2, paddingTop: spacing.sm },

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useNotifications } from '../../hooks/useNotifications';
 import { IconButton } from '../ui';
 
-export function NotificationBell() {
+export const NotificationBell = memo(function NotificationBell() {
   const { t } = useTranslation('notifications');
   const navigation = useNavigation();
   const { unreadCount } = useNotifications();
@@ -16,4 +17,4 @@ export function NotificationBell() {
       onPress={() => navigation.navigate('Notifications')}
     />
   );
-}
+});

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
+import { memo, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
@@ -68,14 +68,14 @@ function UnsavedTextsRow() {
 }
 
 /** Reports an outage with its pending changes, and typed text that was not saved. */
-export function ConnectionBanner() {
+export const ConnectionBanner = memo(function ConnectionBanner() {
   return (
     <>
       <ConnectionRow />
       <UnsavedTextsRow />
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {

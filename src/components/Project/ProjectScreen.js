@@ -1,5 +1,5 @@
 import { useRoute } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
@@ -54,7 +54,11 @@ export function ProjectScreen({
   const isActivityOpen = hasActivity && openPanel === 'activity';
   const isMenuOpen = openPanel === 'menu';
   const closePanel = () => setOpenPanel(null);
-  const showActivity = () => (isWide ? setPrefersDocked(true) : setOpenPanel('activity'));
+  const showMenu = useCallback(() => setOpenPanel('menu'), []);
+  const showActivity = useCallback(
+    () => (isWide ? setPrefersDocked(true) : setOpenPanel('activity')),
+    [isWide, setPrefersDocked]
+  );
 
   return (
     <>
@@ -66,15 +70,7 @@ export function ProjectScreen({
             onTitlePress={isReady ? onTitlePress : undefined}
             onSubtitlePress={isReady ? onSubtitlePress : undefined}
             onBack={onBack}
-            leading={
-              !onBack && (
-                <IconButton
-                  icon="menu"
-                  label={t('openMenu')}
-                  onPress={() => setOpenPanel('menu')}
-                />
-              )
-            }
+            leading={!onBack && <IconButton icon="menu" label={t('openMenu')} onPress={showMenu} />}
             actions={
               <>
                 {isReady && actions}

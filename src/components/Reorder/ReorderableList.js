@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { memo, useCallback, useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 import { useSharedValue } from 'react-native-reanimated';
@@ -26,7 +26,7 @@ const allowDrag = () => true;
  * @param {(row: object) => boolean} [props.canDrag] Rows that fail it are never a move's neighbor.
  * @param {() => Promise<unknown>} [props.onRefresh] Enables pull to refresh.
  */
-export function ReorderableList({
+export const ReorderableList = memo(function ReorderableList({
   data,
   renderItem,
   onMove,
@@ -48,7 +48,6 @@ export function ReorderableList({
     if (!drag?.isDropped) return;
     // The library clears this only when the order changes; left set, a scroll resumes the drag.
     animatedValuesRef.current.activeIndexAnim.set(-1);
-    // eslint-disable-next-line react-hooks/set-state-in-effect
     setDrag(null);
   }, [drag]);
 
@@ -123,6 +122,6 @@ export function ReorderableList({
       {...draggableListProps}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({ container: { flex: 1 } });

@@ -1,23 +1,28 @@
-import { memo } from 'react';
+import { memo, useContext } from 'react';
 import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
 
 import { areLanesEqual } from '../../domain/sprintLanes';
 import { isFinished } from '../../domain/status';
 import { sizes } from '../../theme';
+import { BoardActionsContext } from '../Board/BoardActionsContext';
 import { ZoneOverlay } from '../Board/ZoneOverlay';
 import { Card } from '../ui';
 import { LaneCells } from './LaneCells';
 import { IssuesLaneHeader, StoryLaneHeader } from './LaneHeader';
 import { LaneMenuButton } from './LaneMenuButton';
 import { LANE_PADDING } from './laneMetrics';
+import { selectIsLaneCollapsed } from './useCollapsedLanes';
 import { useLaneStyles } from './useLaneStyles';
 
 function arePropsEqual(previous, next) {
-  return previous.isCollapsed === next.isCollapsed && areLanesEqual(previous.lane, next.lane);
+  return areLanesEqual(previous.lane, next.lane);
 }
 
-/** @param {{lane: import('../../domain/sprintLanes').Lane, isCollapsed: boolean}} props */
-export const Lane = memo(function Lane({ lane, isCollapsed }) {
+/** @param {{lane: import('../../domain/sprintLanes').Lane}} props */
+export const Lane = memo(function Lane({ lane }) {
+  const { collapseStore } = useContext(BoardActionsContext);
+  const isCollapsed = useStore(collapseStore, (choices) => selectIsLaneCollapsed(choices, lane));
   const laneStyles = useLaneStyles();
   const { story } = lane;
   if (story && lane.totalCount === 0) {

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -11,6 +11,7 @@ import { ZoneOverlay } from '../Board/ZoneOverlay';
 import { useRefreshControl } from '../ui';
 import { Lane } from './Lane';
 import { COLUMN_INSET } from './laneMetrics';
+import { selectIsLaneCollapsed } from './useCollapsedLanes';
 import { useLaneStyles } from './useLaneStyles';
 
 // A lane's header, and a card, take about this much of the window each.
@@ -18,13 +19,15 @@ const TYPICAL_ROW_HEIGHT = 100;
 // A lane holds many views, so a larger batch would delay a tap.
 const LANES_PER_BATCH = 2;
 
+const renderLane = ({ item: lane }) => <Lane lane={lane} />;
+
 /** Estimates how many of the first lanes fill `height`. */
-function countLanesInHeight(lanes, isLaneCollapsed, height) {
+function countLanesInHeight(lanes, height) {
   let laneCount = 0;
   let rowCount = 0;
   while (laneCount < lanes.length && rowCount * TYPICAL_ROW_HEIGHT < height) {
     const lane = lanes[laneCount];
-    const hasCardRows = lane.totalCount > 0 && !isLaneCollapsed(lane);
+    const hasCardRows = lane.totalCount > 0 && !selectIsLaneCollapsed({}, lane);
     const cells = Object.values(groupByColumn(hasCardRows ? lane.cards : []));
     rowCount += 1 + Math.max(...cells.map((cards) => cards.length));
     laneCount += 1;
@@ -37,22 +40,25 @@ function countLanesInHeight(lanes, isLaneCollapsed, height) {
  *
  * @param {object} props
  * @param {import('../../domain/sprintLanes').Lane[]} props.lanes
- * @param {(lane: object) => boolean} props.isLaneCollapsed
  * @param {boolean} props.hasFab
  */
-export function LaneList({ lanes, isLaneCollapsed, hasFab, ...listProps }) {
+export function LaneList({ lanes, hasFab, ...listProps }) {
   const laneStyles = useLaneStyles();
   const sync = useSyncClient();
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(sync.refresh);
   const displayedLanes = useFrozenDuringDrag(lanes);
   const { height } = useWindowDimensions();
-  const [initialLaneCount] = useState(() => countLanesInHeight(lanes, isLaneCollapsed, height));
-  const renderLane = useCallback(
-    ({ item: lane }) => <Lane lane={lane} isCollapsed={isLaneCollapsed(lane)} />,
-    [isLaneCollapsed]
-  );
+  const [initialLaneCount] = useState(() => countLanesInHeight(lanes, height));
   const paddingBottom = hasFab ? sizes.fabClearance + insets.bottom : 0;
+  const contentStyle = useMemo(
+    () => [laneStyles.listContent, { paddingBottom }],
+    [laneStyles, paddingBottom]
+  );
+  const zonesStyle = useMemo(
+    () => [styles.columnZones, hasFab && { bottom: insets.bottom }],
+    [hasFab, insets.bottom]
+  );
   return (
     <View style={styles.container}>
       <DragList
@@ -63,10 +69,10 @@ export function LaneList({ lanes, isLaneCollapsed, hasFab, ...listProps }) {
         maxToRenderPerBatch={LANES_PER_BATCH}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
-        contentContainerStyle={[laneStyles.listContent, { paddingBottom }]}
+        contentContainerStyle={contentStyle}
         {...listProps}
       />
-      <ZoneOverlay style={[styles.columnZones, hasFab && { bottom: insets.bottom }]} />
+      <ZoneOverlay style={zonesStyle} />
     </View>
   );
 }

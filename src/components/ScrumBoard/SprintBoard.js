@@ -34,19 +34,19 @@ export function SprintBoard({ sprint, quickAdd, onAdd }) {
   const [assigneeFilter, setAssigneeFilter] = useState(null);
   const scrollOffset = useSharedValue(0);
   const lanes = useMemo(() => buildSprintLanes(items, assigneeFilter), [items, assigneeFilter]);
-  const { isLaneCollapsed, setLaneCollapsed } = useCollapsedLanes();
+  const collapsedLanes = useCollapsedLanes();
   const { revealRow, listProps } = useRowReveal(lanes);
-  const revealLane = useLatestCallback(revealRow);
-  useEffect(() => revealLane(quickAdd?.laneId ?? null), [revealLane, quickAdd]);
+  useEffect(() => revealRow(quickAdd?.laneId ?? null), [revealRow, quickAdd]);
 
   function openQuickAdd(story) {
     // A filter or a collapsed lane would hide the new item.
     setAssigneeFilter(null);
-    if (story) setLaneCollapsed(story.id, false);
+    if (story) collapsedLanes.setLaneCollapsed(story.id, false);
     onAdd(story);
   }
 
-  const actions = useBoardActions({ lanes, setLaneCollapsed, onAddTask: openQuickAdd });
+  const actions = useBoardActions({ lanes, collapsedLanes, onAddTask: openQuickAdd });
+  const addStory = useLatestCallback(() => openQuickAdd(null));
 
   function handleDrop({ item, zoneId, placement }) {
     actions.moveCard(item, { ...parseZoneId(zoneId), placement });
@@ -67,11 +67,10 @@ export function SprintBoard({ sprint, quickAdd, onAdd }) {
         />
         <LaneList
           lanes={lanes}
-          isLaneCollapsed={isLaneCollapsed}
           hasFab={quickAdd === null && lanes.length > 0}
           scrollOffset={scrollOffset}
           ListEmptyComponent={
-            quickAdd ? null : (
+            quickAdd || lanes.length > 0 ? null : (
               <BoardEmptyState
                 assigneeFilter={assigneeFilter}
                 onClearFilter={() => setAssigneeFilter(null)}
@@ -81,7 +80,7 @@ export function SprintBoard({ sprint, quickAdd, onAdd }) {
           {...listProps}
         />
       </DragBoard>
-      {!quickAdd && <Fab label={t('addStory')} onPress={() => openQuickAdd(null)} />}
+      {!quickAdd && <Fab label={t('addStory')} onPress={addStory} />}
     </BoardActionsContext>
   );
 }

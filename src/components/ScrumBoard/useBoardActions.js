@@ -10,10 +10,10 @@ import { LaneMenuSheet } from './LaneMenuSheet';
  *
  * @param {object} options
  * @param {import('../../domain/sprintLanes').Lane[]} options.lanes
- * @param {(laneId: string, isCollapsed: boolean) => void} options.setLaneCollapsed Must be stable.
+ * @param {object} options.collapsedLanes From `useCollapsedLanes`.
  * @param {(story: object) => void} options.onAddTask
  */
-export function useBoardActions({ lanes, setLaneCollapsed, onAddTask }) {
+export function useBoardActions({ lanes, collapsedLanes, onAddTask }) {
   const openItem = useOpenItem();
   const { openSheet } = useOverlay();
   const moveCard = useMoveCard();
@@ -30,7 +30,7 @@ export function useBoardActions({ lanes, setLaneCollapsed, onAddTask }) {
   );
 
   return useMemo(
-    () => ({ moveCard, openItem, openLaneMenu, setLaneCollapsed }),
-    [moveCard, openItem, openLaneMenu, setLaneCollapsed]
+    () => ({ moveCard, openItem, openLaneMenu, ...collapsedLanes }),
+    [moveCard, openItem, openLaneMenu, collapsedLanes]
   );
 }

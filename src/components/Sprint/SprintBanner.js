@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -50,7 +51,13 @@ function PointsFigure({ progress, variant }) {
   );
 }
 
-function BannerContent({ sprint, isCollapsed }) {
+const BannerContent = memo(function BannerContent({
+  sprint,
+  isCollapsed,
+  donePoints,
+  totalPoints,
+  unestimatedCount,
+}) {
   const { t } = useTranslation('sprint');
   const styles = useStyles();
   const { isDark } = useTheme();
@@ -58,8 +65,7 @@ function BannerContent({ sprint, isCollapsed }) {
   const { openSheet } = useOverlay();
   const { width } = useWindowDimensions();
   const isOnline = useIsOnline();
-  const progress = useSprintProgress(sprint);
-  const { donePoints, totalPoints, unestimatedCount } = progress;
+  const progress = { donePoints, totalPoints };
   const isPlanned = sprint.state === 'planned';
   const countdown = useCountdownText(sprint);
   const details = [
@@ -115,6 +121,11 @@ function BannerContent({ sprint, isCollapsed }) {
       )}
     </View>
   );
+});
+
+/** Passes the figures as numbers, so that a move that changes none of them skips the banner. */
+function BannerWithProgress({ sprint, isCollapsed }) {
+  return <BannerContent sprint={sprint} isCollapsed={isCollapsed} {...useSprintProgress(sprint)} />;
 }
 
 /**
@@ -124,7 +135,7 @@ function BannerContent({ sprint, isCollapsed }) {
  */
 export function SprintBanner({ sprintId, isCollapsed = false }) {
   const sprint = useSprint(sprintId);
-  return sprint ? <BannerContent sprint={sprint} isCollapsed={isCollapsed} /> : null;
+  return sprint ? <BannerWithProgress sprint={sprint} isCollapsed={isCollapsed} /> : null;
 }
 
 const useStyles = createStyles(({ colors }) => ({

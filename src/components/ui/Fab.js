@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, radius, sizes, spacing } from '../../theme';
@@ -9,7 +10,7 @@ import { Touchable } from './Touchable';
  * The floating "+" button. A list under it needs `sizes.fabClearance` plus the bottom inset.
  * @param {{label: string, onPress: () => void}} props
  */
-export function Fab(props) {
+export const Fab = memo(function Fab(props) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
@@ -19,7 +20,7 @@ export function Fab(props) {
       </Gradient>
     </Touchable>
   );
-}
+});
 
 const useStyles = createStyles(({ shadows }) => ({
   fab: {

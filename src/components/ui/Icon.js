@@ -1,4 +1,5 @@
 import Feather from '@expo/vector-icons/Feather';
+import { memo } from 'react';
 
 import { useTheme } from '../../theme';
 
@@ -6,7 +7,7 @@ import { useTheme } from '../../theme';
  * A decorative Feather icon. `color` and `tone` are theme keys, as in Text.
  * @param {{name: string, size?: number, color?: string, tone?: string, style?: object}} props
  */
-export function Icon({ name, size = 20, color = 'text', tone, style }) {
+export const Icon = memo(function Icon({ name, size = 20, color = 'text', tone, style }) {
   const { colors, tones } = useTheme();
   return (
     <Feather
@@ -17,4 +18,4 @@ export function Icon({ name, size = 20, color = 'text', tone, style }) {
       style={style}
     />
   );
-}
+});

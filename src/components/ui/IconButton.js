@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { createStyles, radius, sizes } from '../../theme';
@@ -13,7 +14,14 @@ import { Touchable } from './Touchable';
  * @param {string} [props.color] A key of the theme's `colors`.
  * @param {boolean} [props.hasIndicator] Shows a dot. The label must say what it means.
  */
-export function IconButton({ icon, variant = 'filled', color, hasIndicator, style, ...props }) {
+export const IconButton = memo(function IconButton({
+  icon,
+  variant = 'filled',
+  color,
+  hasIndicator,
+  style,
+  ...props
+}) {
   const styles = useStyles();
   const isPrimary = variant === 'primary';
   return (
@@ -23,7 +31,7 @@ export function IconButton({ icon, variant = 'filled', color, hasIndicator, styl
       {hasIndicator && <View style={styles.indicator} />}
     </Touchable>
   );
-}
+});
 
 const useStyles = createStyles(({ colors }) => ({
   button: {

@@ -1,5 +1,5 @@
 import BottomSheet from '@gorhom/bottom-sheet';
-import { useEffect, useRef } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -24,6 +24,10 @@ export function Sheet({ isOpen, isCovered, onRequestClose, onClosed, children })
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
+  const sheetStyle = useMemo(
+    () => ({ marginHorizontal: Math.max(0, (width - sizes.contentWidth) / 2) }),
+    [width]
+  );
   const sheetRef = useRef(null);
   const backdropOpacity = useSharedValue(0);
   const backdropStyle = useAnimatedStyle(() => ({ opacity: backdropOpacity.get() }));
@@ -60,7 +64,7 @@ export function Sheet({ isOpen, isCovered, onRequestClose, onClosed, children })
         animationConfigs={SLIDE}
         topInset={insets.top + spacing.lg}
         onClose={onRequestClose}
-        style={{ marginHorizontal: Math.max(0, (width - sizes.contentWidth) / 2) }}
+        style={sheetStyle}
         backgroundStyle={styles.background}
         handleIndicatorStyle={styles.handle}>
         {children}

@@ -1,6 +1,6 @@
-import { Text as NativeText } from 'react-native';
+import { StyleSheet, Text as NativeText } from 'react-native';
 
-import { fontFamilies, typography, useTheme } from '../../theme';
+import { createStyles, fontFamilies, typography } from '../../theme';
 
 /**
  * @param {object} props Also takes the props of React Native's Text.
@@ -10,17 +10,31 @@ import { fontFamilies, typography, useTheme } from '../../theme';
  * @param {keyof typeof fontFamilies} [props.weight] Overrides the weight of the variant.
  */
 export function Text({ variant = 'body', color = 'text', tone, weight, style, ...props }) {
-  const { colors, tones } = useTheme();
+  const colorStyles = useColorStyles();
+  const toneStyles = useToneStyles();
   return (
     <NativeText
       maxFontSizeMultiplier={2}
       style={[
-        typography[variant],
-        { color: tone ? tones[tone].text : colors[color] },
-        weight && { fontFamily: fontFamilies[weight] },
+        variantStyles[variant],
+        tone ? toneStyles[tone] : colorStyles[color],
+        weight && weightStyles[weight],
         style,
       ]}
       {...props}
     />
   );
 }
+
+function mapValues(object, transform) {
+  return Object.fromEntries(Object.entries(object).map(([key, value]) => [key, transform(value)]));
+}
+
+const variantStyles = StyleSheet.create(typography);
+const weightStyles = StyleSheet.create(mapValues(fontFamilies, (fontFamily) => ({ fontFamily })));
+const useColorStyles = createStyles(({ colors: { avatars, ...colors } }) =>
+  mapValues(colors, (color) => ({ color }))
+);
+const useToneStyles = createStyles(({ tones }) =>
+  mapValues(tones, ({ text }) => ({ color: text }))
+);

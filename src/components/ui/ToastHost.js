@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -59,7 +60,7 @@ function ToastMessage({ message, actionLabel, onAction, secondaryActionLabel, on
 const TOAST_TYPES = { message: ({ isVisible, props }) => isVisible && <ToastMessage {...props} /> };
 
 /** Draws toasts above the floating button and the keyboard. */
-export function ToastHost() {
+export const ToastHost = memo(function ToastHost() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
@@ -78,7 +79,7 @@ export function ToastHost() {
       />
     </View>
   );
-}
+});
 
 const useStyles = createStyles(({ colors, shadows }) => ({
   host: { pointerEvents: 'box-none', marginHorizontal: spacing.screen },

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { RefreshControl } from 'react-native-gesture-handler';
 
 import { useTheme } from '../../theme';
@@ -11,21 +11,24 @@ import { useTheme } from '../../theme';
 export function useRefreshControl(onRefresh, isEnabled = true) {
   const { colors } = useTheme();
   const [isRefreshing, setIsRefreshing] = useState(false);
-  if (!onRefresh) return undefined;
 
-  function handleRefresh() {
-    setIsRefreshing(true);
-    onRefresh().finally(() => setIsRefreshing(false));
-  }
+  return useMemo(() => {
+    if (!onRefresh) return undefined;
 
-  return (
-    <RefreshControl
-      enabled={isEnabled}
-      refreshing={isRefreshing}
-      onRefresh={handleRefresh}
-      tintColor={colors.accent}
-      colors={[colors.accent]}
-      progressBackgroundColor={colors.card}
-    />
-  );
+    function handleRefresh() {
+      setIsRefreshing(true);
+      onRefresh().finally(() => setIsRefreshing(false));
+    }
+
+    return (
+      <RefreshControl
+        enabled={isEnabled}
+        refreshing={isRefreshing}
+        onRefresh={handleRefresh}
+        tintColor={colors.accent}
+        colors={[colors.accent]}
+        progressBackgroundColor={colors.card}
+      />
+    );
+  }, [onRefresh, isEnabled, isRefreshing, colors]);
 }
