@@ -22,6 +22,28 @@ test('creates the first release under its prefilled name', async ({ page, projec
     .toMatchObject([{ name: 'Release 1', dueDate: null }]);
 });
 
+test("edits a release's name and end date, which a teammate sees", async ({
+  page,
+  project,
+  openApp,
+  openAnotherDevice,
+}) => {
+  await project.createRelease();
+  const account = await project.addMember('Sam Lindgren');
+  const sam = await openAnotherDevice({ project, account, screen: 'ReleaseBoard' });
+  await getButton(sam.page, 'Release 1, No end date').waitFor();
+  await openApp({ project, screen: 'ReleaseBoard' });
+
+  await tapButtons(page, 'Release actions', /^Edit release/);
+  await page.getByLabel('Name', { exact: true }).fill('Launch');
+  await tapButtons(page, 'Add an end date');
+  await page.getByLabel('Start date').fill('2099-03-01');
+  await page.getByLabel('End date (optional)').fill('2099-03-08');
+  await tapButtons(page, 'Save');
+
+  await expect(getButton(sam.page, 'Launch, Due 8 Mar 2099')).toBeVisible();
+});
+
 test('shows a story and an issue with type icons, and fixes the issue by a drag to Done', async ({
   page,
   touch,
