@@ -1,7 +1,7 @@
-import { createContext, useContext, useEffect, useEffectEvent, useState } from 'react';
+import { createContext, useContext, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useOverlay } from '../components/ui';
+import { useLatestCallback, useOverlay } from '../components/ui';
 import { isAppLink, parseItemLink } from '../domain/itemLink';
 import { useDevice } from '../hooks/useDevice';
 import { useOpenItemLink } from '../hooks/useOpenItemLink';
@@ -29,14 +29,14 @@ export function IncomingLinkOpener() {
   const { closeSheet } = useOverlay();
   const openItemLink = useOpenItemLink();
 
-  const openUrl = useEffectEvent(() => {
+  const openUrl = useLatestCallback(() => {
     setUrl(null);
     closeSheet();
     openItemLink(parseItemLink(url));
   });
   useEffect(() => {
     if (url) openUrl();
-  }, [url]);
+  }, [url, openUrl]);
   return null;
 }
 

@@ -8,14 +8,14 @@ import { useTheme } from '../theme';
 
 const Stack = createNativeStackNavigator();
 
-const CHART_ROUTES = ['SprintAnalytics', 'ReleaseAnalytics'];
+const PANNABLE_ROUTES = ['SprintAnalytics', 'ReleaseAnalytics', 'ImageViewer'];
 
 const getScreenOptions = ({ route }) => ({
   headerShown: false,
   // The menu's screens are siblings, so one replaces another without sliding.
   ...(isMenuRoute(route.name) && { animation: 'fade', animationDuration: 150 }),
-  // From iOS 26, a swipe to the right anywhere goes back, which would take a slide along a chart.
-  ...(CHART_ROUTES.includes(route.name) && { fullScreenGestureEnabled: false }),
+  // From iOS 26, a swipe to the right anywhere goes back, and would take a chart's or image's pan.
+  ...(PANNABLE_ROUTES.includes(route.name) && { fullScreenGestureEnabled: false }),
 });
 
 /**

@@ -2,6 +2,7 @@ const sharedColors = {
   primary: '#FF943A',
   onPrimary: '#2A2A2A',
   onPrimaryFill: 'rgba(255, 255, 255, 0.45)',
+  selection: 'rgba(255, 148, 58, 0.35)',
   logo: '#2A2A2A',
   logoBars: ['#FF943A', '#FFBF76', '#F8F4E8'],
   avatars: ['#FFD3A1', '#BFE0F8', '#C7EBD2', '#F6C6C8', '#DDD2F6', '#F3E3A3'],

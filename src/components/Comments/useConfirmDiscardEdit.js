@@ -1,7 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { hasDraftChanges } from '../../session/commentDrafts';
-import { useOverlay } from '../ui';
+import { useConfirmDiscardText } from '../ui';
 
 /**
  * Returns a function that resolves with whether an edit may be dropped. It asks only if the edit
@@ -9,16 +7,6 @@ import { useOverlay } from '../ui';
  * @returns {(edit: import('../../hooks/useCommentDraft').Draft | null) => Promise<boolean>}
  */
 export function useConfirmDiscardEdit() {
-  const { t } = useTranslation();
-  const { confirm } = useOverlay();
-
-  return async (edit) => {
-    if (!edit || !hasDraftChanges(edit)) return true;
-    return confirm({
-      title: t('discardText.title'),
-      message: t('discardText.message'),
-      confirmLabel: t('discard'),
-      isDestructive: true,
-    });
-  };
+  const confirmDiscardText = useConfirmDiscardText();
+  return async (edit) => !edit || !hasDraftChanges(edit) || confirmDiscardText();
 }

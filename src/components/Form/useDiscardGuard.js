@@ -1,8 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { useOverlay } from '../ui';
+import { useConfirmDiscardText } from '../ui';
 
 /**
  * Asks before the screen is left while `hasChanges`.
@@ -11,21 +10,12 @@ import { useOverlay } from '../ui';
  *   Later calls are ignored, so a double tap saves once.
  */
 export function useDiscardGuard(hasChanges) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
-  const { confirm } = useOverlay();
+  const confirmDiscardText = useConfirmDiscardText();
   const isSaved = useRef(false);
 
-  const confirmDiscard = () =>
-    confirm({
-      title: t('discardText.title'),
-      message: t('discardText.message'),
-      confirmLabel: t('discard'),
-      isDestructive: true,
-    });
-
   usePreventRemove(hasChanges, async ({ data }) => {
-    if (isSaved.current || (await confirmDiscard())) navigation.dispatch(data.action);
+    if (isSaved.current || (await confirmDiscardText())) navigation.dispatch(data.action);
   });
 
   return function saveOnce(save) {

@@ -1,13 +1,13 @@
 import { View } from 'react-native';
 
 import { createStyles, radius, sizes, spacing } from '../../theme';
-import { Gradient, Icon, Text } from '../ui';
+import { Banner, Icon, Text } from '../ui';
 
 /** @param {{icon: string, title: string, message: string}} props */
 export function ImportBanner({ icon, title, message }) {
   const styles = useStyles();
   return (
-    <Gradient name="banner" style={styles.banner}>
+    <Banner>
       <View style={styles.texts}>
         <Text role="heading" variant="title" color="onBanner">
           {title}
@@ -19,18 +19,11 @@ export function ImportBanner({ icon, title, message }) {
       <View style={styles.circle}>
         <Icon name={icon} size={24} color="accent" />
       </View>
-    </Gradient>
+    </Banner>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  banner: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    padding: spacing.lg,
-    borderRadius: radius.banner,
-  },
   texts: { flex: 1, gap: spacing.xs },
   circle: {
     width: sizes.control,

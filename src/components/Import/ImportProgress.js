@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { sizes, spacing, useTheme } from '../../theme';
-import { EmptyState, ProgressBar, Text } from '../ui';
-import { useAnnouncement } from './useAnnouncement';
+import { EmptyState, ProgressBar, Text, useAnnouncement } from '../ui';
 
 /**
  * Shows the upload as a bar. The server's work on the file has no known length, and gets a spinner.

@@ -1,7 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { Badge, EmptyState } from '../ui';
-import { useAnnouncement } from './useAnnouncement';
+import { Badge, EmptyState, useAnnouncement } from '../ui';
 
 /**
  * Says why a file has no preview. It scrolls, because the message can list many columns.

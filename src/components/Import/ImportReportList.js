@@ -5,12 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { countImportedItems, groupReportRows } from '../../domain/importReport';
 import { spacing } from '../../theme';
 import { Notice } from '../Form/Notice';
-import { CardList, Pill } from '../ui';
+import { CardList, Pill, useAnnouncement } from '../ui';
 import { ImportBanner } from './ImportBanner';
 import { ImportCounts } from './ImportCounts';
 import { LeftOutSection } from './LeftOutSection';
 import { ReportRow } from './ReportRow';
-import { useAnnouncement } from './useAnnouncement';
 
 const getRowKey = ({ row }) => String(row);
 const renderRow = ({ item }) => <ReportRow row={item} />;

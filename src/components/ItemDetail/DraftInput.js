@@ -1,13 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput } from 'react-native';
 
 import { createStyles, radius, sizes, spacing, typography, useTheme } from '../../theme';
-import { InlineError } from '../ui';
+import { BaseInput, InlineError } from '../ui';
 
 /**
  * Text that is edited in place and grows with its content.
- * @param {object} props Also takes the props of TextInput.
+ * @param {object} props Also takes the props of BaseInput.
  * @param {string} props.label
  * @param {ReturnType<typeof import('../../hooks/useTextDraft').useTextDraft>} props.draft
  * @param {string} props.variant A key of the theme's `typography`.
@@ -25,7 +24,7 @@ export function DraftInput({
 }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { colors, isDark } = useTheme();
+  const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
 
   function handleFocusChange(hasFocus) {
@@ -37,16 +36,12 @@ export function DraftInput({
 
   return (
     <>
-      <TextInput
-        aria-label={label}
+      <BaseInput
+        label={label}
         value={draft.text}
         multiline
         scrollEnabled={false}
         autoCapitalize="sentences"
-        maxFontSizeMultiplier={2}
-        keyboardAppearance={isDark ? 'dark' : 'light'}
-        placeholderTextColor={colors.secondaryText}
-        selectionColor={colors.primary}
         onChangeText={draft.changeText}
         onFocus={() => handleFocusChange(true)}
         onBlur={() => handleFocusChange(false)}
@@ -79,8 +74,6 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.transparent,
     borderRadius: radius.smallCard,
     textAlignVertical: 'top',
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   focused: { borderColor: colors.accent },
   invalid: { borderColor: colors.danger },

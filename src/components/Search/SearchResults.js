@@ -1,10 +1,9 @@
 import { memo, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { useProject } from '../../hooks/useProjectData';
 import { useSearch } from '../../hooks/useSearch';
-import { CardList, EmptyState, usePageStyle } from '../ui';
+import { CardList, EmptyState, useKeyboardHeight, usePageStyle } from '../ui';
 import { SearchResultCard } from './SearchResultCard';
 import { TypeFilter } from './TypeFilter';
 
@@ -13,7 +12,7 @@ export const SearchResults = memo(function SearchResults({ query }) {
   const { t } = useTranslation('search');
   const project = useProject();
   const pageStyle = usePageStyle();
-  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const keyboardHeight = useKeyboardHeight();
   const [type, setType] = useState(null);
   const { matches, terms, keyDigits } = useSearch(query);
   const visibleMatches = type ? matches.filter((item) => item.type === type) : matches;

@@ -2,16 +2,16 @@ import { View } from 'react-native';
 
 import { useProfile } from '../../hooks/useAccount';
 import { useMembers } from '../../hooks/useProjectData';
-import { createStyles, radius, spacing } from '../../theme';
+import { createStyles, radius } from '../../theme';
 import { PersonAvatar } from '../Members/PersonAvatar';
-import { Gradient, Text } from '../ui';
+import { Banner, Text } from '../ui';
 
 export function ProfileBanner() {
   const styles = useStyles();
   const profile = useProfile();
   const members = useMembers();
   return (
-    <Gradient name="banner" style={styles.banner}>
+    <Banner>
       <View style={styles.ring}>
         <PersonAvatar person={profile} team={members} size={56} />
       </View>
@@ -23,18 +23,11 @@ export function ProfileBanner() {
           {profile.email}
         </Text>
       </View>
-    </Gradient>
+    </Banner>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  banner: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    padding: spacing.lg,
-    borderRadius: radius.banner,
-  },
   ring: { padding: 3, borderRadius: radius.round, backgroundColor: colors.card },
   texts: { flex: 1 },
 }));

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import { describeTimeZone } from '../../domain/timeZones';
-import { useCurrentMember } from '../../hooks/useProjectData';
+import { useIsAdmin } from '../../hooks/useProjectData';
 import { ExportProjectRow } from '../Import/ExportProjectRow';
 import { ImportProjectRow } from '../Import/ImportProjectRow';
 import { Columns, EmptyState, usePageStyle } from '../ui';
@@ -15,7 +15,7 @@ export function ProjectSettingsList({ project }) {
   const { t } = useTranslation('settings');
   const navigation = useNavigation();
   const pageStyle = usePageStyle();
-  const isAdmin = useCurrentMember()?.role === 'admin';
+  const isAdmin = useIsAdmin();
   const { city, region } = describeTimeZone(project.timeZone);
   const openForm = (routeName) => navigation.navigate(routeName, { project });
 

@@ -1,12 +1,12 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
 import { findTimeZones, formatTimeInZone } from '../../domain/timeZones';
 import { useDevice } from '../../hooks/useDevice';
 import { useNow } from '../../hooks/useNow';
 import { useTheme } from '../../theme';
-import { CardList, EmptyState, OptionRow, Text } from '../ui';
+import { CardList, EmptyState, OptionRow, Text, useKeyboardHeight } from '../ui';
 
 /**
  * The zones that match `query`, starting with the selected one and the device's.
@@ -22,6 +22,7 @@ export function TimeZoneList({ query, selectedId, savingId, isDisabled, onSelect
   const { t } = useTranslation('settings', { keyPrefix: 'timeZone' });
   const { colors } = useTheme();
   const now = useNow();
+  const keyboardHeight = useKeyboardHeight();
   const deviceZoneId = useDevice().getTimeZone();
   const zones = useMemo(
     () => findTimeZones(query, [selectedId, deviceZoneId]),
@@ -52,9 +53,9 @@ export function TimeZoneList({ query, selectedId, savingId, isDisabled, onSelect
       data={zones}
       renderItem={renderZone}
       windowSize={5}
-      automaticallyAdjustKeyboardInsets
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
+      ListFooterComponent={<View style={{ height: keyboardHeight }} />}
       ListEmptyComponent={
         <EmptyState
           icon="globe"

@@ -7,7 +7,7 @@ import { IconButton } from './IconButton';
 import { KeyboardBar } from './KeyboardBar';
 import { TextField } from './TextField';
 import { useBackHandler } from './useBackHandler';
-import { useOverlay } from './useOverlay';
+import { useConfirmDiscardText } from './useConfirmDiscardText';
 
 /**
  * A field above the keyboard that adds one record for each Return and stays open for the next.
@@ -31,7 +31,7 @@ export function QuickAddBar({
   children,
 }) {
   const { t } = useTranslation();
-  const { confirm } = useOverlay();
+  const confirmDiscardText = useConfirmDiscardText();
   const inputRef = useRef(null);
   const [text, setText] = useState('');
   const [errorKey, setErrorKey] = useState(null);
@@ -57,15 +57,7 @@ export function QuickAddBar({
   }
 
   async function handleClose() {
-    const shouldClose =
-      !hasText ||
-      (await confirm({
-        title: t('discardText.title'),
-        message: t('discardText.message'),
-        confirmLabel: t('discard'),
-        isDestructive: true,
-      }));
-    if (shouldClose) onClose();
+    if (!hasText || (await confirmDiscardText())) onClose();
   }
 
   useBackHandler(true, handleClose);

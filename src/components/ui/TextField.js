@@ -1,21 +1,20 @@
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { View } from 'react-native';
 
-import { createStyles, radius, sizes, spacing, typography, useTheme } from '../../theme';
+import { createStyles, radius, sizes, spacing, typography } from '../../theme';
+import { BaseInput } from './BaseInput';
 import { IconButton } from './IconButton';
 import { InlineError } from './InlineError';
 import { Text } from './Text';
 
 /**
- * @param {object} props Also takes the props and the ref of TextInput.
+ * @param {object} props Also takes the props and the ref of BaseInput.
  * @param {string} props.label
  * @param {boolean} [props.isLabelHidden] Keeps the label for screen readers only.
  * @param {string | null} [props.error]
  * @param {string} [props.hint] Shown under the field while there is no error.
  * @param {boolean} [props.isPassword] Masks the text and adds a button that reveals it.
- * @param {boolean} [props.isInSheet] Lifts the enclosing bottom sheet above the keyboard.
  * @param {object} [props.style] The style of the container.
  */
 export function TextField({
@@ -24,7 +23,6 @@ export function TextField({
   error,
   hint,
   isPassword,
-  isInSheet,
   onFocus,
   onBlur,
   style,
@@ -32,10 +30,8 @@ export function TextField({
 }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { colors, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
-  const Input = isInSheet ? BottomSheetTextInput : TextInput;
 
   function handleFocus(event) {
     setIsFocused(true);
@@ -55,13 +51,9 @@ export function TextField({
         </Text>
       )}
       <View style={[styles.frame, isFocused && styles.focused, error && styles.invalid]}>
-        <Input
-          aria-label={label}
+        <BaseInput
+          label={label}
           secureTextEntry={isPassword && !isRevealed}
-          maxFontSizeMultiplier={2}
-          keyboardAppearance={isDark ? 'dark' : 'light'}
-          placeholderTextColor={colors.secondaryText}
-          selectionColor={colors.primary}
           onFocus={handleFocus}
           onBlur={handleBlur}
           style={[styles.input, props.multiline && styles.multiline]}
@@ -104,9 +96,6 @@ const useStyles = createStyles(({ colors }) => ({
     minWidth: 0,
     minHeight: sizes.control - 2,
     paddingHorizontal: spacing.lg,
-    color: colors.text,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   multiline: { minHeight: 88, paddingVertical: spacing.md, textAlignVertical: 'top' },
 }));
