@@ -1,6 +1,8 @@
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 
+const { MISSING_IN_HERMES } = require('./test/missingInHermes');
+
 const TEST_FILES = ['**/*.test.js', 'test/**'];
 
 // Each layer may import only from the layers after it.
@@ -34,15 +36,13 @@ const importZones = [
   },
 ];
 
-const missingInHermes = [
-  { property: 'toSorted' },
-  { object: 'Object', property: 'groupBy' },
-  { object: 'Map', property: 'groupBy' },
-  ...['RelativeTimeFormat', 'ListFormat', 'Locale', 'PluralRules', 'Segmenter'].map((property) => ({
-    object: 'Intl',
-    property,
-  })),
-].map((restriction) => ({ ...restriction, message: 'Hermes does not implement it.' }));
+const missingInHermes = MISSING_IN_HERMES.map((path) => {
+  const [object, property, method] = path.split('.');
+  return {
+    ...(method ? { property: method } : { object, property }),
+    message: 'Hermes does not implement it.',
+  };
+});
 
 const BROWSER_MESSAGE = 'src/ must not depend on the browser. Pass a stand-in from dev/.';
 const browserGlobals = ['window', 'document', 'navigator', 'location', 'localStorage'].map(
@@ -66,6 +66,12 @@ const dateFnsIndex = {
   message: "Metro would bundle every function. Import from 'date-fns/<function>'.",
 };
 
+const useEffectEvent = {
+  name: 'react',
+  importNames: ['useEffectEvent'],
+  message: 'It keeps its first closure inside memo() components. Use useLatestCallback.',
+};
+
 const toReadonlyGlobals = (names) => Object.fromEntries(names.map((name) => [name, 'readonly']));
 
 module.exports = defineConfig([
@@ -85,7 +91,7 @@ module.exports = defineConfig([
     ignores: TEST_FILES,
     rules: {
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones: importZones }],
-      'no-restricted-imports': ['error', { paths: [dateFnsIndex] }],
+      'no-restricted-imports': ['error', { paths: [dateFnsIndex, useEffectEvent] }],
       'no-restricted-properties': ['error', ...missingInHermes],
       'no-restricted-globals': ['error', ...browserGlobals],
       'no-restricted-syntax': ['error', ...browserBranches, ...colorLiterals],

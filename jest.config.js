@@ -39,7 +39,11 @@ function createNativeProject(platform) {
         'react-native-gesture-handler/src/components/$1',
       '^react-native-gesture-handler/jest-utils$': 'react-native-gesture-handler/src/jestUtils',
     },
-    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/setupNativeModules.js'],
+    setupFiles: [
+      'react-native-gesture-handler/jestSetup',
+      '<rootDir>/test/setupHermes.js',
+      '<rootDir>/test/setupNativeModules.js',
+    ],
     setupFilesAfterEnv: ['<rootDir>/test/setupTestingLibrary.js'],
   };
 }

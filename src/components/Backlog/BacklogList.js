@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -50,10 +50,10 @@ export function BacklogList({ backlog, selection, isAdding, lastAddedId, onAddPr
       listRef.current.scrollToItem({ item, viewPosition: 1, viewOffset: -spacing.sm, animated });
   }
 
-  const revealAddedStory = useEffectEvent(() => scrollToLastOpenStory(true));
+  const revealAddedStory = useLatestCallback(() => scrollToLastOpenStory(true));
   useEffect(() => {
     if (lastAddedId) revealAddedStory();
-  }, [lastAddedId]);
+  }, [lastAddedId, revealAddedStory]);
 
   const handleLayout = useLatestCallback(({ nativeEvent }) => {
     setWidth(nativeEvent.layout.width);

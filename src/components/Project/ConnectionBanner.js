@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { memo, useEffect, useEffectEvent } from 'react';
+import { memo, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
@@ -7,7 +7,7 @@ import { useConnectionPhase } from '../../hooks/useConnectionPhase';
 import { useUnsavedTexts } from '../../hooks/useSyncState';
 import { radius, sizes, spacing, useTheme } from '../../theme';
 import { UnsavedTextsSheet } from '../Sync/UnsavedTextsSheet';
-import { Icon, Text, Touchable, useOverlay } from '../ui';
+import { Icon, Text, Touchable, useLatestCallback, useOverlay } from '../ui';
 
 const PHASE_STYLES = {
   offline: { icon: 'cloud-off', tone: 'neutral' },
@@ -43,10 +43,10 @@ export function ConnectionRow() {
   const message = phase === 'idle' ? null : t(`banner.${phase}`, { count: pendingCount });
 
   // A change of phase is announced. A change of the count alone would interrupt every edit.
-  const announceMessage = useEffectEvent(() => {
+  const announceMessage = useLatestCallback(() => {
     if (message && isFocused) AccessibilityInfo.announceForAccessibility(message);
   });
-  useEffect(() => announceMessage(), [phase]);
+  useEffect(() => announceMessage(), [phase, announceMessage]);
 
   return message && <BannerRow {...PHASE_STYLES[phase]} message={message} />;
 }

@@ -1,6 +1,5 @@
 import { memo } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
@@ -8,6 +7,7 @@ import Toast from 'react-native-toast-message';
 import { createStyles, radius, sizes, spacing } from '../../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useKeyboardHeight } from './useKeyboardHeight';
 
 const MESSAGE_DURATION_MS = 4000;
 const ACTION_DURATION_MS = 6000;
@@ -63,7 +63,7 @@ const TOAST_TYPES = { message: ({ isVisible, props }) => isVisible && <ToastMess
 export const ToastHost = memo(function ToastHost() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const keyboardHeight = useKeyboardHeight();
   const duration = useReducedMotion() ? 0 : SLIDE_DURATION_MS;
   const bottom = Math.max(keyboardHeight, insets.bottom) + sizes.fabClearance;
   return (
