@@ -42,6 +42,16 @@ it('fixes an issue that is dragged to Done, and keeps its rank', async () => {
   );
 });
 
+it("keeps a card's type icon beside its pending mark while offline", async () => {
+  const { items, setOffline } = await renderReleaseBoard(ITEMS);
+  await setOffline(true);
+
+  await dragCard(ZONES, items.A, 'done');
+
+  expect(screen.getByLabelText('Waiting to sync')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Story')).toBeOnTheScreen();
+});
+
 it('keeps a closed issue closed when it is dropped back on Done', async () => {
   const { items } = await renderReleaseBoard(ITEMS);
 

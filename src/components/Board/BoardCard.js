@@ -1,17 +1,21 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useItemKey } from '../../hooks/useProjectData';
-import { createStyles, radius, spacing } from '../../theme';
-import { ConflictMark, PendingMark } from '../Item/ItemSyncMark';
+import { useIsAwaitingConnection } from '../../hooks/useSyncState';
+import { createStyles, radius, sizes, spacing } from '../../theme';
+import { ConflictMark, PendingIcon } from '../Item/ItemSyncMark';
 import { TypeIcon } from '../Item/TypeIcon';
 import { Text, Touchable } from '../ui';
 import { CARD_SPACING } from './dragGeometry';
+import { formatCardKey } from './formatCardKey';
 import { useItemLabel } from './useItemLabel';
 
 export const CARD_ACCESSORY_SIZE = 20;
 
+const MAX_TITLE_LINES = 4;
+
 /**
- * The small card that fits a third of a phone's width.
+ * The small card that fits a third of a phone's width. A tablet's has larger text.
  *
  * @param {object} props Also takes the props of Touchable.
  * @param {object} props.item
@@ -22,34 +26,43 @@ export function BoardCard({ item, accessory, isLifted = false, ...touchableProps
   const styles = useStyles();
   const itemKey = useItemKey(item);
   const label = useItemLabel(item);
+  const isPending = useIsAwaitingConnection(item.id);
+  const { width, fontScale } = useWindowDimensions();
+  const isRoomy = width / fontScale >= sizes.twoColumnWidth;
+  const hasTypeIcon = item.type !== 'task';
+  const iconCount = Number(hasTypeIcon) + Number(isPending);
   return (
     <View style={[styles.card, isLifted && styles.lifted]}>
-      <Touchable label={label} style={styles.content} {...touchableProps}>
-        <Text variant="smallCard" numberOfLines={3}>
+      <Touchable
+        label={label}
+        style={[styles.content, isRoomy && styles.roomyContent]}
+        {...touchableProps}>
+        <Text
+          variant={isRoomy ? 'body' : 'smallCard'}
+          weight="semibold"
+          numberOfLines={MAX_TITLE_LINES}>
           {item.title}
         </Text>
         <ConflictMark itemId={item.id} />
         <View style={styles.footer}>
           <View style={styles.identity}>
-            {/* In the type icon's slot, so that a card keeps its height when it is dropped. */}
-            <PendingMark
-              itemId={item.id}
-              fallback={item.type !== 'task' && <TypeIcon type={item.type} size={12} />}
-            />
+            {hasTypeIcon && <TypeIcon type={item.type} size={12} />}
             <Text variant="caption" weight="semibold" color="secondaryText" style={styles.key}>
-              {itemKey}
+              {formatCardKey(itemKey, { iconCount, width, fontScale })}
             </Text>
+            {isPending && <PendingIcon />}
           </View>
           <View style={styles.accessorySpacer} />
         </View>
       </Touchable>
       {/* A sibling of the button, because screen readers skip a control inside another. */}
-      <View style={styles.accessory}>{accessory}</View>
+      <View style={[styles.accessory, isRoomy && styles.roomyAccessory]}>{accessory}</View>
     </View>
   );
 }
 
 const CARD_PADDING = 6;
+const ROOMY_CARD_PADDING = spacing.sm;
 
 const useStyles = createStyles(({ colors, shadows }) => ({
   card: {
@@ -61,9 +74,11 @@ const useStyles = createStyles(({ colors, shadows }) => ({
   },
   lifted: { borderColor: colors.primary, boxShadow: shadows.lifted },
   content: { gap: spacing.xs, padding: CARD_PADDING },
+  roomyContent: { padding: ROOMY_CARD_PADDING },
   footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   identity: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 2 },
   key: { flexShrink: 1, letterSpacing: -0.2 },
   accessorySpacer: { width: CARD_ACCESSORY_SIZE, height: CARD_ACCESSORY_SIZE },
   accessory: { position: 'absolute', right: CARD_PADDING - 1, bottom: CARD_PADDING },
+  roomyAccessory: { right: ROOMY_CARD_PADDING, bottom: ROOMY_CARD_PADDING },
 }));

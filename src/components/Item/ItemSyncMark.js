@@ -6,7 +6,8 @@ import { Icon, Text } from '../ui';
 
 // Every card has these marks and few show them, so the texts are looked up in separate components.
 
-function PendingIcon() {
+/** Shows that an item's changes wait for a connection. */
+export function PendingIcon() {
   const { t } = useTranslation('item');
   return (
     <View role="img" aria-label={t('sync.pending')}>
@@ -25,14 +26,6 @@ function UpdatedByText({ name }) {
 }
 
 /**
- * Shows that the item's changes wait for a connection, and otherwise `fallback`.
- * @param {{itemId: string, fallback?: import('react').ReactNode}} props
- */
-export function PendingMark({ itemId, fallback = null }) {
-  return useIsAwaitingConnection(itemId) ? <PendingIcon /> : fallback;
-}
-
-/**
  * Shows who won a recent conflict on the item.
  * @param {{itemId: string}} props
  */
@@ -43,7 +36,7 @@ export function ConflictMark({ itemId }) {
 
 /** @param {{itemId: string}} props */
 export function ItemSyncMark({ itemId }) {
-  return <PendingMark itemId={itemId} fallback={<ConflictMark itemId={itemId} />} />;
+  return useIsAwaitingConnection(itemId) ? <PendingIcon /> : <ConflictMark itemId={itemId} />;
 }
 
 const styles = StyleSheet.create({ updatedBy: { flexShrink: 1 } });
