@@ -86,7 +86,7 @@ export const ItemSummary = memo(function ItemSummary({ item, onFocusChange }) {
 });
 
 const styles = StyleSheet.create({
-  card: { gap: 2, paddingTop: spacing.sm },
+  card: { gap: spacing.xs, paddingTop: spacing.sm },
   description: { marginTop: -6 },
   showAll: { alignSelf: 'flex-start' },
 });
