@@ -30,8 +30,8 @@ function defineBacklogScene(name, arrange) {
   });
 }
 
-async function createEmptyProject(backend) {
-  return createProject(backend.url, await createUser(backend.url, 'Noor Haddad'));
+async function createEmptyProject(backend, fields) {
+  return createProject(backend.url, await createUser(backend.url, 'Noor Haddad'), fields);
 }
 
 defineBacklogScene('');
@@ -45,7 +45,7 @@ defineBacklogScene('-quick-add', async ({ page }) => {
 
 defineBacklogScene('-drag', async ({ page, touch }) => {
   const { x, y } = await getCenter(getStory(page, 'Email a receipt after checkout'));
-  await touch.hold(getStory(page, 'Show stock level on the product page'));
+  await touch.hold(getStory(page, THIRD_TITLE));
   await touch.moveTo({ x, y });
 });
 
@@ -119,11 +119,14 @@ defineScene('backlog-empty', async ({ page, backend, openApp }) => {
 });
 
 defineScene('backlog-extreme', async ({ page, backend, openApp }) => {
-  const project = await createEmptyProject(backend);
-  for (const title of EXTREME_TITLES) {
-    const story = await project.createItem({ title, points: 21, status: 'in_progress' });
+  const project = await createEmptyProject(backend, { key: 'ABCDEF' });
+  const release = await project.createRelease({ name: 'Spring checkout relaunch' });
+  for (const [index, title] of EXTREME_TITLES.entries()) {
+    const releaseId = index % 2 === 0 ? release.id : null;
+    const story = await project.createItem({ title, points: 21, status: 'in_progress', releaseId });
     await project.createItem({ type: 'task', title: 'Task', parentId: story.id });
   }
   await openApp({ account: project.admin, project, screen: 'Backlog' });
+  await tapButton(page, /^No sprint/);
   await getStory(page, 'A').waitFor();
 });

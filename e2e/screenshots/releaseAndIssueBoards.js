@@ -1,3 +1,4 @@
+import { expect } from '../support';
 import { dragToColumn, getCard, getColumnPoint } from '../support/board';
 import { getButton, tapButtons } from '../support/buttons';
 import { goOffline } from '../support/network';
@@ -42,10 +43,14 @@ defineReleaseScene(
   '-mark-released',
   openByTaps(['Release actions', /^Mark as released, /], /unfinished items to/)
 );
-defineReleaseScene(
-  '-add-existing',
-  openByTaps(['Add to this release', /^Add existing items/, /^Search ignores accents/], '1 added')
-);
+defineReleaseScene('-add-menu', openByTaps(['Add to this release'], 'New story'));
+defineReleaseScene('-add-existing', async ({ page, touch }) => {
+  await tapButtons(page, 'Add to this release', /^Add existing items/);
+  // A locator's tap would scroll the sheet's container while the sheet slides in.
+  await expect(getButton(page, /^Search ignores accents/)).toBeInViewport({ ratio: 1 });
+  await touch.tap(await getCenter(getButton(page, /^Search ignores accents/)));
+  await page.getByText('1 added').waitFor();
+});
 defineReleaseScene('-form', openByTaps(['New release', 'Add an end date'], '29 days'));
 defineReleaseScene('-offline', async ({ page, touch }) => {
   await goOffline(page);

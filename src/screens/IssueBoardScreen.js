@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { BoardSkeleton } from '../components/Board/BoardSkeleton';
 import { IssueBoard } from '../components/IssueBoard/IssueBoard';
 import { ProjectScreen } from '../components/Project/ProjectScreen';
 import { SearchButton } from '../components/Search/SearchButton';
@@ -16,6 +17,7 @@ export function IssueBoardScreen() {
     <ProjectScreen
       title={t('title')}
       subtitle={t('subtitle', { project: project?.name, count })}
+      skeleton={<BoardSkeleton columnCount={2} />}
       actions={<SearchButton />}
       activity={{ filter: ACTIVITY_FILTER, subtitle: t('title') }}>
       <IssueBoard />

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BoardSkeleton } from '../components/Board/BoardSkeleton';
 import { ProjectScreen } from '../components/Project/ProjectScreen';
 import { NoReleaseState } from '../components/Release/NoReleaseState';
 import { ReleaseMenuSheet } from '../components/Release/ReleaseMenuSheet';
@@ -22,7 +23,10 @@ export function ReleaseBoardScreen({ route }) {
 
   if (!release) {
     return (
-      <ProjectScreen title={t('title')} subtitle={project?.name}>
+      <ProjectScreen
+        title={t('title')}
+        subtitle={project?.name}
+        skeleton={<BoardSkeleton hasBanner columnCount={3} />}>
         <NoReleaseState />
       </ProjectScreen>
     );

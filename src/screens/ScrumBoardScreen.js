@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BoardSkeleton } from '../components/Board/BoardSkeleton';
 import { ProjectScreen } from '../components/Project/ProjectScreen';
 import { ScrumBoard } from '../components/ScrumBoard/ScrumBoard';
 import { NoSprintState } from '../components/Sprint/NoSprintState';
@@ -25,6 +26,7 @@ export function ScrumBoardScreen({ route }) {
       <ProjectScreen
         title={t('title')}
         subtitle={project?.name}
+        skeleton={<BoardSkeleton hasBanner columnCount={3} />}
         activity={{ filter: activityFilter, subtitle: project?.name }}>
         <NoSprintState />
       </ProjectScreen>

@@ -171,7 +171,7 @@ describe('accessibility actions', () => {
 it('offers no moves once the sprint has closed', async () => {
   const { fakeApi, user, sprint } = await renderScrumBoard(STORIES);
   await act(() => fakeApi.connectAs(user).sprints.close(sprint.id, null));
-  await screen.findByText(/^Closed\. This is what/);
+  await screen.findByText(/^Closed\. This is how/);
   const card = await screen.findByLabelText(getCardLabel('A1'));
   expect(card.props.accessibilityActions).toBeUndefined();
 });

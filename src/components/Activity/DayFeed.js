@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { FlatList } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,6 +10,8 @@ import { spacing } from '../../theme';
 import { Button, EmptyState, ErrorState, InlineError, useRefreshControl } from '../ui';
 import { ActivitySkeleton } from './ActivitySkeleton';
 import { DayHeading } from './DayHeading';
+
+const TYPICAL_ROW_HEIGHT = 60;
 
 /** Says why a feed has no rows. After a reconnect, its query refetches by itself. */
 function FeedError({ query }) {
@@ -36,6 +38,7 @@ export function DayFeed({ label, query, rows, renderEntry, emptyState }) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
   const now = useNow();
   const refreshControl = useRefreshControl(query.refetch);
 
@@ -68,7 +71,7 @@ export function DayFeed({ label, query, rows, renderEntry, emptyState }) {
       ListEmptyComponent={renderEmpty()}
       ListFooterComponent={renderFooter()}
       refreshControl={refreshControl}
-      initialNumToRender={14}
+      initialNumToRender={Math.ceil(height / TYPICAL_ROW_HEIGHT)}
       windowSize={7}
       onEndReached={() => query.hasNextPage && query.fetchNextPage()}
       contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}

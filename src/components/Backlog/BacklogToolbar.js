@@ -1,14 +1,16 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { BACKLOG_VIEWS, hasActiveFilter, NO_FILTERS } from '../../domain/backlog';
 import { spacing } from '../../theme';
-import { Button, IconButton, Pill, useOverlay } from '../ui';
+import { Button, IconButton, Pill, useIsNarrowerThan, useOverlay } from '../ui';
 import { BacklogFilterSheet } from './BacklogFilterSheet';
 import { useFilterNames } from './useFilterNames';
 
 const MIN_WIDTH_FOR_COUNTS = 370;
+// With less room for text than this, the word "Select" would hide the second view.
+const MIN_WIDTH_FOR_SELECT_LABEL = 300;
 
 /** Its props come from `useBacklog` and `useStorySelection`, and survive an edit to a story. */
 export const BacklogToolbar = memo(function BacklogToolbar({
@@ -25,7 +27,13 @@ export const BacklogToolbar = memo(function BacklogToolbar({
   const { t } = useTranslation('backlog');
   const { openSheet } = useOverlay();
   const isFiltered = hasActiveFilter(filters);
-  const hasCounts = useWindowDimensions().width >= MIN_WIDTH_FOR_COUNTS;
+  const hasCounts = !useIsNarrowerThan(MIN_WIDTH_FOR_COUNTS);
+  const hasSelectLabel = !useIsNarrowerThan(MIN_WIDTH_FOR_SELECT_LABEL);
+  const selectProps = {
+    label: t(isSelecting ? 'common:cancel' : 'selection.start'),
+    isDisabled: !isSelecting && !hasOpenStories,
+    onPress: isSelecting ? onStopSelecting : onStartSelecting,
+  };
 
   return (
     <View>
@@ -52,12 +60,16 @@ export const BacklogToolbar = memo(function BacklogToolbar({
             openSheet(<BacklogFilterSheet filters={filters} onChange={onChangeFilters} />)
           }
         />
-        <Button
-          variant="link"
-          label={t(isSelecting ? 'common:cancel' : 'selection.start')}
-          isDisabled={!isSelecting && !hasOpenStories}
-          onPress={isSelecting ? onStopSelecting : onStartSelecting}
-        />
+        {hasSelectLabel ? (
+          <Button variant="link" {...selectProps} />
+        ) : (
+          <IconButton
+            variant="plain"
+            color="accent"
+            icon={isSelecting ? 'x' : 'check-circle'}
+            {...selectProps}
+          />
+        )}
       </View>
       {isFiltered && <ActiveFilters filters={filters} onChange={onChangeFilters} />}
     </View>

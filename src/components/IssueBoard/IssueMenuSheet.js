@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useDeleteItem } from '../../hooks/useDeleteItem';
+import { useItemKey } from '../../hooks/useProjectData';
 import { STATUS_APPEARANCE } from '../Item/itemAppearance';
 import { SeverityPickerSheet } from '../Item/SeverityPickerSheet';
 import { ToneTile } from '../Item/ToneTile';
@@ -14,7 +15,8 @@ export function IssueMenuSheet({ issueId }) {
   const { openSheet } = useOverlay();
   const listIssueActions = useIssueActions();
   const { canDeleteItem, confirmDeleteItem } = useDeleteItem();
-  const { item: issue, subtitle } = useSheetItem(issueId);
+  const { item: issue } = useSheetItem(issueId);
+  const itemKey = useItemKey(issue);
   if (!issue) return null;
 
   const options = [
@@ -35,5 +37,5 @@ export function IssueMenuSheet({ issueId }) {
       onPress: () => confirmDeleteItem(issue),
     },
   ];
-  return <MenuSheet title={t('common:type.issue')} subtitle={subtitle} options={options} />;
+  return <MenuSheet title={issue.title} subtitle={itemKey} options={options} />;
 }

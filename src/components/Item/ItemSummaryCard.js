@@ -4,11 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { useOpenItem } from '../../hooks/useOpenItem';
 import { useItem, useItemKey, useSprint } from '../../hooks/useProjectData';
 import { spacing } from '../../theme';
-import { Card, Text, Touchable } from '../ui';
+import { Card, Text, Touchable, useIsNarrowerThan } from '../ui';
 import { CommentCount } from './CommentCount';
 import { ItemSyncMark } from './ItemSyncMark';
 import { StatusBadge } from './StatusBadge';
 import { TypeIcon } from './TypeIcon';
+
+// With less room for text than this, the status goes under the title instead of beside it.
+const SIDE_STATUS_MIN_WIDTH = 300;
 
 /**
  * An item of any type in a list: it opens Item Detail, and its status changes in place.
@@ -24,15 +27,16 @@ export function ItemSummaryCard({ item, title = item.title, keyText, excerpt }) 
   const itemKey = useItemKey(item);
   const story = useItem(item.parentId);
   const sprint = useSprint(item.sprintId);
+  const isStacked = useIsNarrowerThan(SIDE_STATUS_MIN_WIDTH);
   const context = story?.title ?? sprint?.name;
   return (
-    <Card testID="item-summary" style={styles.card}>
+    <Card testID="item-summary" style={[styles.card, !isStacked && styles.row]}>
       <Touchable
         label={[item.title, `${t(`type.${item.type}`)} ${itemKey}`, context]
           .filter(Boolean)
           .join(', ')}
         onPress={() => openItem(item.id)}
-        style={styles.summary}>
+        style={[styles.summary, !isStacked && styles.summaryInRow]}>
         <Text variant="cardTitle" numberOfLines={3}>
           {title}
         </Text>
@@ -51,7 +55,7 @@ export function ItemSummaryCard({ item, title = item.title, keyText, excerpt }) 
         </View>
         <ItemSyncMark itemId={item.id} />
       </Touchable>
-      <View style={styles.status}>
+      <View style={isStacked ? styles.statusBelow : styles.status}>
         <StatusBadge item={item} isEditable />
       </View>
     </Card>
@@ -59,9 +63,10 @@ export function ItemSummaryCard({ item, title = item.title, keyText, excerpt }) 
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, flexDirection: 'row', padding: 0 },
+  card: { flexGrow: 1, padding: 0 },
+  row: { flexDirection: 'row' },
+  summaryInRow: { flex: 1 },
   summary: {
-    flex: 1,
     alignItems: 'flex-start',
     gap: 2,
     paddingVertical: spacing.md,
@@ -71,4 +76,5 @@ const styles = StyleSheet.create({
   details: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6 },
   context: { flexShrink: 1 },
   status: { paddingTop: spacing.md, paddingRight: spacing.md },
+  statusBelow: { alignItems: 'flex-start', paddingLeft: spacing.lg, paddingBottom: spacing.md },
 });

@@ -36,17 +36,21 @@ export function StoryPickerSheet({ taskId }) {
   }
 
   return (
-    <SheetContent title={t('story.change')} subtitle={subtitle}>
-      <TextField
-        isInSheet
-        isLabelHidden
-        label={t('story.search')}
-        placeholder={t('story.search')}
-        value={query}
-        onChangeText={setQuery}
-        autoCorrect={false}
-        returnKeyType="search"
-      />
+    <SheetContent
+      title={t('story.change')}
+      subtitle={subtitle}
+      toolbar={
+        <TextField
+          isInSheet
+          isLabelHidden
+          label={t('story.search')}
+          placeholder={t('story.search')}
+          value={query}
+          onChangeText={setQuery}
+          autoCorrect={false}
+          returnKeyType="search"
+        />
+      }>
       {stories.slice(0, MAX_RESULT_COUNT).map((story) => (
         <OptionRow
           key={story.id}

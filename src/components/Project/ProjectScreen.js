@@ -23,6 +23,7 @@ import { ProjectStatusGate } from './ProjectStatusGate';
  * @param {() => void} [props.onBack] Replaces the menu button, on a screen opened over another.
  * @param {import('react').ReactNode} [props.actions] Icon buttons before the activity button.
  * @param {{filter: object, subtitle?: string}} [props.activity] Adds the activity panel.
+ * @param {import('react').ReactNode} [props.skeleton] The loading state. The default is a list.
  * @param {import('react').ReactNode} props.children Mounted only while the project is ready.
  */
 export function ProjectScreen({
@@ -33,6 +34,7 @@ export function ProjectScreen({
   onBack,
   actions,
   activity,
+  skeleton,
   children,
 }) {
   const { t } = useTranslation('navigation');
@@ -51,7 +53,7 @@ export function ProjectScreen({
 
   const hasActivity = isReady && Boolean(activity);
   const isActivityDocked = hasActivity && isWide && prefersDocked;
-  const isActivityOpen = hasActivity && openPanel === 'activity';
+  const isActivityOpen = hasActivity && !isActivityDocked && openPanel === 'activity';
   const isMenuOpen = openPanel === 'menu';
   const closePanel = () => setOpenPanel(null);
   const showMenu = useCallback(() => setOpenPanel('menu'), []);
@@ -83,7 +85,7 @@ export function ProjectScreen({
           />
           <ConnectionBanner />
           <View style={styles.main}>
-            <ProjectStatusGate>{children}</ProjectStatusGate>
+            <ProjectStatusGate skeleton={skeleton}>{children}</ProjectStatusGate>
           </View>
         </View>
         {isActivityDocked && (

@@ -1,19 +1,15 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
 
 import { buildItem } from '../../../test/builders';
 import { createFakeApi } from '../../../test/fakeApi';
 import { pressButton } from '../../../test/interactions';
 import { renderApp } from '../../../test/renderApp';
+import { setWindowWidth } from '../../../test/windowSize';
 
 async function renderBacklog() {
   const app = await renderApp({ items: [buildItem({ title: 'Gift cards' })] });
   await screen.findByText('Gift cards');
   return app;
-}
-
-function setWindowWidth(width) {
-  return act(() => Dimensions.set({ window: { ...Dimensions.get('window'), width } }));
 }
 
 beforeEach(() => setWindowWidth(390));
@@ -80,5 +76,14 @@ it('docks the activity panel beside the content on a tablet', async () => {
   await setWindowWidth(820);
 
   expect(screen.getByRole('button', { name: 'Close activity' })).toBeOnTheScreen();
+  expect(screen.getByText('Gift cards')).toBeOnTheScreen();
+});
+
+it('docks an open activity panel when a rotation makes room for it', async () => {
+  await renderBacklog();
+  await pressButton('Activity');
+
+  await setWindowWidth(820);
+
   expect(screen.getByText('Gift cards')).toBeOnTheScreen();
 });

@@ -10,13 +10,13 @@ import { EmptyState, ErrorState, SkeletonList } from '../ui';
 const SKELETON_DELAY_MS = 200;
 
 /** A cached project is ready sooner, and a skeleton would only flash and delay it. */
-function DelayedSkeleton() {
+function DelayedSkeleton({ children }) {
   const [isVisible, setIsVisible] = useState(false);
   useEffect(() => {
     const timer = setTimeout(() => setIsVisible(true), SKELETON_DELAY_MS);
     return () => clearTimeout(timer);
   }, []);
-  return isVisible ? <SkeletonList /> : null;
+  return isVisible ? children : null;
 }
 
 function RemovedProjectState() {
@@ -40,13 +40,16 @@ function RemovedProjectState() {
   );
 }
 
-/** Mounts `children` once the open project is ready, and otherwise shows why it is not. */
-export function ProjectStatusGate({ children }) {
+/**
+ * Mounts `children` once the open project is ready, and otherwise shows why it is not.
+ * @param {{skeleton?: import('react').ReactNode, children: import('react').ReactNode}} props
+ */
+export function ProjectStatusGate({ skeleton = <SkeletonList />, children }) {
   const { t } = useTranslation('navigation');
   const sync = useSyncClient();
   const status = useProjectStatus();
 
-  if (status === 'loading') return <DelayedSkeleton />;
+  if (status === 'loading') return <DelayedSkeleton>{skeleton}</DelayedSkeleton>;
   if (status === 'removed') return <RemovedProjectState />;
   if (status === 'error') {
     return <ErrorState isScrollable message={t('loadError')} onRetry={() => sync.refresh()} />;

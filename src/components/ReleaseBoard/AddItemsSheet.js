@@ -68,21 +68,23 @@ export function AddItemsSheet({ releaseId }) {
   return (
     <SheetContent
       title={t('add.title', { name: release.name })}
-      subtitle={addedCount > 0 ? t('add.addedCount', { count: addedCount }) : t('add.prompt')}>
-      <View style={styles.searchRow}>
-        <TextField
-          isInSheet
-          isLabelHidden
-          label={t('add.search')}
-          placeholder={t('add.search')}
-          value={query}
-          onChangeText={setQuery}
-          autoCorrect={false}
-          returnKeyType="search"
-          style={styles.search}
-        />
-        <Button isCompact label={t('common:done')} onPress={closeSheet} style={styles.done} />
-      </View>
+      subtitle={addedCount > 0 ? t('add.addedCount', { count: addedCount }) : t('add.prompt')}
+      toolbar={
+        <View style={styles.searchRow}>
+          <TextField
+            isInSheet
+            isLabelHidden
+            label={t('add.search')}
+            placeholder={t('add.search')}
+            value={query}
+            onChangeText={setQuery}
+            autoCorrect={false}
+            returnKeyType="search"
+            style={styles.search}
+          />
+          <Button isCompact label={t('common:done')} onPress={closeSheet} style={styles.done} />
+        </View>
+      }>
       {matches.slice(0, MAX_RESULT_COUNT).map((item) => (
         <ItemOption
           key={item.id}

@@ -7,9 +7,11 @@ import { createStyles, radius, sizes, spacing, useTheme } from '../../theme';
 import { useCollapseOnScroll } from '../Board/useCollapseOnScroll';
 import { useReleaseSummary } from '../Release/useReleaseItems';
 import { useOpenForm } from '../Timebox/useOpenForm';
-import { Gradient, Icon, Pill, ProgressBar, Text, Touchable } from '../ui';
+import { Gradient, Icon, Pill, ProgressBar, Text, Touchable, useIsNarrowerThan } from '../ui';
 
 const MAX_FONT_SCALE = 1.4;
+// Below this width the issue count would push the forecast to a line of its own.
+const ISSUE_COUNT_MIN_WIDTH = 360;
 
 function BannerText(props) {
   return (
@@ -50,6 +52,7 @@ function AnalyticsLink({ releaseId, summary }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const forecast = useForecastLabel(releaseId);
+  const isNarrow = useIsNarrowerThan(ISSUE_COUNT_MIN_WIDTH);
   const figures = [
     t('banner.points', { done: summary.donePoints, total: summary.totalPoints }),
     summary.openIssueCount > 0 && t('banner.openIssues', { count: summary.openIssueCount }),
@@ -62,7 +65,7 @@ function AnalyticsLink({ releaseId, summary }) {
       hitSlop={{ top: spacing.sm }}
       onPress={() => navigation.navigate('ReleaseAnalytics', { releaseId })}
       style={styles.footer}>
-      <BannerText>{figures.join(' · ')}</BannerText>
+      <BannerText>{isNarrow ? figures[0] : figures.join(' · ')}</BannerText>
       <View style={styles.forecast}>
         <BannerText style={styles.forecastText}>{forecast ?? t('banner.analytics')}</BannerText>
         <Icon name="chevron-right" size={14} color="onBanner" />

@@ -36,7 +36,7 @@ export function LaneMenuSheet({ story, storyIds, onMove, onAddTask }) {
         },
         {
           title: t('planTo'),
-          icon: 'corner-up-right',
+          icon: 'calendar',
           onPress: () => openSheet(<PlanSheet itemIds={[story.id]} />),
         },
         index > 1 && createMove('top', 'chevrons-up', { beforeId: storyIds[0] }),
