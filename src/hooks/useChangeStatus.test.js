@@ -20,7 +20,7 @@ it("leaves a teammate's later status alone on Undo, and says so", async () => {
 it('offers no Undo when reopening takes a story out of its closed sprint', async () => {
   const { fakeApi, user, sprint } = await renderScrumBoard([{ title: 'A', status: 'done' }]);
   await act(() => fakeApi.connectAs(user).sprints.close(sprint.id, null));
-  await screen.findByText(/^Closed\. This is what/);
+  await screen.findByText(/^Closed\. This is how/);
   await openItem('A');
 
   await pressButtons('Status: Done', 'To Do');
