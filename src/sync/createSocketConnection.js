@@ -65,7 +65,8 @@ export function createSocketConnection(options) {
     const current = createSocket(api.getSocketUrl());
     const ignoreIfReplaced = (handler) => (event) => current === socket && handler(event);
     socket = current;
-    current.onopen = ignoreIfReplaced(handleOpen);
+    // Android ignores close() while a socket is connecting, and then opens it.
+    current.onopen = () => (current === socket ? handleOpen() : current.close());
     current.onmessage = ignoreIfReplaced(handleMessage);
     current.onerror = ignoreIfReplaced(handleFailure);
     current.onclose = ignoreIfReplaced(handleFailure);

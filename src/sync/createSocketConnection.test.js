@@ -151,3 +151,15 @@ it('reports the end of the session when the server closes the socket for it', as
 
   expect(phone.onUnauthorized).toHaveBeenCalled();
 });
+
+it('closes a socket that opens after it was abandoned', async () => {
+  const socket = { close: jest.fn() };
+  const { phone } = await setUpSync({}, { createSocket: () => socket });
+  stopPhone = phone.sync.stop;
+  phone.sync.setDeviceOnline(false);
+  socket.close.mockClear();
+
+  socket.onopen();
+
+  expect(socket.close).toHaveBeenCalledTimes(1);
+});
