@@ -48,13 +48,24 @@ export function ImageViewerScreen({ navigation, route }) {
             accessibilityLabel={attachment.fileName}
             source={imageSource}
             contentFit="contain"
-            // Zooming needs more pixels than the screen has.
-            allowDownscaling={false}
             onError={() => setHasFailed(true)}
-            style={StyleSheet.absoluteFill}
+            style={styles.image}
           />
         </Zoomable>
       )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // The image is decoded at its layout size, so twice the frame's keeps a zoom sharp. At its full
+  // size, a 50-megapixel photo is a larger bitmap than Android can draw, which crashes the app.
+  image: {
+    position: 'absolute',
+    top: '-50%',
+    left: '-50%',
+    width: '200%',
+    height: '200%',
+    transform: [{ scale: 0.5 }],
+  },
+});

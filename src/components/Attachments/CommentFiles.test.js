@@ -41,6 +41,16 @@ it('opens an image full screen', async () => {
   expect(await screen.findByRole('heading', { name: 'cart.png' })).toBeOnTheScreen();
 });
 
+it('lets a full-screen image be downscaled, since Android cannot draw a larger bitmap', async () => {
+  const { device } = await renderThread();
+  await attachFiles(device, [buildFile('cart.png', { mimeType: 'image/png' })]);
+  await sendComment('Look');
+
+  await pressButton('Open cart.png, 3 B');
+
+  expect(await screen.findByLabelText('cart.png')).not.toHaveProp('allowDownscaling', false);
+});
+
 it('refuses an oversized file and a sixth one, and keeps the others', async () => {
   const { device } = await renderThread();
   const files = ['1', '2', '3', '4', '5', '6'].map((name) => buildFile(name));
