@@ -93,6 +93,7 @@ defineScene('item-add-task', async (fixtures) => {
 defineScene('item-drag-task', async (fixtures) => {
   const rows = fixtures.page.getByTestId('task-row');
   await openStory(fixtures);
+  await rows.nth(3).scrollIntoViewIfNeeded();
   await fixtures.touch.hold(rows.nth(0));
   await fixtures.touch.moveTo(rows.nth(2));
 });

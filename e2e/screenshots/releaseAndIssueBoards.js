@@ -7,6 +7,7 @@ import { defineScene } from '../support/scene';
 import { getCenter } from '../support/touch';
 
 const ISSUE_TITLE = 'Total is wrong with two coupons';
+const STORY_TITLE = 'Filter orders by delivery date';
 const LONG_TEXT = 'Internationalization of the subscription renewal reminder '.repeat(4);
 
 /** Returns a function that defines a scene on the demo project's `screen`. */
@@ -32,11 +33,11 @@ function openByTaps(names, text) {
 
 defineReleaseScene('');
 defineReleaseScene('-drag', async ({ page, touch }) => {
-  const { x, y } = await getColumnPoint(page, 'in_progress', getCard(page, ISSUE_TITLE));
-  await touch.hold(getCard(page, ISSUE_TITLE));
-  await touch.moveTo({ x: x - 16, y: y - 60 });
+  const { x, y } = await getColumnPoint(page, 'in_progress', getCard(page, STORY_TITLE));
+  await touch.hold(getCard(page, STORY_TITLE));
+  await touch.moveTo({ x: x - 16, y: y + 60 });
 });
-defineReleaseScene('-scrolled', ({ touch }) => touch.scroll({ x: 290, y: 600 }, 240));
+defineReleaseScene('-scrolled', ({ touch }) => touch.scroll({ x: 280, y: 520 }, 240));
 defineReleaseScene('-switcher', openByTaps([/^Release 2, /], 'Releases'));
 defineReleaseScene('-menu', openByTaps(['Release actions'], 'Edit release'));
 defineReleaseScene(
@@ -54,7 +55,7 @@ defineReleaseScene('-add-existing', async ({ page, touch }) => {
 defineReleaseScene('-form', openByTaps(['New release', 'Add an end date'], '29 days'));
 defineReleaseScene('-offline', async ({ page, touch }) => {
   await goOffline(page);
-  await dragToColumn({ page, touch }, ISSUE_TITLE, 'in_progress');
+  await dragToColumn({ page, touch }, STORY_TITLE, 'in_progress');
 });
 
 defineIssueScene('');

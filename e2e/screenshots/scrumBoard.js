@@ -24,20 +24,22 @@ defineBoardScene('-task-drag', async ({ page, touch }) => {
 });
 
 defineBoardScene('-story-drag', async ({ page, touch }) => {
-  const header = getCard(page, 'Apply a discount code');
+  const header = getCard(page, 'Guest checkout');
   const { x, y } = await getColumnPoint(page, 'done', header);
   await touch.hold(header);
   await touch.moveTo({ x: x - 16, y: y + 24 });
 });
 
 defineBoardScene('-scrolled', async ({ page, touch }) => {
+  const start = { x: 200, y: 560 };
+  await touch.scroll(start, 400);
   await tapButton(page, 'Expand Keep the basket between visits');
-  await touch.scroll(getCard(page, 'Totals row'), 240);
+  await touch.scroll(start, 240);
 });
 
 defineBoardScene('-lane-menu', async ({ page }) => {
-  await tapButton(page, 'Options for Order history');
-  await page.getByText('Move to top').waitFor();
+  await tapButton(page, 'Options for Apply a discount code');
+  await page.getByText('Move up').waitFor();
 });
 
 defineBoardScene('-add-task', async ({ page }) => {

@@ -4,10 +4,30 @@ import { useTranslation } from 'react-i18next';
 import { DayFeed } from '../components/Activity/DayFeed';
 import { NotificationRow } from '../components/Notifications/NotificationRow';
 import { ConnectionRow } from '../components/Project/ConnectionBanner';
-import { Button, Screen, ScreenHeader, useLatestCallback, useOverlay } from '../components/ui';
+import {
+  Button,
+  IconButton,
+  Screen,
+  ScreenHeader,
+  useIsNarrowerThan,
+  useLatestCallback,
+  useOverlay,
+} from '../components/ui';
 import { buildActivityRows } from '../domain/activity';
 import { useNotifications } from '../hooks/useNotifications';
 import { useOpenItemLink } from '../hooks/useOpenItemLink';
+
+// With less room for text than this, the button's label would break the title.
+const BUTTON_LABEL_MIN_WIDTH = 300;
+
+function MarkAllReadButton({ onPress }) {
+  const label = useTranslation('notifications').t('markAllRead');
+  return useIsNarrowerThan(BUTTON_LABEL_MIN_WIDTH) ? (
+    <IconButton icon="check" label={label} onPress={onPress} />
+  ) : (
+    <Button variant="link" label={label} onPress={onPress} />
+  );
+}
 
 export function NotificationsScreen({ navigation, route }) {
   const { t } = useTranslation('notifications');
@@ -29,11 +49,7 @@ export function NotificationsScreen({ navigation, route }) {
         title={t('title')}
         subtitle={notifications.length > 0 ? t('unread', { count: unreadCount }) : undefined}
         onBack={() => navigation.goBack()}
-        actions={
-          unreadCount > 0 && (
-            <Button variant="link" label={t('markAllRead')} onPress={markAllRead} />
-          )
-        }
+        actions={unreadCount > 0 && <MarkAllReadButton onPress={markAllRead} />}
       />
       <ConnectionRow />
       <DayFeed

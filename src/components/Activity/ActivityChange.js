@@ -35,5 +35,12 @@ export function ActivityChange({ from, to }) {
 }
 
 const styles = StyleSheet.create({
-  change: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs + 2 },
+  change: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.xs + 2,
+    rowGap: spacing.xs,
+  },
 });

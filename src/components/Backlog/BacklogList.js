@@ -39,7 +39,7 @@ export function BacklogList({ backlog, selection, isAdding, lastAddedId, onAddPr
   const listRef = useRef(null);
   const [width, setWidth] = useState(windowWidth);
   const [swipedId, setSwipedId] = useState(null);
-  const { getRowSize, getItemLayout } = useMemo(
+  const { textWidth, getRowSize, getItemLayout } = useMemo(
     () => createRowLayout({ width, fontScale }),
     [width, fontScale]
   );
@@ -75,6 +75,7 @@ export function BacklogList({ backlog, selection, isAdding, lastAddedId, onAddPr
           listedStory={row}
           height={height}
           lineCount={lineCount}
+          textWidth={textWidth}
           actions={actions}
           isDragging={isDragging}
           isSwiped={swipedId === row.id}
@@ -87,7 +88,16 @@ export function BacklogList({ backlog, selection, isAdding, lastAddedId, onAddPr
         />
       );
     },
-    [getRowSize, actions, swipedId, isSelecting, selectedIds, toggleStory, setIsDoneExpanded]
+    [
+      textWidth,
+      getRowSize,
+      actions,
+      swipedId,
+      isSelecting,
+      selectedIds,
+      toggleStory,
+      setIsDoneExpanded,
+    ]
   );
 
   const hasFab = !isAdding && !isSelecting;

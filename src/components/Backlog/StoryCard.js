@@ -6,34 +6,52 @@ import { useItemKey, useRelease, useTasks } from '../../hooks/useProjectData';
 import { createStyles, radius, spacing } from '../../theme';
 import { AssigneeButton } from '../Item/AssigneeButton';
 import { CommentCount } from '../Item/CommentCount';
+import { STATUS_APPEARANCE } from '../Item/itemAppearance';
 import { ItemSyncMark } from '../Item/ItemSyncMark';
 import { PointsChip } from '../Item/PointsChip';
 import { SmallControl } from '../Item/SmallControl';
 import { StatusBadge } from '../Item/StatusBadge';
 import { Badge, Card, Icon, Text, Touchable } from '../ui';
+import { fitBadges } from './fitBadges';
 import { AVATAR_SIZE, METADATA_HEIGHT, ROW_PADDING } from './rowLayout';
 
 /**
  * @param {object} props Other props go to the Touchable around the title.
  * @param {object} props.story
  * @param {number} props.lineCount The title lines that the row's height allows.
+ * @param {number} props.textWidth From `createRowLayout`.
  * @param {boolean} props.isDragging
  * @param {boolean} props.isSelectable Shows a checkbox instead of the assignee.
  * @param {boolean} props.isSelected
  */
-export function StoryCard({ story, lineCount, isDragging, isSelectable, isSelected, ...props }) {
+export function StoryCard({
+  story,
+  lineCount,
+  textWidth,
+  isDragging,
+  isSelectable,
+  isSelected,
+  ...props
+}) {
   const { t } = useTranslation('backlog');
   const styles = useStyles();
   const itemKey = useItemKey(story);
   const release = useRelease(story.releaseId);
   const tasks = useTasks(story.id);
   const doneCount = tasks.filter((task) => isFinished(task.status)).length;
-  const hasStatusBadge = story.status !== 'todo';
+  const hasStatus = story.status !== 'todo';
+  const { hasStatusLabel, hasReleaseLabel } = fitBadges({
+    textWidth,
+    itemKey,
+    counterCount: Number(tasks.length > 0) + Number(story.commentCount > 0),
+    hasStatus,
+    hasRelease: Boolean(release),
+  });
 
   const label = [
     story.title,
     itemKey,
-    hasStatusBadge && t(`common:status.${story.status}`),
+    hasStatus && t(`common:status.${story.status}`),
     tasks.length > 0 && t('row.tasks', { doneCount, count: tasks.length }),
     release?.name,
   ]
@@ -72,8 +90,16 @@ export function StoryCard({ story, lineCount, isDragging, isSelectable, isSelect
             </View>
           )}
           <CommentCount item={story} />
-          {hasStatusBadge && <StatusBadge item={story} />}
-          {release && <Badge icon="flag" label={release.name} />}
+          {hasStatusLabel && <StatusBadge item={story} />}
+          {hasStatus && !hasStatusLabel && (
+            <Icon
+              name={STATUS_APPEARANCE[story.status].icon}
+              tone={STATUS_APPEARANCE[story.status].tone}
+              size={14}
+            />
+          )}
+          {hasReleaseLabel && <Badge icon="flag" label={release.name} />}
+          {release && !hasReleaseLabel && <Icon name="flag" size={14} color="secondaryText" />}
           <ItemSyncMark itemId={story.id} />
         </View>
       </Touchable>

@@ -18,6 +18,7 @@ export const StoryRow = memo(function StoryRow({
   listedStory,
   height,
   lineCount,
+  textWidth,
   actions,
   isDragging,
   isSwiped,
@@ -79,6 +80,7 @@ export const StoryRow = memo(function StoryRow({
         <StoryCard
           story={story}
           lineCount={lineCount}
+          textWidth={textWidth}
           isDragging={isDragging}
           isSelectable={isSelectable}
           isSelected={isSelected}

@@ -22,14 +22,17 @@ const WIDTH_AROUND_TITLE =
 /**
  * @param {{width: number, fontScale: number}} viewport
  * @returns {{
+ *   textWidth: number,
  *   getRowSize: (row: object) => {height: number, lineCount: number},
  *   getItemLayout: (rows: object[], index: number) => {index: number, offset: number, length: number},
- * }} Both take rows from `buildBacklogRows`.
+ * }} `textWidth` is a title's width divided by the font scale. The functions take rows from
+ *   `buildBacklogRows`.
  */
 export function createRowLayout({ width, fontScale }) {
   const scale = Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE);
   const { fontSize, lineHeight } = typography.cardTitle;
-  const availableEmWidth = (width - WIDTH_AROUND_TITLE) / (fontSize * scale);
+  const textWidth = (width - WIDTH_AROUND_TITLE) / scale;
+  const availableEmWidth = textWidth / fontSize;
   // Large text gets more lines, so that about as much of a title stays readable.
   const maxLineCount = Math.round(MAX_TITLE_LINES * scale);
 
@@ -51,7 +54,7 @@ export function createRowLayout({ width, fontScale }) {
     });
   });
 
-  return { getRowSize, getItemLayout: (rows, index) => getItemLayouts(rows)[index] };
+  return { textWidth, getRowSize, getItemLayout: (rows, index) => getItemLayouts(rows)[index] };
 }
 
 function memoizeByIdentity(calculate) {

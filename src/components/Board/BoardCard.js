@@ -13,6 +13,8 @@ import { useItemLabel } from './useItemLabel';
 export const CARD_ACCESSORY_SIZE = 20;
 
 const MAX_TITLE_LINES = 4;
+// The window width that each unit of font scale needs, so that a word of eight letters fits a line.
+const WIDTH_PER_FONT_SCALE = 260;
 
 /**
  * The small card that fits a third of a phone's width. A tablet's has larger text.
@@ -29,8 +31,14 @@ export function BoardCard({ item, accessory, isLifted = false, ...touchableProps
   const isPending = useIsAwaitingConnection(item.id);
   const { width, fontScale } = useWindowDimensions();
   const isRoomy = width / fontScale >= sizes.twoColumnWidth;
+  const maxFontScale = Math.min(2, Math.max(1, width / WIDTH_PER_FONT_SCALE));
   const hasTypeIcon = item.type !== 'task';
   const iconCount = Number(hasTypeIcon) + Number(isPending);
+  const keyText = formatCardKey(itemKey, {
+    iconCount,
+    width,
+    fontScale: Math.min(fontScale, maxFontScale),
+  });
   return (
     <View style={[styles.card, isLifted && styles.lifted]}>
       <Touchable
@@ -40,15 +48,21 @@ export function BoardCard({ item, accessory, isLifted = false, ...touchableProps
         <Text
           variant={isRoomy ? 'body' : 'smallCard'}
           weight="semibold"
-          numberOfLines={MAX_TITLE_LINES}>
+          numberOfLines={MAX_TITLE_LINES}
+          maxFontSizeMultiplier={maxFontScale}>
           {item.title}
         </Text>
         <ConflictMark itemId={item.id} />
         <View style={styles.footer}>
           <View style={styles.identity}>
             {hasTypeIcon && <TypeIcon type={item.type} size={12} />}
-            <Text variant="caption" weight="semibold" color="secondaryText" style={styles.key}>
-              {formatCardKey(itemKey, { iconCount, width, fontScale })}
+            <Text
+              variant="caption"
+              weight="semibold"
+              color="secondaryText"
+              maxFontSizeMultiplier={maxFontScale}
+              style={styles.key}>
+              {keyText}
             </Text>
             {isPending && <PendingIcon />}
           </View>

@@ -24,6 +24,7 @@ export function SeverityOptions({ value, onChange }) {
           icon={hasIcons ? SEVERITY_APPEARANCE[severity].icon : undefined}
           isSelected={severity === value}
           onPress={() => onChange(severity)}
+          maxFontScale={1.6}
           style={styles.option}
         />
       ))}

@@ -3,22 +3,25 @@ import { useTranslation } from 'react-i18next';
 
 import { LIMITS } from '../../domain/validation';
 import { createStyles, sizes, spacing, typography } from '../../theme';
-import { BaseInput } from '../ui';
+import { BaseInput, useIsNarrowerThan } from '../ui';
 
 // Far above the limit, so the user can shorten a long paste, but the stored draft stays small.
 const MAX_DRAFT_LENGTH = LIMITS.comment * 10;
 const MAX_HEIGHT = 132;
+// With less room for text than this, the placeholder would take two lines.
+const PLACEHOLDER_MIN_WIDTH = 260;
 
 /** @param {{isInvalid: boolean}} props Also takes the props and the ref of BaseInput. */
 export function CommentInput({ isInvalid, onFocus, ...props }) {
   const { t } = useTranslation('comments', { keyPrefix: 'composer' });
   const styles = useStyles();
+  const isNarrow = useIsNarrowerThan(PLACEHOLDER_MIN_WIDTH);
   const [isFocused, setIsFocused] = useState(false);
 
   return (
     <BaseInput
       label={t('label')}
-      placeholder={t('placeholder')}
+      placeholder={t(isNarrow ? 'label' : 'placeholder')}
       multiline
       maxLength={MAX_DRAFT_LENGTH}
       autoCapitalize="sentences"

@@ -3,16 +3,19 @@ import { ScrollView, View } from 'react-native';
 
 import { createStyles, radius, sizes, spacing } from '../../theme';
 import { MemberAvatar } from '../Item/MemberAvatar';
-import { Text, Touchable } from '../ui';
+import { Text, Touchable, useIsNarrowerThan } from '../ui';
 
 // Half a row shows that the list scrolls.
 const VISIBLE_ROW_COUNT = 3.5;
 const MAX_SUGGESTION_COUNT = 20;
+// With less room for text than this, the role would cut the name short.
+const ROLE_MIN_WIDTH = 320;
 
 /** @param {{members: object[], onPick: (member: object) => void}} props */
 export function MentionPicker({ members, onPick }) {
   const { t } = useTranslation('comments');
   const styles = useStyles();
+  const hasRoles = !useIsNarrowerThan(ROLE_MIN_WIDTH);
   if (members.length === 0) return null;
 
   return (
@@ -28,9 +31,11 @@ export function MentionPicker({ members, onPick }) {
             <Text weight="bold" numberOfLines={1} style={styles.name}>
               {member.displayName}
             </Text>
-            <Text variant="metadata" color="secondaryText">
-              {t(`common:role.${member.role}`)}
-            </Text>
+            {hasRoles && (
+              <Text variant="metadata" color="secondaryText">
+                {t(`common:role.${member.role}`)}
+              </Text>
+            )}
           </Touchable>
         ))}
       </ScrollView>

@@ -55,7 +55,7 @@ export function IssueCard({ issue, isLifted = false, ...touchableProps }) {
         <View style={styles.line}>
           <SeverityBadge severity={issue.severity} />
         </View>
-        <Text weight="semibold" numberOfLines={3}>
+        <Text weight="semibold" numberOfLines={4}>
           {issue.title}
         </Text>
         {(sprint || release) && (
@@ -65,7 +65,11 @@ export function IssueCard({ issue, isLifted = false, ...touchableProps }) {
           </View>
         )}
         <View style={styles.line}>
-          <Text variant="metadata" color="secondaryText" style={styles.shrink}>
+          <Text
+            variant="metadata"
+            color="secondaryText"
+            maxFontSizeMultiplier={1.5}
+            style={styles.shrink}>
             {itemKey}
           </Text>
           <CommentCount item={issue} />

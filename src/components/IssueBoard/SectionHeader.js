@@ -19,7 +19,7 @@ export function SectionHeader({ section: { status, issueCount, isCollapsed }, on
       hitSlop={(sizes.touchTarget - sizes.pill) / 2}
       onPress={() => onToggle(status)}
       style={styles.header}>
-      <Text variant="label" color="secondaryText" style={styles.name}>
+      <Text variant="label" color="secondaryText" maxFontSizeMultiplier={1.3} style={styles.name}>
         {name} {issueCount}
       </Text>
       {issueCount > 0 && (

@@ -21,7 +21,7 @@ function StatusZone({ status, isVisible }) {
       {isVisible && (
         <View style={[StyleSheet.absoluteFill, styles.panel]}>
           <ToneTile {...STATUS_APPEARANCE[status]} />
-          <Text variant="section" style={styles.name}>
+          <Text variant="section" maxFontSizeMultiplier={1.5} style={styles.name}>
             {t(`status.${status}`)}
           </Text>
         </View>

@@ -103,6 +103,7 @@ export function ReleaseBanner({ releaseId, scrollOffset, isCollapsed }) {
         <Pill
           icon="plus"
           label={t('newRelease')}
+          maxFontScale={MAX_FONT_SCALE}
           onPress={() => openForm()}
           style={styles.newRelease}
         />

@@ -23,7 +23,7 @@ function StoryHeader({ story, onOpenItem }) {
       onPress={() => onOpenItem(story.id)}
       style={[laneStyles.header, styles.header]}>
       <View style={laneStyles.headerTexts}>
-        <Text variant="cardTitle" numberOfLines={2}>
+        <Text variant="cardTitle" numberOfLines={3}>
           {story.title}
         </Text>
         <View style={laneStyles.metadata}>

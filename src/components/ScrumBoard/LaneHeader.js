@@ -70,7 +70,7 @@ export function StoryLaneHeader({ lane, isCollapsed }) {
           onPress={cardProps.onPress}
           style={laneStyles.headerTexts}>
           <Touchable label={label} {...cardProps}>
-            <Text variant="cardTitle" numberOfLines={2}>
+            <Text variant="cardTitle" numberOfLines={3}>
               {story.title}
             </Text>
           </Touchable>

@@ -15,6 +15,7 @@ const HIT_SLOP = (sizes.touchTarget - sizes.pill) / 2;
  * @param {string} [props.tone] A key of the theme's `tones`.
  * @param {boolean} [props.isSelected]
  * @param {boolean} [props.hasChevron]
+ * @param {number} [props.maxFontScale] For a pill that must share its row.
  */
 export function Pill({
   label,
@@ -24,6 +25,7 @@ export function Pill({
   tone,
   isSelected,
   hasChevron,
+  maxFontScale = 2,
   style,
   ...props
 }) {
@@ -45,7 +47,12 @@ export function Pill({
       {...props}>
       {leading}
       {icon && <Icon name={icon} size={15} {...contentColor} />}
-      <Text variant="control" numberOfLines={1} style={styles.label} {...contentColor}>
+      <Text
+        variant="control"
+        numberOfLines={1}
+        maxFontSizeMultiplier={maxFontScale}
+        style={styles.label}
+        {...contentColor}>
         {label}
       </Text>
       {hasChevron && <Icon name="chevron-down" size={15} {...contentColor} />}
