@@ -15,7 +15,7 @@ use crate::{
 pub struct WorkspaceTransaction {
     state: AppState,
     transaction: PgTransaction<'static>,
-    signals: Vec<ProjectSignal>,
+    signals: Vec<Signal>,
     pub workspace_id: Uuid,
     pub now: DateTime<Utc>,
 }
@@ -106,23 +106,29 @@ impl WorkspaceTransaction {
         for &project in &projects {
             self.announce(project, Event::ProjectChanged, None);
         }
+        self.announce_workspace_change();
         Ok(projects)
     }
 
     /// Sends `event` after the commit: to `recipient_id` alone, or else to every member.
     pub fn announce(&mut self, project: ProjectVersion, event: Event, recipient_id: Option<Uuid>) {
-        self.signals.push(ProjectSignal {
+        self.signals.push(Signal::Project(ProjectSignal {
             workspace_id: self.workspace_id,
             project_id: project.id,
             version: project.version,
             event,
             recipient_id,
-        });
+        }));
+    }
+
+    /// Tells every member after the commit that the name, the members or the invites have changed.
+    pub fn announce_workspace_change(&mut self) {
+        self.signals.push(Signal::WorkspaceChanged { workspace_id: self.workspace_id });
     }
 
     pub async fn commit(self) -> ApiResult<()> {
         self.transaction.commit().await?;
-        self.state.publisher.publish(self.signals.into_iter().map(Signal::Project));
+        self.state.publisher.publish(self.signals);
         Ok(())
     }
 }

@@ -99,6 +99,7 @@ async fn update_workspace(
             .execute(transaction.connection())
             .await?;
         let workspace = fetch_workspace(transaction.connection(), id, caller.user_id).await?;
+        transaction.announce_workspace_change();
         transaction.commit().await?;
         Ok(Json(workspace))
     })

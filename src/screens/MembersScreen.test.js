@@ -79,6 +79,15 @@ it('replaces an invite with its member when it is accepted', async () => {
   await waitFor(() => expect(screen.queryByText(INVITED_EMAIL)).not.toBeOnTheScreen());
 });
 
+it('removes an invite from the list when it is declined', async () => {
+  const { fakeApi, invite } = await renderMembers();
+  const priya = fakeApi.connectAs(fakeApi.addUser({ email: INVITED_EMAIL }));
+
+  await act(() => priya.invites.delete(invite.id));
+
+  await waitFor(() => expect(screen.queryByText(INVITED_EMAIL)).not.toBeOnTheScreen());
+});
+
 it('lets the last admin leave only after making another admin', async () => {
   await renderMembers();
   expect(screen.getByRole('button', { name: LAST_ADMIN_REASON })).toBeDisabled();

@@ -13,7 +13,7 @@ export function WorkspaceMembersScreen({ route }) {
   const { workspaceId } = route.params;
   const workspace = useWorkspace(workspaceId);
   const query = useWorkspaceMembers(workspaceId);
-  useSocketEvent('project.changed', () => query.refetch());
+  useSocketEvent('workspace.changed', () => query.refetch());
 
   return (
     <StackScreen title={t('title')} subtitle={workspace?.name}>

@@ -58,7 +58,7 @@ export function createQueryInvalidator({ queryClient, clock }) {
       const [subject] = type.split('.');
       markStale(STALE_RESOURCES[subject] ?? [], projectId);
       if (NOTIFICATION_EVENTS.includes(type)) markStale(USER_RESOURCES);
-      if (type === 'project.updated') markStale(LIST_RESOURCES);
+      if (type === 'project.updated' || type === 'workspace.changed') markStale(LIST_RESOURCES);
     },
     invalidateAll: () => markStale([...PROJECT_RESOURCES, ...USER_RESOURCES, ...LIST_RESOURCES]),
     invalidateProject: (projectId) => markStale(PROJECT_RESOURCES, projectId),

@@ -12,6 +12,7 @@ export function commitMemberChange(server, workspaceId, userId) {
     if (project.workspaceId !== workspaceId) continue;
     commitVersion(server, project.id, [{ type: 'member', id: userId }]);
   }
+  server.sockets.announceWorkspaceChange(workspaceId);
 }
 
 /** Methods that arrange the fake server's state without a request. */

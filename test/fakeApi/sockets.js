@@ -3,6 +3,7 @@ import { findSession } from './tokens';
 
 const SESSION_ENDED_CLOSE_CODE = 4401;
 const ABNORMAL_CLOSE_CODE = 1006;
+const WORKSPACE_CHANGED = { type: 'workspace.changed', projectId: null, version: null, data: null };
 
 /** In-memory sockets with the WebSocket interface. Callbacks run asynchronously, in order. */
 export function createSocketHub({ db, clock, isOffline }) {
@@ -53,6 +54,8 @@ export function createSocketHub({ db, clock, isOffline }) {
     /** Sends `event` to the members of its project. */
     publish: (event) =>
       broadcastMessage((user) => isMember(user, db.projects.get(event.projectId)) && event),
+    announceWorkspaceChange: (workspaceId) =>
+      broadcastMessage((user) => findMembership(db, workspaceId, user.id) && WORKSPACE_CHANGED),
     sendToUser: (userId, event) => broadcastMessage((user) => user.id === userId && event),
     dropAll: () => tokensBySocket.forEach((_, socket) => closeSocket(socket, ABNORMAL_CLOSE_CODE)),
   };

@@ -121,6 +121,7 @@ async fn issue_invite(
         let workspace = fetch_workspace(&mut *connection, workspace_id, inviter_id).await?;
         queue_email(connection, build_email(&invite, &workspace.name, &code), now).await?;
     }
+    transaction.announce_workspace_change();
     transaction.commit().await?;
     Ok(IssuedInvite { invite, code, is_email_queued })
 }

@@ -109,6 +109,7 @@ async fn delete_invite(
         sqlx::query!("DELETE FROM invites WHERE id = $1", id)
             .execute(transaction.connection())
             .await?;
+        transaction.announce_workspace_change();
         transaction.commit().await?;
         Ok(StatusCode::NO_CONTENT)
     })

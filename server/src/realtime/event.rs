@@ -19,6 +19,10 @@ pub enum Signal {
     SessionRevoked {
         user_id: Uuid,
     },
+    /// Makes the members' devices refetch the workspace, its members and its invites.
+    WorkspaceChanged {
+        workspace_id: Uuid,
+    },
     /// Makes the user's devices refetch their notifications.
     NotificationsRead {
         user_id: Uuid,

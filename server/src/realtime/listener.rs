@@ -13,12 +13,14 @@ use sqlx::{
 use tokio::time::timeout;
 use uuid::Uuid;
 
-use super::{CHANNEL, ProjectSignal, Signal};
+use super::{CHANNEL, Signal};
 use crate::{database::PING_AFTER_IDLE, error::ApiResult, state::AppState};
 
 /// It holds no data, so sending it needs no check of the session.
 const NOTIFICATIONS_READ_MESSAGE: &str =
     r#"{"type":"notification.read","projectId":null,"version":null,"data":null}"#;
+const WORKSPACE_CHANGED_MESSAGE: &str =
+    r#"{"type":"workspace.changed","projectId":null,"version":null,"data":null}"#;
 /// After this long, the pool pings its idle connections, and so hands out none that ended.
 const RECONNECT_DELAY: Duration = PING_AFTER_IDLE;
 const PROBE_INTERVAL: Duration = Duration::from_secs(5);
@@ -90,6 +92,11 @@ async fn deliver_batch(state: &AppState, batch: Vec<PgNotification>) -> ApiResul
                 state.sockets.request_heartbeats(Some(user_id));
                 continue;
             }
+            Signal::WorkspaceChanged { workspace_id } => {
+                let session_ids = select_connected_sessions(state, workspace_id, None).await?;
+                state.sockets.send(&session_ids, WORKSPACE_CHANGED_MESSAGE.into());
+                continue;
+            }
             Signal::NotificationsRead { user_id } => {
                 state.sockets.send_to_user(user_id, NOTIFICATIONS_READ_MESSAGE.into());
                 continue;
@@ -99,7 +106,9 @@ async fn deliver_batch(state: &AppState, batch: Vec<PgNotification>) -> ApiResul
             .entry((signal.workspace_id, signal.recipient_id))
         {
             Entry::Occupied(entry) => entry.into_mut(),
-            Entry::Vacant(entry) => entry.insert(select_connected_sessions(state, &signal).await?),
+            Entry::Vacant(entry) => entry.insert(
+                select_connected_sessions(state, signal.workspace_id, signal.recipient_id).await?,
+            ),
         };
         if !session_ids.is_empty()
             && let Some(message) = signal.build_message(&state.pool).await?
@@ -110,18 +119,20 @@ async fn deliver_batch(state: &AppState, batch: Vec<PgNotification>) -> ApiResul
     Ok(())
 }
 
-/// Returns the sessions that may receive `signal` now and have a socket on this instance.
+/// Returns the active sessions of `recipient_id`, or else of the workspace's members, that have a
+/// socket on this instance.
 async fn select_connected_sessions(
     state: &AppState,
-    signal: &ProjectSignal,
+    workspace_id: Uuid,
+    recipient_id: Option<Uuid>,
 ) -> sqlx::Result<Vec<Uuid>> {
     let session_ids = sqlx::query_scalar!(
         r#"SELECT id AS "id!" FROM memberships JOIN sessions USING (user_id)
            WHERE $2::uuid IS NULL AND workspace_id = $1 AND expires_at > $3
            UNION ALL
            SELECT id FROM sessions WHERE user_id = $2 AND expires_at > $3"#,
-        signal.workspace_id,
-        signal.recipient_id,
+        workspace_id,
+        recipient_id,
         state.clock.now(),
     )
     .fetch_all(&state.pool)

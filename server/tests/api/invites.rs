@@ -144,6 +144,19 @@ async fn revoking_or_declining_invalidates_the_code() {
 }
 
 #[tokio::test]
+async fn inviting_and_declining_reach_the_members_sockets() {
+    let project = TestProject::start().await;
+    let sam = project.app.sign_up("Sam").await;
+    let mut socket = project.admin.open_socket().await;
+
+    let invite = project.post_invite("sam@example.com").await.expect(201);
+    assert_eq!(socket.receive_type("workspace.changed").await["data"], Value::Null);
+
+    sam.delete(&format!("/invites/{}", get_id(&invite))).await.expect(204);
+    assert_eq!(socket.receive_type("workspace.changed").await["data"], Value::Null);
+}
+
+#[tokio::test]
 async fn removed_admin_cannot_rejoin_with_a_code_that_they_issued() {
     let project = TestProject::start().await;
     let kim = project.add_member("Kim").await;

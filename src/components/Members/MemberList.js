@@ -25,8 +25,7 @@ export function MemberList({ workspaceId, members, onRefresh }) {
   const refreshControl = useRefreshControl(() =>
     Promise.all([onRefresh(), invitesQuery.refetch()])
   );
-  // An accepted invite has no event of its own. It arrives as a change of the project's members.
-  useSocketEvent('project.changed', () => invitesQuery.refetch());
+  useSocketEvent('workspace.changed', () => invitesQuery.refetch());
 
   const currentMember = members.find(({ userId }) => userId === user.id);
   const isAdmin = currentMember?.role === 'admin';

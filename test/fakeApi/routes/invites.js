@@ -13,7 +13,7 @@ function requireWorkspaceAdmin(request, workspaceId) {
   requireAdmin(request, workspaceId);
 }
 
-function issueInvite({ db, clock, user }, { id = createId(), workspaceId, email }) {
+function issueInvite({ db, clock, sockets, user }, { id = createId(), workspaceId, email }) {
   const invite = {
     id,
     workspaceId,
@@ -25,6 +25,7 @@ function issueInvite({ db, clock, user }, { id = createId(), workspaceId, email 
     code: createCode(),
   };
   db.invites.set(id, invite);
+  sockets.announceWorkspaceChange(workspaceId);
   return { ...invite, isEmailQueued: db.isEmailEnabled };
 }
 
@@ -72,6 +73,7 @@ export const inviteRoutes = {
     const invite = requireFound(db.invites.get(params.id));
     if (invite.email !== user.email) requireWorkspaceAdmin(request, invite.workspaceId);
     db.invites.delete(invite.id);
+    request.sockets.announceWorkspaceChange(invite.workspaceId);
     return { status: 204 };
   },
 };

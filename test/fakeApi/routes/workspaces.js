@@ -26,6 +26,7 @@ export const workspaceRoutes = {
     const workspace = { ...requireFound(db.workspaces.get(params.id)), name: body.name };
     requireAdmin(request, workspace.id);
     db.workspaces.set(workspace.id, workspace);
+    request.sockets.announceWorkspaceChange(workspace.id);
     return { body: describeWorkspace(request, workspace) };
   },
 
