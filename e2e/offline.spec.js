@@ -29,7 +29,7 @@ async function restartOffline(page, backend) {
 async function signIn(page, { email, password }) {
   await page.getByRole('textbox', { name: 'Email' }).fill(email);
   await page.getByRole('textbox', { name: 'Password' }).fill(password);
-  await tapButtons(page, 'Sign in', /^Northwind/, /^Web/);
+  await tapButtons(page, 'Sign in');
 }
 
 test.beforeEach(async ({ project }) => {
@@ -171,7 +171,7 @@ test.describe('on the Scrum Board', () => {
     const fetchStatus = async () => (await sam.request('GET', `/items/${task.id}`)).status;
 
     await signIn(page, sam);
-    await tapButtons(page, 'Open menu', 'Scrum Board');
+    await tapButtons(page, /^Northwind/, /^Web/, 'Open menu', 'Scrum Board');
     await expectTaskIn(page, 'todo');
     await tapButtons(page, 'Open menu', 'Sign out');
     await page.getByRole('alertdialog').getByRole('button', { name: 'Sign out' }).tap();
