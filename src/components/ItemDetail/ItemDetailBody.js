@@ -18,6 +18,7 @@ import { ItemSummary } from './ItemSummary';
 import { ParentStoryCard } from './ParentStoryCard';
 import { TaskListFooter, TaskListGap, TaskListHeader } from './TaskListFrame';
 import { TaskRow } from './TaskRow';
+import { useCaretScroll } from './useCaretScroll';
 
 const NO_TASKS = [];
 
@@ -39,6 +40,7 @@ export function ItemDetailBody({ item, commentId, onOpenItem }) {
   const tasks = useTasks(item.id);
   const listRef = useRef(null);
   const { frameProps, targetRef, scrollToAnchor, followEnd } = useThreadScroll(listRef);
+  const caret = useCaretScroll(listRef, frameProps.ref);
   const [isAddingTask, setIsAddingTask] = useState(false);
   const [isEditingText, setIsEditingText] = useState(false);
   // The screen starts to slide in with the item's fields, and the rest follows in the next render.
@@ -59,10 +61,15 @@ export function ItemDetailBody({ item, commentId, onOpenItem }) {
     else scrollToAnchor();
   }
 
+  function handleContainerLayout({ layout }) {
+    if (isEditingText) caret.scrollToCaret(layout.height);
+    else handleResize();
+  }
+
   return (
     <View style={styles.panes}>
       <View style={styles.frame}>
-        <View style={styles.frame} {...frameProps}>
+        <View style={styles.frame} onTouchStart={caret.handleTouchStart} {...frameProps}>
           <ReorderableList
             ref={listRef}
             data={hasDetails ? tasks : NO_TASKS}
@@ -71,7 +78,8 @@ export function ItemDetailBody({ item, commentId, onOpenItem }) {
             onMove={moveItem}
             onRefresh={() => sync.refresh()}
             onContentSizeChange={handleResize}
-            onContainerLayout={handleResize}
+            onContainerLayout={handleContainerLayout}
+            onScrollOffsetChange={caret.handleScrollOffsetChange}
             keyboardShouldPersistTaps="handled"
             // Android blurs a focused input in the header when the list detaches it.
             removeClippedSubviews={false}

@@ -1,6 +1,8 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { FlatList, View } from 'react-native';
 
 import { buildItem, buildSprint } from '../../../test/builders';
+import { findAncestor } from '../../../test/findAncestor';
 import { dragRow } from '../../../test/gestures';
 import { pressButton } from '../../../test/interactions';
 import { renderItemDetail } from '../../../test/renderItemDetail';
@@ -140,5 +142,41 @@ describe('a task', () => {
     await pressButton('Undo');
 
     await waitFor(() => expect(getParentId()).toBe(story.id));
+  });
+});
+
+describe('when the keyboard shrinks the list to 200 dp', () => {
+  const LIST_TOP = 100;
+  let scrollToOffset;
+
+  beforeEach(() => {
+    scrollToOffset = jest.spyOn(FlatList.prototype, 'scrollToOffset');
+  });
+  afterEach(() => scrollToOffset.mockRestore());
+
+  async function tapDescription(y) {
+    await renderItemDetail();
+    const input = screen.getByLabelText('Description');
+    View.prototype.measure.mockImplementationOnce((onSuccess) =>
+      onSuccess(0, 0, 390, 600, 0, LIST_TOP)
+    );
+    await fireEvent(input, 'touchStart', { nativeEvent: { pageY: LIST_TOP + y } });
+    await fireEvent(input, 'focus');
+    const list = findAncestor(input, ({ type }) => type === 'RCTScrollView');
+    await fireEvent(list.parent, 'layout', {
+      nativeEvent: { layout: { width: 390, height: 200 } },
+    });
+  }
+
+  it('scrolls to a caret that the keyboard would cover', async () => {
+    await tapDescription(300);
+
+    expect(scrollToOffset).toHaveBeenCalledWith({ offset: 144, animated: false });
+  });
+
+  it('does not scroll for a caret that stays visible', async () => {
+    await tapDescription(120);
+
+    expect(scrollToOffset).not.toHaveBeenCalled();
   });
 });
