@@ -1,13 +1,13 @@
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useItemKey } from '../../hooks/useProjectData';
 import { useIsAwaitingConnection } from '../../hooks/useSyncState';
-import { createStyles, radius, sizes, spacing } from '../../theme';
+import { sizes, spacing } from '../../theme';
 import { ConflictMark, PendingIcon } from '../Item/ItemSyncMark';
 import { TypeIcon } from '../Item/TypeIcon';
 import { Text, Touchable } from '../ui';
-import { CARD_SPACING } from './dragGeometry';
 import { formatCardKey } from './formatCardKey';
+import { useCardFrameStyle } from './useCardFrameStyle';
 import { useItemLabel } from './useItemLabel';
 
 export const CARD_ACCESSORY_SIZE = 20;
@@ -25,7 +25,7 @@ const WIDTH_PER_FONT_SCALE = 260;
  * @param {boolean} [props.isLifted]
  */
 export function BoardCard({ item, accessory, isLifted = false, ...touchableProps }) {
-  const styles = useStyles();
+  const frameStyle = useCardFrameStyle(isLifted);
   const itemKey = useItemKey(item);
   const label = useItemLabel(item);
   const isPending = useIsAwaitingConnection(item.id);
@@ -40,7 +40,7 @@ export function BoardCard({ item, accessory, isLifted = false, ...touchableProps
     fontScale: Math.min(fontScale, maxFontScale),
   });
   return (
-    <View style={[styles.card, isLifted && styles.lifted]}>
+    <View style={frameStyle}>
       <Touchable
         label={label}
         style={[styles.content, isRoomy && styles.roomyContent]}
@@ -78,15 +78,7 @@ export function BoardCard({ item, accessory, isLifted = false, ...touchableProps
 const CARD_PADDING = 6;
 const ROOMY_CARD_PADDING = spacing.sm;
 
-const useStyles = createStyles(({ colors, shadows }) => ({
-  card: {
-    marginBottom: CARD_SPACING,
-    borderWidth: 1,
-    borderColor: colors.border,
-    borderRadius: radius.smallCard,
-    backgroundColor: colors.card,
-  },
-  lifted: { borderColor: colors.primary, boxShadow: shadows.lifted },
+const styles = StyleSheet.create({
   content: { gap: spacing.xs, padding: CARD_PADDING },
   roomyContent: { padding: ROOMY_CARD_PADDING },
   footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
@@ -95,4 +87,4 @@ const useStyles = createStyles(({ colors, shadows }) => ({
   accessorySpacer: { width: CARD_ACCESSORY_SIZE, height: CARD_ACCESSORY_SIZE },
   accessory: { position: 'absolute', right: CARD_PADDING - 1, bottom: CARD_PADDING },
   roomyAccessory: { right: ROOMY_CARD_PADDING, bottom: ROOMY_CARD_PADDING },
-}));
+});

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useItemKey, useRelease, useSprint } from '../../hooks/useProjectData';
-import { createStyles, radius, spacing } from '../../theme';
-import { CARD_SPACING } from '../Board/dragGeometry';
+import { spacing } from '../../theme';
+import { useCardFrameStyle } from '../Board/useCardFrameStyle';
 import { useItemLabel } from '../Board/useItemLabel';
 import { AssigneeButton } from '../Item/AssigneeButton';
 import { CommentCount } from '../Item/CommentCount';
@@ -17,7 +17,6 @@ const CARD_PADDING = 10;
 const CONTROL_SIZE = 22;
 
 function PlanLabel({ icon, record }) {
-  const styles = useStyles();
   if (!record) return null;
   return (
     <View style={styles.planLabel}>
@@ -41,7 +40,7 @@ function PlanLabel({ icon, record }) {
  */
 export function IssueCard({ issue, isLifted = false, ...touchableProps }) {
   const { t } = useTranslation('issues');
-  const styles = useStyles();
+  const frameStyle = useCardFrameStyle(isLifted);
   const { openSheet } = useOverlay();
   const itemKey = useItemKey(issue);
   const sprint = useSprint(issue.sprintId);
@@ -50,7 +49,7 @@ export function IssueCard({ issue, isLifted = false, ...touchableProps }) {
   const label = t('cardLabel', { item: useItemLabel(issue), severity });
 
   return (
-    <View style={[styles.card, isLifted && styles.lifted]}>
+    <View style={frameStyle}>
       <Touchable label={label} style={styles.content} {...touchableProps}>
         <View style={styles.line}>
           <SeverityBadge severity={issue.severity} />
@@ -92,15 +91,7 @@ export function IssueCard({ issue, isLifted = false, ...touchableProps }) {
   );
 }
 
-const useStyles = createStyles(({ colors, shadows }) => ({
-  card: {
-    marginBottom: CARD_SPACING,
-    borderWidth: 1,
-    borderColor: colors.border,
-    borderRadius: radius.smallCard,
-    backgroundColor: colors.card,
-  },
-  lifted: { borderColor: colors.primary, boxShadow: shadows.lifted },
+const styles = StyleSheet.create({
   content: { gap: spacing.xs, paddingHorizontal: CARD_PADDING, paddingVertical: spacing.sm },
   line: {
     minHeight: CONTROL_SIZE,
@@ -117,4 +108,4 @@ const useStyles = createStyles(({ colors, shadows }) => ({
   control: { position: 'absolute', right: CARD_PADDING },
   top: { top: spacing.sm },
   bottom: { bottom: spacing.sm },
-}));
+});

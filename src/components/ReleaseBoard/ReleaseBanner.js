@@ -6,18 +6,13 @@ import { useForecastLabel } from '../../hooks/useForecast';
 import { createStyles, radius, sizes, spacing, useTheme } from '../../theme';
 import { useCollapseOnScroll } from '../Board/useCollapseOnScroll';
 import { useReleaseSummary } from '../Release/useReleaseItems';
+import { BannerText } from '../Timebox/BannerText';
 import { useOpenForm } from '../Timebox/useOpenForm';
-import { Gradient, Icon, Pill, ProgressBar, Text, Touchable, useIsNarrowerThan } from '../ui';
+import { Gradient, Icon, Pill, ProgressBar, Touchable, useIsNarrowerThan } from '../ui';
 
 const MAX_FONT_SCALE = 1.4;
 // Below this width the issue count would push the forecast to a line of its own.
 const ISSUE_COUNT_MIN_WIDTH = 360;
-
-function BannerText(props) {
-  return (
-    <Text variant="smallCard" color="onBanner" maxFontSizeMultiplier={MAX_FONT_SCALE} {...props} />
-  );
-}
 
 function ProgressFigure({ summary, variant }) {
   const { t } = useTranslation('release');

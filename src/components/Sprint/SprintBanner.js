@@ -8,7 +8,8 @@ import { getSprintCountdown } from '../../domain/sprints';
 import { useProject, useSprint, useToday } from '../../hooks/useProjectData';
 import { useIsOnline } from '../../hooks/useSyncState';
 import { createStyles, radius, sizes, spacing, typography, useTheme } from '../../theme';
-import { Button, Gradient, Icon, Text, Touchable, useOverlay } from '../ui';
+import { BannerText } from '../Timebox/BannerText';
+import { Button, Gradient, Icon, Touchable, useOverlay } from '../ui';
 import { MiniBurndown } from './MiniBurndown';
 import { StartSprintSheet } from './StartSprintSheet';
 import { useSprintProgress } from './useSprintProgress';
@@ -16,7 +17,6 @@ import { useSprintProgress } from './useSprintProgress';
 const CHART_WIDTH_RATIO = 0.28;
 const CHART_HEIGHT = 56;
 const COLLAPSED_CHART = { width: 64, height: 32 };
-const MAX_FONT_SCALE = 1.4;
 
 function useCountdownText(sprint) {
   const { t } = useTranslation('sprint');
@@ -28,12 +28,6 @@ function useCountdownText(sprint) {
   }
   const { kind, dayCount } = getSprintCountdown(sprint, today);
   return t(`countdown.${kind}`, { count: dayCount });
-}
-
-function BannerText(props) {
-  return (
-    <Text variant="smallCard" color="onBanner" maxFontSizeMultiplier={MAX_FONT_SCALE} {...props} />
-  );
 }
 
 function PointsFigure({ progress, variant }) {
