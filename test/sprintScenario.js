@@ -1,9 +1,9 @@
-import { addCalendarDays, getTodayInZone } from '../src/domain/dates';
+import { addCalendarDays, getDateInZone } from '../src/domain/dates';
 import { buildItem, buildSprint } from './builders';
 import { renderApp } from './renderApp';
 
 /** Returns the date `dayCount` days from today in the test project's time zone. */
-export const getRelativeDate = (dayCount) => addCalendarDays(getTodayInZone('UTC'), dayCount);
+export const getRelativeDate = (dayCount) => addCalendarDays(getDateInZone('UTC'), dayCount);
 
 /** Builds Sprint 1, active with four days left, holding A (5 points, done) and B (3 points). */
 export function buildActiveSprint(fields) {

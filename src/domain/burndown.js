@@ -1,4 +1,4 @@
-import { addCalendarDays, getDaysBetween, getTodayInZone } from './dates';
+import { addCalendarDays, getDaysBetween, getDateInZone } from './dates';
 
 /**
  * @typedef {object} BurndownDay
@@ -60,7 +60,7 @@ export function getRecordedDays(burndown) {
  */
 export function findClosingDay(history, closedAt, timeZone) {
   const day = getRecordedDays(history ?? []).at(-1);
-  if (!day) return { date: getTodayInZone(timeZone, closedAt) };
+  if (!day) return { date: getDateInZone(timeZone, closedAt) };
   const { date, remainingPoints, totalPoints } = day;
   return { date, progress: { donePoints: totalPoints - remainingPoints, totalPoints } };
 }

@@ -1,5 +1,5 @@
 import { buildBurndown, getRecordedDays, plotBurndown } from './burndown';
-import { getTodayInZone } from './dates';
+import { getDateInZone } from './dates';
 
 const period = { startDate: '2027-03-08', endDate: '2027-03-12', committedPoints: 8 };
 const recordDay = (date, remainingPoints) => ({ date, remainingPoints, totalPoints: 8 });
@@ -61,7 +61,7 @@ describe('buildBurndown', () => {
   describe('across a daylight saving change in Los Angeles', () => {
     const options = {
       period: { ...period, endDate: '2027-03-19' },
-      today: getTodayInZone('America/Los_Angeles', new Date('2027-03-19T17:30:00-07:00')),
+      today: getDateInZone('America/Los_Angeles', new Date('2027-03-19T17:30:00-07:00')),
     };
 
     it('has one entry for each calendar date', () => {

@@ -29,7 +29,7 @@ function getZoneFormatter(timeZone) {
  * @param {Date|number|string} [instant] Defaults to now.
  * @returns {string} The calendar date of `instant` in `timeZone`.
  */
-export function getTodayInZone(timeZone, instant = Date.now()) {
+export function getDateInZone(timeZone, instant = Date.now()) {
   const [month, day, year] = getZoneFormatter(timeZone).format(new Date(instant)).match(/\d+/g);
   return `${year}-${month}-${day}`;
 }

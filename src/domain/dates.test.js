@@ -3,19 +3,19 @@ import {
   formatCalendarDate,
   formatDateRange,
   getDaysBetween,
-  getTodayInZone,
+  getDateInZone,
 } from './dates';
 
 it.each([
   ['America/Los_Angeles', '2027-03-19'],
   ['Pacific/Auckland', '2027-03-20'],
 ])('reads the date of an instant in %s', (timeZone, expected) => {
-  expect(getTodayInZone(timeZone, '2027-03-20T00:30:00Z')).toBe(expected);
+  expect(getDateInZone(timeZone, '2027-03-20T00:30:00Z')).toBe(expected);
 });
 
 it("uses the device's zone for one that it does not know", () => {
   const localNoon = new Date(2027, 2, 19, 12);
-  expect(getTodayInZone('Mars/Olympus', localNoon)).toBe('2027-03-19');
+  expect(getDateInZone('Mars/Olympus', localNoon)).toBe('2027-03-19');
 });
 
 it('counts days in both directions', () => {

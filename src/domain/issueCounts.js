@@ -1,4 +1,4 @@
-import { addCalendarDays, getTodayInZone } from './dates';
+import { addCalendarDays, getDateInZone } from './dates';
 import { isFinished } from './status';
 
 /** Sorts before every calendar date. */
@@ -33,7 +33,7 @@ export function countIssues({ items, burndown, currentDate, timeZone, countsEarl
   function getEventDate({ importedAt }, instant) {
     if (instant === null || instant < earliestDate) return DISTANT_PAST;
     if (importedAt && Date.parse(instant) <= Date.parse(importedAt)) return DISTANT_PAST;
-    return getTodayInZone(timeZone, instant);
+    return getDateInZone(timeZone, instant);
   }
 
   function countEvents(issues, field) {

@@ -1,7 +1,7 @@
 import { isWeekend } from 'date-fns/isWeekend';
 import { parseISO } from 'date-fns/parseISO';
 
-import { addCalendarDays, getTodayInZone } from './dates';
+import { addCalendarDays, getDateInZone } from './dates';
 import { getBoardColumn } from './status';
 
 /** Returns the last calendar date before `today` that is a Monday to Friday. */
@@ -32,7 +32,7 @@ export function groupMyWork({ items, userId, activeSprintId, sinceDate, timeZone
     in_progress: filterColumn('in_progress'),
     todo: filterColumn('todo'),
     done: filterColumn('done').filter(
-      (item) => item.doneAt && getTodayInZone(timeZone, item.doneAt) >= sinceDate
+      (item) => item.doneAt && getDateInZone(timeZone, item.doneAt) >= sinceDate
     ),
   };
 }

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { getTodayInZone } from '../domain/dates';
+import { getDateInZone } from '../domain/dates';
 import { selectItemKey, selectRecord, selectTasks } from '../store/selectors';
 import { subscribeToTime } from './subscribeToTime';
 import { useSyncClient, useSyncStore } from './useSyncClient';
@@ -78,9 +78,9 @@ export function useToday() {
   useEffect(() => {
     return subscribeToTime(() => {
       const now = clock.now();
-      if (getTodayInZone(timeZone, now) !== getTodayInZone(timeZone, instant)) setInstant(now);
+      if (getDateInZone(timeZone, now) !== getDateInZone(timeZone, instant)) setInstant(now);
     });
   }, [clock, timeZone, instant]);
 
-  return getTodayInZone(timeZone, instant);
+  return getDateInZone(timeZone, instant);
 }

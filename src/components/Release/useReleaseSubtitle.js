@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { getDaysBetween, getTodayInZone } from '../../domain/dates';
+import { getDaysBetween, getDateInZone } from '../../domain/dates';
 import { useFormatDate } from '../../hooks/useFormatDate';
 import { useProject, useToday } from '../../hooks/useProjectData';
 
@@ -15,7 +15,7 @@ export function useReleaseSubtitle(release) {
   const { state, dueDate, releasedAt } = release;
   if (state === 'released') {
     return t('subtitle.released', {
-      date: formatDate(getTodayInZone(project.timeZone, releasedAt)),
+      date: formatDate(getDateInZone(project.timeZone, releasedAt)),
     });
   }
   if (dueDate === null) return t('subtitle.undated');

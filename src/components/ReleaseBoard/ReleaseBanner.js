@@ -6,11 +6,10 @@ import { useForecastLabel } from '../../hooks/useForecast';
 import { createStyles, radius, sizes, spacing, useTheme } from '../../theme';
 import { useCollapseOnScroll } from '../Board/useCollapseOnScroll';
 import { useReleaseSummary } from '../Release/useReleaseItems';
-import { BannerText } from '../Timebox/BannerText';
+import { BannerText, MAX_BANNER_FONT_SCALE } from '../Timebox/BannerText';
 import { useOpenForm } from '../Timebox/useOpenForm';
 import { Gradient, Icon, Pill, ProgressBar, Touchable, useIsNarrowerThan } from '../ui';
 
-const MAX_FONT_SCALE = 1.4;
 // Below this width the issue count would push the forecast to a line of its own.
 const ISSUE_COUNT_MIN_WIDTH = 360;
 
@@ -98,7 +97,7 @@ export function ReleaseBanner({ releaseId, scrollOffset, isCollapsed }) {
         <Pill
           icon="plus"
           label={t('newRelease')}
-          maxFontScale={MAX_FONT_SCALE}
+          maxFontScale={MAX_BANNER_FONT_SCALE}
           onPress={() => openForm()}
           style={styles.newRelease}
         />

@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { formatCalendarDate, getTodayInZone } from '../../domain/dates';
+import { formatCalendarDate, getDateInZone } from '../../domain/dates';
 import { getSprintCountdown } from '../../domain/sprints';
 import { useProject, useSprint, useToday } from '../../hooks/useProjectData';
 import { useIsOnline } from '../../hooks/useSyncState';
@@ -23,7 +23,7 @@ function useCountdownText(sprint) {
   const { timeZone } = useProject();
   const today = useToday();
   if (sprint.state === 'closed') {
-    const date = formatCalendarDate(getTodayInZone(timeZone, sprint.closedAt));
+    const date = formatCalendarDate(getDateInZone(timeZone, sprint.closedAt));
     return t('countdown.closedOn', { date });
   }
   const { kind, dayCount } = getSprintCountdown(sprint, today);

@@ -1,5 +1,5 @@
 import { buildBurndown } from '../../../src/domain/burndown';
-import { getTodayInZone } from '../../../src/domain/dates';
+import { getDateInZone } from '../../../src/domain/dates';
 import { calculateForecast } from '../../../src/domain/forecast';
 import { countIssues } from '../../../src/domain/issueCounts';
 import { sumPoints } from '../../../src/domain/points';
@@ -19,7 +19,7 @@ function buildFigures({ period, items, issues, timeZone, endInstant, countsEarli
   const progress = calculateSprintProgress(items);
   const { totalPoints, donePoints } = progress;
   const committedPoints = period.committedPoints ?? totalPoints;
-  const currentDate = getTodayInZone(timeZone, endInstant);
+  const currentDate = getDateInZone(timeZone, endInstant);
   const days = buildBurndown({
     period: { ...period, committedPoints },
     history: [],
@@ -27,7 +27,7 @@ function buildFigures({ period, items, issues, timeZone, endInstant, countsEarli
     today: currentDate,
   });
   const burndown = days.map(({ date, idealPoints }) => {
-    const isRemaining = ({ doneAt }) => !doneAt || getTodayInZone(timeZone, doneAt) > date;
+    const isRemaining = ({ doneAt }) => !doneAt || getDateInZone(timeZone, doneAt) > date;
     return {
       date,
       remainingPoints: date > currentDate ? null : sumPoints(items.filter(isRemaining)),
@@ -91,7 +91,7 @@ function getReleaseAnalytics(request) {
   const forecast = calculateForecast({
     remainingPoints: figures.totalPoints - figures.donePoints,
     sprints: listVelocitySprints(db, release.projectId),
-    today: getTodayInZone(timeZone, clock.now()),
+    today: getDateInZone(timeZone, clock.now()),
     isReleased: release.state === 'released',
   });
   const progressRatio = progress.doneCount / Math.max(progress.totalCount, 1);
