@@ -21,4 +21,4 @@ export function buildActiveSprint(fields) {
   return { sprint, items };
 }
 
-export const renderScrumBoard = (options) => renderApp({ screen: 'ScrumBoard', ...options });
+export const renderAppOnScrumBoard = (options) => renderApp({ screen: 'ScrumBoard', ...options });

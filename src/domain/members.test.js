@@ -1,6 +1,6 @@
 import { assignColorIndexes, getDefaultColorIndex, isLastAdmin } from './members';
 
-const buildNamesakes = (count) =>
+const buildMembersWithSameName = (count) =>
   Array.from({ length: count }, (_, index) => ({ userId: `user-${index}`, displayName: 'Sam' }));
 
 it('treats an admin as the last one only while there is no other', () => {
@@ -12,13 +12,13 @@ it('treats an admin as the last one only while there is no other', () => {
 });
 
 it('keeps the default color of a member who collides with nobody', () => {
-  const indexes = assignColorIndexes(buildNamesakes(1), 6);
+  const indexes = assignColorIndexes(buildMembersWithSameName(1), 6);
 
   expect(indexes.get('user-0')).toBe(getDefaultColorIndex('Sam', 6));
 });
 
 it('uses every color before it repeats one', () => {
-  const indexes = Array.from(assignColorIndexes(buildNamesakes(6), 3).values());
+  const indexes = Array.from(assignColorIndexes(buildMembersWithSameName(6), 3).values());
 
   expect(indexes.slice(0, 3).sort()).toEqual([0, 1, 2]);
   expect(indexes.slice(3).sort()).toEqual([0, 1, 2]);

@@ -3,9 +3,9 @@ import { AppState } from 'react-native';
 const TICK_INTERVAL_MS = 30000;
 
 const listeners = new Set();
-let stopTicking = null;
+let stopTimer = null;
 
-function startTicking() {
+function startTimer() {
   const notifyListeners = () => listeners.forEach((listener) => listener());
   const interval = setInterval(notifyListeners, TICK_INTERVAL_MS);
   const subscription = AppState.addEventListener('change', (appState) => {
@@ -23,10 +23,10 @@ function startTicking() {
  * @returns {() => void} Removes the subscription.
  */
 export function subscribeToTime(listener) {
-  if (listeners.size === 0) stopTicking = startTicking();
+  if (listeners.size === 0) stopTimer = startTimer();
   listeners.add(listener);
   return () => {
     listeners.delete(listener);
-    if (listeners.size === 0) stopTicking();
+    if (listeners.size === 0) stopTimer();
   };
 }

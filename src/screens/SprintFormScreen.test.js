@@ -6,7 +6,11 @@ import { Platform } from 'react-native';
 import { buildItem, buildSprint } from '../../test/builders';
 import { renderApp } from '../../test/renderApp';
 import { fillField, findButton, pressButtons } from '../../test/interactions';
-import { buildActiveSprint, getRelativeDate, renderScrumBoard } from '../../test/sprintScenario';
+import {
+  buildActiveSprint,
+  getRelativeDate,
+  renderAppOnScrumBoard,
+} from '../../test/sprintScenario';
 
 const listSprints = (fakeApi) => [...fakeApi.db.sprints.values()];
 
@@ -20,14 +24,14 @@ async function pickDate(label, date) {
 }
 
 async function openCreateForm() {
-  const app = await renderScrumBoard();
+  const app = await renderAppOnScrumBoard();
   await pressButtons('New sprint');
   return app;
 }
 
 async function openEditForm() {
   const sprint = buildSprint();
-  const app = await renderScrumBoard({ sprints: [sprint] });
+  const app = await renderAppOnScrumBoard({ sprints: [sprint] });
   await pressButtons('Sprint actions', /^Edit sprint/);
   return { ...app, sprint, teammate: app.fakeApi.connectAs(app.user) };
 }
@@ -88,7 +92,7 @@ describe('creating a sprint', () => {
 
   it('returns to closing the active sprint, with the new sprint as the target', async () => {
     const { sprint, items } = buildActiveSprint();
-    await renderScrumBoard({ sprints: [sprint], items });
+    await renderAppOnScrumBoard({ sprints: [sprint], items });
 
     await pressButtons('Sprint actions', /^Close sprint/, 'New sprint', 'Create sprint');
 

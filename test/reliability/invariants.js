@@ -161,11 +161,11 @@ function checkUpdate(writes, write) {
 }
 
 /** Checks a finished schedule. `fullLoad` is the server's final state. */
-export function checkHistory(world, fullLoad) {
-  const writes = joinWrites(world);
+export function checkHistory(simulation, fullLoad) {
+  const writes = joinWrites(simulation);
   checkNoDuplicates(writes, fullLoad);
   checkRepeats(writes);
-  world.devices.forEach((device) => checkEditsSettled(device, writes));
+  simulation.devices.forEach((device) => checkEditsSettled(device, writes));
   writes
     .filter(({ edit }) => edit?.kind === 'updateItem')
     .forEach((write) => checkUpdate(writes, write));

@@ -18,9 +18,9 @@ export async function executeRequest({ project, devices }, request) {
   if (event) devices.forEach(({ network }) => network.queueMessage(event));
 }
 
-async function advanceRequest({ network }, random, world) {
+async function advanceRequest({ network }, random, simulation) {
   const request = random.pick(network.requests);
-  await executeRequest(world, request);
+  await executeRequest(simulation, request);
   const outcome = random.pickWeighted([
     { weight: 7, name: 'delivered', run: () => network.finishRequest(request, request.response) },
     { weight: 1, name: 'lost', run: () => network.finishRequest(request, null) },
@@ -73,9 +73,9 @@ const dropSocket = ({ network }) => void network.dropSocket();
 const advanceClock = ({ clock }, random) => clock.advance(random.pick([300, 1000, 5000]));
 
 /** Runs one step that is possible on a random device, and returns its description. */
-export async function runRandomStep(world) {
-  const { random } = world;
-  const device = random.pick(world.devices);
+export async function runRandomStep(simulation) {
+  const { random } = simulation;
+  const device = random.pick(simulation.devices);
   const { network, storage } = device;
   const { projectStatus, isDeviceOnline } = device.getState();
   const { run } = random.pickWeighted([
@@ -89,5 +89,5 @@ export async function runRandomStep(world) {
     { run: dropSocket, weight: 0.3 },
     { run: advanceClock, weight: 2 },
   ]);
-  return `${device.name} ${run.name} ${(await run(device, random, world)) ?? ''}`;
+  return `${device.name} ${run.name} ${(await run(device, random, simulation)) ?? ''}`;
 }

@@ -37,7 +37,7 @@ export async function createRecordedProject({ connection, team, seed, random }) 
 
   // The answer to a pull changes only with the version, so the server is asked once for each.
   const pullResponses = new Map();
-  async function pull(request) {
+  async function sendPull(request) {
     if (!pullResponses.has(request.path)) {
       pullResponses.set(request.path, await connection.send(request));
     }
@@ -45,14 +45,14 @@ export async function createRecordedProject({ connection, team, seed, random }) 
   }
   async function fetchChanges(sinceVersion) {
     const path = `/projects/${id}/changes?sinceVersion=${sinceVersion}`;
-    return JSON.parse((await pull({ method: 'GET', path, headers })).data);
+    return JSON.parse((await sendPull({ method: 'GET', path, headers })).data);
   }
 
   let current = applyChanges(null, await fetchChanges(0));
   const replicasByVersion = new Map([[current.version, current]]);
   const writes = [];
 
-  async function write(request) {
+  async function sendWrite(request) {
     const before = current;
     const response = await connection.send(request);
     const version = Number(response.headers['project-version']);
@@ -77,6 +77,6 @@ export async function createRecordedProject({ connection, team, seed, random }) 
     getVersion: () => current.version,
     /** Resolves with the server's response, and the socket event if a record changed. */
     execute: async (request) =>
-      request.method === 'GET' ? { response: await pull(request) } : write(request),
+      request.method === 'GET' ? { response: await sendPull(request) } : sendWrite(request),
   };
 }

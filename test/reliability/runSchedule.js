@@ -23,17 +23,18 @@ async function finishStep({ devices, project }, checkedReplicas) {
  * Lets `device` make progress, and resolves with false when it has nothing to do. The only fault is
  * a lost event, which a heartbeat must repair if it was the last.
  */
-async function runSettlingStep(world, device) {
+async function runSettlingStep(simulation, device) {
   const { network, clock } = device;
   const { mutations, replica } = device.getState();
   const [request] = network.requests;
   if (network.inbox.length > 0) {
     const message = network.inbox.shift();
-    if (message.type === 'heartbeat' || world.random.isTrue(0.9)) network.deliverMessage(message);
+    if (message.type === 'heartbeat' || simulation.random.isTrue(0.9))
+      network.deliverMessage(message);
   } else if (request) {
-    await executeRequest(world, request);
+    await executeRequest(simulation, request);
     network.finishRequest(request, request.response);
-  } else if (mutations.length > 0 || replica?.version !== world.project.getVersion()) {
+  } else if (mutations.length > 0 || replica?.version !== simulation.project.getVersion()) {
     await clock.advance(5000);
   } else {
     return false;
@@ -42,18 +43,18 @@ async function runSettlingStep(world, device) {
 }
 
 /** Restores the network and storage. The devices must catch up by themselves, with no pull to refresh. */
-async function settleDevices(world, checkedReplicas) {
-  for (const { storage, sync } of world.devices) {
+async function settleDevices(simulation, checkedReplicas) {
+  for (const { storage, sync } of simulation.devices) {
     storage.allowChanges(Infinity);
     sync.setDeviceOnline(true);
   }
-  await finishStep(world, checkedReplicas);
+  await finishStep(simulation, checkedReplicas);
   for (let round = 0; round < MAX_SETTLE_ROUND_COUNT; round += 1) {
     let isSettled = true;
-    for (const device of world.devices) {
-      if (!(await runSettlingStep(world, device))) continue;
+    for (const device of simulation.devices) {
+      if (!(await runSettlingStep(simulation, device))) continue;
       isSettled = false;
-      await finishStep(world, checkedReplicas);
+      await finishStep(simulation, checkedReplicas);
     }
     if (isSettled) return;
   }
@@ -71,24 +72,24 @@ export async function runSchedule({ connection, team, seed }) {
   const devices = Object.entries(accounts).map(([name, account]) =>
     createSimulatedDevice({ name, account, project, random })
   );
-  const world = { project, devices, random };
+  const simulation = { project, devices, random };
   const checkedReplicas = new WeakSet();
   const trace = [];
 
   try {
-    await settleDevices(world, checkedReplicas);
+    await settleDevices(simulation, checkedReplicas);
     while (trace.length < STEP_COUNT) {
-      trace.push(await runRandomStep(world));
-      await finishStep(world, checkedReplicas);
+      trace.push(await runRandomStep(simulation));
+      await finishStep(simulation, checkedReplicas);
     }
-    await settleDevices(world, checkedReplicas);
+    await settleDevices(simulation, checkedReplicas);
 
     const fullLoad = await project.fetchChanges(0);
     devices.forEach((device) => checkView(device, fullLoad));
     devices.forEach((device) => device.restart({ isOnline: false }));
-    await finishStep(world, checkedReplicas);
+    await finishStep(simulation, checkedReplicas);
     devices.forEach((device) => checkView(device, fullLoad));
-    checkHistory(world, fullLoad);
+    checkHistory(simulation, fullLoad);
   } catch (cause) {
     throw new Error(`seed ${seed}: ${cause.message}\n${trace.join('\n')}`, { cause });
   }

@@ -22,11 +22,11 @@ export function createSimulatedDevice({ name, account, project, random }) {
     restart({ isOnline, shouldReload }) {
       network.detachApp();
       device.editLog.recordRestart();
-      launch(device.storage.entries, { isOnline, shouldReload });
+      launchApp(device.storage.entries, { isOnline, shouldReload });
     },
   };
 
-  function launch(storedEntries, { isOnline, shouldReload }) {
+  function launchApp(storedEntries, { isOnline, shouldReload }) {
     // New ones, so that the killed app's timers and waiting writes never run.
     device.clock = createManualClock(device.clock && device.clock.now() + LAUNCH_DURATION_MS);
     device.storage = createPausableStorage(storedEntries);
@@ -49,6 +49,6 @@ export function createSimulatedDevice({ name, account, project, random }) {
     device.sync.openProject(project.id);
   }
 
-  launch(new Map(), { isOnline: true });
+  launchApp(new Map(), { isOnline: true });
   return device;
 }

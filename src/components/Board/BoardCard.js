@@ -30,7 +30,7 @@ export function BoardCard({ item, accessory, isLifted = false, ...touchableProps
   const label = useItemLabel(item);
   const isPending = useIsAwaitingConnection(item.id);
   const { width, fontScale } = useWindowDimensions();
-  const isRoomy = width / fontScale >= sizes.twoColumnWidth;
+  const isWide = width / fontScale >= sizes.twoColumnWidth;
   const maxFontScale = Math.min(2, Math.max(1, width / WIDTH_PER_FONT_SCALE));
   const hasTypeIcon = item.type !== 'task';
   const iconCount = Number(hasTypeIcon) + Number(isPending);
@@ -43,10 +43,10 @@ export function BoardCard({ item, accessory, isLifted = false, ...touchableProps
     <View style={frameStyle}>
       <Touchable
         label={label}
-        style={[styles.content, isRoomy && styles.roomyContent]}
+        style={[styles.content, isWide && styles.wideContent]}
         {...touchableProps}>
         <Text
-          variant={isRoomy ? 'body' : 'smallCard'}
+          variant={isWide ? 'body' : 'smallCard'}
           weight="semibold"
           numberOfLines={MAX_TITLE_LINES}
           maxFontSizeMultiplier={maxFontScale}>
@@ -70,21 +70,21 @@ export function BoardCard({ item, accessory, isLifted = false, ...touchableProps
         </View>
       </Touchable>
       {/* A sibling of the button, because screen readers skip a control inside another. */}
-      <View style={[styles.accessory, isRoomy && styles.roomyAccessory]}>{accessory}</View>
+      <View style={[styles.accessory, isWide && styles.wideAccessory]}>{accessory}</View>
     </View>
   );
 }
 
 const CARD_PADDING = 6;
-const ROOMY_CARD_PADDING = spacing.sm;
+const WIDE_CARD_PADDING = spacing.sm;
 
 const styles = StyleSheet.create({
   content: { gap: spacing.xs, padding: CARD_PADDING },
-  roomyContent: { padding: ROOMY_CARD_PADDING },
+  wideContent: { padding: WIDE_CARD_PADDING },
   footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   identity: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 2 },
   key: { flexShrink: 1, letterSpacing: -0.2 },
   accessorySpacer: { width: CARD_ACCESSORY_SIZE, height: CARD_ACCESSORY_SIZE },
   accessory: { position: 'absolute', right: CARD_PADDING - 1, bottom: CARD_PADDING },
-  roomyAccessory: { right: ROOMY_CARD_PADDING, bottom: ROOMY_CARD_PADDING },
+  wideAccessory: { right: WIDE_CARD_PADDING, bottom: WIDE_CARD_PADDING },
 });

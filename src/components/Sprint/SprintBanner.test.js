@@ -4,14 +4,18 @@ import { AppState } from 'react-native';
 
 import { buildItem, buildSprint } from '../../../test/builders';
 import { enterForeground, pressButtons } from '../../../test/interactions';
-import { buildActiveSprint, getRelativeDate, renderScrumBoard } from '../../../test/sprintScenario';
+import {
+  buildActiveSprint,
+  getRelativeDate,
+  renderAppOnScrumBoard,
+} from '../../../test/sprintScenario';
 
 const findChart = (name) => screen.findByRole('img', { name });
 
 it('shows points done, days left, the unestimated count and the goal', async () => {
   const { sprint, items } = buildActiveSprint({ goal: 'Faster checkout' });
 
-  await renderScrumBoard({
+  await renderAppOnScrumBoard({
     sprints: [sprint],
     items: [...items, buildItem({ sprintId: sprint.id })],
   });
@@ -27,7 +31,7 @@ it.each([
 ])('reads an end date %i days away as "%s"', async (dayCount, expected) => {
   const { sprint, items } = buildActiveSprint({ endDate: getRelativeDate(dayCount) });
 
-  await renderScrumBoard({ sprints: [sprint], items });
+  await renderAppOnScrumBoard({ sprints: [sprint], items });
 
   expect(await screen.findByText(expected)).toBeOnTheScreen();
 });
@@ -37,7 +41,7 @@ it('counts the days from the new date as soon as the app returns to the foregrou
   const getRealTime = Date.now;
   const spy = jest.spyOn(Date, 'now').mockImplementation(() => subDays(getRealTime(), 1).getTime());
   AppState.addEventListener.mockClear();
-  await renderScrumBoard({ sprints: [sprint], items });
+  await renderAppOnScrumBoard({ sprints: [sprint], items });
   await screen.findByText('5 days left').finally(() => spy.mockRestore());
 
   await enterForeground();
@@ -48,14 +52,14 @@ it('counts the days from the new date as soon as the app returns to the foregrou
 it('summarizes the burndown for screen readers', async () => {
   const { sprint, items } = buildActiveSprint();
 
-  await renderScrumBoard({ sprints: [sprint], items });
+  await renderAppOnScrumBoard({ sprints: [sprint], items });
 
   expect(await findChart('Burndown: 3 points left, 1 ahead of the ideal line')).toBeOnTheScreen();
 });
 
 it("moves today's point with a change made offline", async () => {
   const { sprint, items } = buildActiveSprint();
-  const { setOffline } = await renderScrumBoard({ sprints: [sprint], items });
+  const { setOffline } = await renderAppOnScrumBoard({ sprints: [sprint], items });
   await findChart(/3 points left/);
   await setOffline(true);
 
@@ -66,7 +70,7 @@ it("moves today's point with a change made offline", async () => {
 
 it("keeps a closed sprint's result after its stories change", async () => {
   const { sprint, items } = buildActiveSprint();
-  const { fakeApi, user } = await renderScrumBoard({ sprints: [sprint], items });
+  const { fakeApi, user } = await renderAppOnScrumBoard({ sprints: [sprint], items });
   const teammate = fakeApi.connectAs(user);
   await screen.findByText('5/8 points');
 
@@ -81,7 +85,7 @@ it("keeps a closed sprint's result after its stories change", async () => {
 });
 
 it('disables Start while offline, and says why', async () => {
-  const { setOffline } = await renderScrumBoard({ sprints: [buildSprint()] });
+  const { setOffline } = await renderAppOnScrumBoard({ sprints: [buildSprint()] });
   await screen.findByText('0/0 points');
 
   await setOffline(true);

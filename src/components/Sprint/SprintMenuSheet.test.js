@@ -2,11 +2,15 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildItem, buildSprint } from '../../../test/builders';
 import { findButton, pressButtons } from '../../../test/interactions';
-import { buildActiveSprint, renderScrumBoard } from '../../../test/sprintScenario';
+import { buildActiveSprint, renderAppOnScrumBoard } from '../../../test/sprintScenario';
 
 async function openMenu({ otherSprints = [], ...options } = {}) {
   const { sprint, items } = buildActiveSprint();
-  const app = await renderScrumBoard({ sprints: [sprint, ...otherSprints], items, ...options });
+  const app = await renderAppOnScrumBoard({
+    sprints: [sprint, ...otherSprints],
+    items,
+    ...options,
+  });
   await pressButtons('Sprint actions');
   return { ...app, sprint, unfinishedStory: items[1] };
 }
@@ -15,7 +19,7 @@ describe('starting', () => {
   it('commits to the points of the planned stories', async () => {
     const sprint = buildSprint();
     const items = [buildItem({ points: 5, sprintId: sprint.id })];
-    const { fakeApi } = await renderScrumBoard({ sprints: [sprint], items });
+    const { fakeApi } = await renderAppOnScrumBoard({ sprints: [sprint], items });
 
     await pressButtons('Sprint actions', /^Start sprint,/, 'Start sprint');
 
@@ -25,7 +29,7 @@ describe('starting', () => {
 
   it('is refused while another sprint is active, which it names', async () => {
     const sprints = [buildSprint({ state: 'active' }), buildSprint({ name: 'Sprint 2' })];
-    await renderScrumBoard({ sprints });
+    await renderAppOnScrumBoard({ sprints });
 
     await pressButtons(/^Sprint 1, Active/, /^Sprint 2, Planned/, 'Start');
 
@@ -37,7 +41,7 @@ describe('starting', () => {
     [409, 'sprint_already_active', /^Another sprint is already active/],
     [422, 'invalid_dates', 'The end date must be after the start date.'],
   ])("explains the server's %i %s", async (status, code, expected) => {
-    const { fakeApi } = await renderScrumBoard({ sprints: [buildSprint()] });
+    const { fakeApi } = await renderAppOnScrumBoard({ sprints: [buildSprint()] });
     fakeApi.failNext('POST /sprints/{id}/start', { status, body: { code, message: code } });
 
     await pressButtons('Start', 'Start sprint');
@@ -47,7 +51,7 @@ describe('starting', () => {
 
   it('reports a failure in a toast once the sheet was dismissed', async () => {
     const sprint = buildSprint();
-    const { fakeApi, user } = await renderScrumBoard({ sprints: [sprint] });
+    const { fakeApi, user } = await renderAppOnScrumBoard({ sprints: [sprint] });
     const releaseRequests = fakeApi.holdRequests('POST /sprints/{id}/start');
 
     await pressButtons('Start', 'Start sprint');
@@ -83,7 +87,7 @@ describe('closing', () => {
 
   it('offers no target when everything is finished, and shows the result', async () => {
     const { sprint, items } = buildActiveSprint();
-    await renderScrumBoard({
+    await renderAppOnScrumBoard({
       sprints: [sprint, buildSprint({ name: 'Sprint 2' })],
       items: [items[0]],
     });

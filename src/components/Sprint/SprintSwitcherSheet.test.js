@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildSprint } from '../../../test/builders';
 import { findButton, pressButtons } from '../../../test/interactions';
-import { renderScrumBoard } from '../../../test/sprintScenario';
+import { renderAppOnScrumBoard } from '../../../test/sprintScenario';
 
 const listOptionNames = () =>
   screen.getAllByText(/^Sprint \d+$/).map((text) => text.props.children);
@@ -14,7 +14,7 @@ const sprints = [
 ];
 
 it('lists the active sprint first', async () => {
-  await renderScrumBoard({ sprints });
+  await renderAppOnScrumBoard({ sprints });
 
   await pressButtons(/^Sprint 2, Active/);
 
@@ -22,7 +22,7 @@ it('lists the active sprint first', async () => {
 });
 
 it('shows the chosen sprint on the board', async () => {
-  await renderScrumBoard({ sprints });
+  await renderAppOnScrumBoard({ sprints });
 
   await pressButtons(/^Sprint 2, Active/, /^Sprint 3, Planned/);
 
@@ -32,7 +32,7 @@ it('shows the chosen sprint on the board', async () => {
 
 it('lists a long history a page at a time', async () => {
   const buildNumberedSprint = (_, index) => buildSprint({ name: `Sprint ${index + 1}` });
-  await renderScrumBoard({ sprints: Array.from({ length: 20 }, buildNumberedSprint) });
+  await renderAppOnScrumBoard({ sprints: Array.from({ length: 20 }, buildNumberedSprint) });
 
   await pressButtons(/^Sprint 1, Planned/, 'Show more sprints');
 
