@@ -1,5 +1,9 @@
+import { getButton, tapButtons } from '../support/buttons';
+import { failRequests, stallRequests } from '../support/network';
 import { createUser } from '../support/project';
 import { defineScene } from '../support/scene';
+
+const LONG_PROJECT_NAME = 'Warehouse management and delivery routing for the northern region';
 
 const tapButton = (page, name) => page.getByRole('button', { name }).first().tap();
 const fillField = (page, name, text) => page.getByRole('textbox', { name }).fill(text);
@@ -7,7 +11,7 @@ const fillField = (page, name, text) => page.getByRole('textbox', { name }).fill
 async function addProjects({ accounts, workspace }) {
   for (const [name, key] of [
     ['Mobile app', 'MA'],
-    ['Warehouse management and delivery routing for the northern region', 'WMWMWM'],
+    [LONG_PROJECT_NAME, 'WMWMWM'],
   ]) {
     await accounts.maya.request('POST', '/projects', { workspaceId: workspace.id, name, key });
   }
@@ -97,8 +101,7 @@ defineScene('server-unreachable', async ({ page, backend, openDemo }) => {
 });
 
 defineScene('not-saved', async ({ page, openDemo }) => {
-  const headers = { 'Access-Control-Allow-Origin': '*' };
-  await page.route('**/items', (route) => route.fulfill({ status: 500, headers }));
+  await failRequests(page, '**/items');
   await openDemo();
   await addStory(page, 'Let a customer change the delivery slot after paying');
   await tapButton(page, /^Something you typed/);
@@ -117,4 +120,52 @@ defineScene('project-removed', async ({ page, demo, openApp }) => {
   await page.getByRole('button', { name: 'Add story' }).waitFor();
   await maya.request('DELETE', `/workspaces/${demo.workspace.id}/members/${sam.user.id}`);
   await page.getByText('This project is no longer available').waitFor();
+});
+
+defineScene('forgot-password', async ({ page, openApp }) => {
+  await openApp();
+  await tapButtons(page, 'Forgot password?', 'Email me a code');
+  await page.getByRole('alert').waitFor();
+});
+
+defineScene('workspaces-loading', async ({ page, demo, openApp }) => {
+  await stallRequests(page, '**/workspaces');
+  await openApp({ account: demo.accounts.maya });
+  await page.getByRole('progressbar').waitFor();
+});
+
+defineScene('workspaces-error', async ({ page, demo, openApp }) => {
+  await failRequests(page, '**/workspaces');
+  await openApp({ account: demo.accounts.maya });
+  await getButton(page, 'Retry').waitFor();
+});
+
+defineScene('workspace-form-offline', async ({ page, demo, openApp }) => {
+  await openApp({ account: demo.accounts.maya });
+  await tapButtons(page, 'New workspace');
+  await fillField(page, 'Workspace name', 'Side projects');
+  await page.context().setOffline(true);
+  await page.getByText('This needs a connection.').last().waitFor();
+});
+
+defineScene('projects-empty', async ({ page, demo, openApp }) => {
+  await demo.accounts.maya.request('POST', '/workspaces', { name: 'Side projects' });
+  await openApp({ account: demo.accounts.maya });
+  await tapButtons(page, /^Side projects/);
+  await page.getByText('Create your first project').waitFor();
+});
+
+defineScene('menu-long-names', async ({ page, demo, openDemo }) => {
+  const { maya } = demo.accounts;
+  await maya.request('PATCH', `/projects/${demo.project.id}`, { name: LONG_PROJECT_NAME });
+  await maya.request('PATCH', '/me', { displayName: 'Maya Wilhelmina Kowalski-Featherstonehaugh' });
+  await openDemo();
+  await tapButtons(page, 'Open menu');
+  await page.getByText('Northwind', { exact: true }).waitFor();
+});
+
+defineScene('sign-in-session-ended', async ({ page, demo, openDemo }) => {
+  await demo.accounts.maya.request('POST', '/auth/logout');
+  await openDemo();
+  await page.getByText(/^Your session has ended/).waitFor();
 });

@@ -1,4 +1,6 @@
+import { getCard } from '../support/board';
 import { tapButtons } from '../support/buttons';
+import { goOffline } from '../support/network';
 import { defineScene } from '../support/scene';
 
 const SWITCH_TO_PLANNED = [/^Sprint 7, Active/, /^Sprint 8, Planned/];
@@ -36,7 +38,7 @@ defineScene('sprint-form-errors', async ({ page, openDemo }) => {
 defineScene('sprint-planned-offline', async ({ page, openDemo }) => {
   await openDemo('ScrumBoard');
   await tapButtons(page, ...SWITCH_TO_PLANNED);
-  await page.context().setOffline(true);
+  await goOffline(page);
   await tapButtons(page, 'Sprint actions');
   await page.getByText(/deleting a sprint needs a connection/).waitFor();
 });
@@ -52,7 +54,7 @@ defineScene('sprint-banner-long-goal', async ({ page, demo, openDemo }) => {
 });
 
 defineScene('sprint-empty', async ({ page, demo, openDemo }) => {
-  for (const { id } of Object.values(demo.sprints)) {
+  for (const { id } of Object.values(demo.sprints).flat()) {
     await demo.accounts.maya.request('DELETE', `/sprints/${id}`);
   }
   await openDemo('ScrumBoard');
@@ -63,5 +65,12 @@ defineScene('sprint-banner-collapsed', async ({ page, touch, openDemo }) => {
   // The demo sprint nearly fits a tall screen, and the banner collapses only on a longer scroll.
   await page.setViewportSize({ ...page.viewportSize(), height: 640 });
   await openDemo('ScrumBoard');
-  await touch.scroll(page.getByText('Apply a discount code'), 200);
+  await touch.scroll(getCard(page, 'Payment step'), 200);
+});
+
+defineScene('sprint-start', async ({ page, demo, openDemo }) => {
+  await demo.accounts.maya.request('DELETE', `/sprints/${demo.sprints.active.id}`);
+  await openDemo('ScrumBoard');
+  await tapButtons(page, 'Start');
+  await page.getByText(/^The team finishes about/).waitFor();
 });

@@ -1,14 +1,19 @@
 import { dragToColumn, getCard } from '../support/board';
 import { tapButtons } from '../support/buttons';
+import { goOffline } from '../support/network';
 import { defineScene } from '../support/scene';
 
 /** Opens the Scrum Board, and drags each card to Done with no network. */
 async function finishCardsOffline({ page, touch, openDemo }, titles) {
   await openDemo('ScrumBoard');
   await getCard(page, 'Order email').waitFor();
-  await page.context().setOffline(true);
-  await page.getByText("You're offline").waitFor();
-  for (const title of titles) await dragToColumn({ page, touch }, title, 'done');
+  await goOffline(page);
+  for (const title of titles) {
+    // On a small screen, the card is below the fold or under a toast.
+    await getCard(page, title).evaluate((card) => card.scrollIntoView({ block: 'center' }));
+    await getCard(page, title).tap({ trial: true });
+    await dragToColumn({ page, touch }, title, 'done');
+  }
 }
 
 /** Loses a conflict on each card, to Sam. */

@@ -1,6 +1,10 @@
 import { getButton, tapButtons } from '../support/buttons';
+import { failRequests, goOffline } from '../support/network';
 import { createUser } from '../support/project';
 import { defineScene } from '../support/scene';
+
+const LONG_DISPLAY_NAME =
+  'Samantha Wilhelmina Lindgren-Featherstonehaugh of the Northern Warehouse';
 
 const fillField = (page, name, text) => page.getByRole('textbox', { name, exact: true }).fill(text);
 
@@ -16,6 +20,10 @@ function defineTapScene(name, screen, buttonNames, text) {
 defineTapScene('members', 'Members', [], 'Pending invites 1');
 defineTapScene('members-role', 'Members', [/^Sam/], 'Remove from workspace');
 defineTapScene('members-code', 'Members', [/^priya/, /^Resend/], 'Invite sent');
+defineTapScene('members-invite', 'Members', ['Invite'], 'Invite a teammate');
+defineTapScene('workspace-name', 'Settings', [/^Workspace name/], /^Save$/);
+defineTapScene('settings-name', 'Settings', [/^Display name/], /^Teammates see it/);
+defineTapScene('project-name', 'Settings', [/^Project Settings/, /^Project name/], /^Item keys/);
 defineTapScene('settings', 'Settings', [], /^Northwind$/);
 defineTapScene('settings-password', 'Settings', ['Change password'], 'Current password');
 defineTapScene('settings-delete-account', 'Settings', ['Delete account'], 'Delete my account');
@@ -25,8 +33,7 @@ defineTapScene('project-delete', 'Settings', [/^Project Settings/, /^Delete proj
 
 defineScene('members-read-only', async ({ page, demo, openApp }) => {
   const { sam } = demo.accounts;
-  const displayName = 'Samantha Wilhelmina Lindgren-Featherstonehaugh of the Northern Warehouse';
-  await sam.request('PATCH', '/me', { displayName });
+  await sam.request('PATCH', '/me', { displayName: LONG_DISPLAY_NAME });
   await openApp({ account: sam, project: demo.project, screen: 'Members' });
   await page.getByText('Pending invites 1').waitFor();
 });
@@ -34,8 +41,7 @@ defineScene('members-read-only', async ({ page, demo, openApp }) => {
 defineScene('settings-offline', async ({ page, openDemo }) => {
   await openDemo('Settings');
   await getButton(page, 'Workspace name, Northwind').waitFor();
-  await page.context().setOffline(true);
-  await page.getByText(/^You're offline/).waitFor();
+  await goOffline(page);
 });
 
 defineScene('workspaces-invite', async ({ page, backend, demo, openApp }) => {
@@ -52,4 +58,40 @@ defineScene('reset-password', async ({ page, openApp }) => {
   await fillField(page, 'Email', 'maya@northwind.example');
   await tapButtons(page, 'Forgot password?', 'Email me a code');
   await page.getByText('Check your email').waitFor();
+});
+
+defineScene('workspace-join', async ({ page, demo, openApp }) => {
+  await openApp({ account: demo.accounts.maya });
+  await tapButtons(page, 'Join with a code');
+  await fillField(page, 'Invite code', 'ABCD-EFGH-JKMN-PQRS');
+  await tapButtons(page, 'Join workspace');
+  await page.getByRole('alert').waitFor();
+});
+
+defineScene('workspace-members-alone', async ({ page, demo, openApp }) => {
+  await demo.accounts.maya.request('POST', '/workspaces', { name: 'Side projects' });
+  await openApp({ account: demo.accounts.maya });
+  await tapButtons(page, /^Side projects/, 'Members');
+  await page.getByText(/^It's just you so far/).waitFor();
+});
+
+defineScene('account-settings', async ({ page, demo, openApp }) => {
+  const { sam } = demo.accounts;
+  await sam.request('PATCH', '/me', { displayName: LONG_DISPLAY_NAME });
+  await openApp({ account: sam });
+  await tapButtons(page, 'Settings');
+  await getButton(page, /^Display name, Samantha/).waitFor();
+});
+
+defineScene('members-invites-error', async ({ page, openDemo }) => {
+  await failRequests(page, '**/workspaces/*/invites');
+  await openDemo('Members');
+  await getButton(page, 'Retry').waitFor();
+});
+
+defineScene('project-time-zone-no-match', async ({ page, openDemo }) => {
+  await openDemo('Settings');
+  await tapButtons(page, /^Project Settings/, /^Time zone/);
+  await page.getByLabel('Search by city or country').fill('Atlantis');
+  await page.getByText('No time zone matches').waitFor();
 });
