@@ -4,6 +4,7 @@ const UPLOAD_TIMEOUT_MS = 60000;
 /** @param {import('./createHttpClient').HttpClient} http */
 export function createAccountApi(http) {
   return {
+    fetch: () => http.request('get', '/me'),
     /** @param {{displayName?: string, avatarUrl?: null}} changes */
     update: (changes) => http.request('patch', '/me', changes),
     /** @param {unknown} filePart The result of `device.files.toFormPart`. */

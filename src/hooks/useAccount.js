@@ -1,3 +1,5 @@
+import { useEffect } from 'react';
+
 import { useDevice } from './useDevice';
 import { useCurrentMember } from './useProjectData';
 import { useSession } from './useSession';
@@ -7,6 +9,22 @@ import { useUserServices } from './useUserServices';
 export function useProfile() {
   const { user } = useSession();
   return useCurrentMember() ?? { ...user, userId: user.id };
+}
+
+/** Fetches the user's profile on mount. Without an open project, no sync keeps it current. */
+export function useRefreshProfile() {
+  const { api, updateUser } = useUserServices();
+  useEffect(() => {
+    let isMounted = true;
+    api.account
+      .fetch()
+      .then((user) => isMounted && updateUser(user))
+      // The stored profile stays on screen.
+      .catch(() => {});
+    return () => {
+      isMounted = false;
+    };
+  }, [api, updateUser]);
 }
 
 /** Each action needs a connection, rejects with the failure, and resolves once it is shown. */

@@ -31,6 +31,17 @@ describe('account', () => {
     expect(await findButton('Display name, Alexandra')).toBeOnTheScreen();
   });
 
+  it('shows a name that was changed on another device, without an open project', async () => {
+    const fakeApi = createFakeApi();
+    const user = fakeApi.addUser();
+    await renderApp({ fakeApi, session: { user } });
+    fakeApi.db.users.set(user.id, { ...user, displayName: 'Alexandra' });
+
+    await pressButton('Settings');
+
+    expect(await findButton('Display name, Alexandra')).toBeOnTheScreen();
+  });
+
   it('uploads a photo and removes it', async () => {
     const { device, fakeApi, user } = await renderSettings();
     device.files.pickPhotos.mockResolvedValue([PHOTO]);

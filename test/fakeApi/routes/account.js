@@ -22,6 +22,8 @@ function requirePassword({ db, user, body }, field) {
 }
 
 export const accountRoutes = {
+  'GET /me': ({ user }) => ({ body: user }),
+
   'PATCH /me': (request) => updateUser(request, request.body),
 
   'PUT /me/avatar': (request) => updateUser(request, { avatarUrl: `/avatars/${createId()}` }),
