@@ -36,6 +36,7 @@ export function InviteFormScreen({ navigation, route }) {
         autoFocus
         autoComplete="off"
         textContentType="none"
+        placeholder={t('placeholder')}
         hint={t('hint')}
         {...form.getFieldProps('email')}
       />

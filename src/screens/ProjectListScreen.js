@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StackScreen } from '../components/Settings/StackScreen';
 import { IconButton } from '../components/ui';
 import { PickerList } from '../components/Workspaces/PickerList';
-import { TileCard } from '../components/Workspaces/TileCard';
 import { useOpenProject } from '../hooks/useOpenProject';
 import { useProjects, useWorkspace } from '../hooks/useWorkspaces';
 
@@ -14,14 +13,12 @@ export function ProjectListScreen({ navigation, route }) {
   const query = useProjects(workspaceId);
   const openProject = useOpenProject();
 
-  const renderProject = ({ id, name, key }) => (
-    <TileCard
-      tileText={key}
-      title={name}
-      subtitle={t('projects.keyLabel', { key })}
-      onPress={() => openProject(id)}
-    />
-  );
+  const getCardProps = ({ id, name, key }) => ({
+    tileText: key,
+    title: name,
+    subtitle: t('projects.keyLabel', { key }),
+    onPress: () => openProject(id),
+  });
 
   return (
     <StackScreen
@@ -36,7 +33,7 @@ export function ProjectListScreen({ navigation, route }) {
       }>
       <PickerList
         query={query}
-        renderRecord={renderProject}
+        getCardProps={getCardProps}
         emptyState={{
           icon: 'folder',
           title: t('projects.emptyTitle'),

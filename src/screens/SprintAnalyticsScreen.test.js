@@ -1,6 +1,6 @@
 import { act, screen, within } from '@testing-library/react-native';
 
-import { buildSprint } from '../../test/builders';
+import { buildItem, buildSprint } from '../../test/builders';
 import { buildClosedSprints, findChart, touchChart } from '../../test/charts';
 import { pressButton } from '../../test/interactions';
 import { renderApp } from '../../test/renderApp';
@@ -78,12 +78,21 @@ it('says which figures were never loaded, instead of guessing them', async () =>
   expect(screen.getAllByText(/hasn't been loaded on this device/)).toHaveLength(4);
 });
 
-it.each([1, 366])('draws an empty planned sprint of %i days', async (dayCount) => {
+it.each([1, 366])('draws a planned sprint of %i days', async (dayCount) => {
   const sprint = buildSprint({ startDate: getRelativeDate(0), endDate: getRelativeDate(dayCount) });
 
-  await renderAnalytics({ sprints: [sprint] });
+  await renderAnalytics({
+    sprints: [sprint],
+    items: [buildItem({ sprintId: sprint.id, points: 5 })],
+  });
 
-  expect(within(await findChart(/^Burndown: 0 points left/)).getByText('0 left')).toBeOnTheScreen();
+  expect(within(await findChart(/^Burndown: 5 points left/)).getByText('5 left')).toBeOnTheScreen();
+});
+
+it('says what to do instead of drawing a sprint without points', async () => {
+  await renderAnalytics({ sprints: [buildSprint()] });
+
+  expect(await screen.findByText(/^Plan stories with points/)).toBeOnTheScreen();
   expect(screen.getByLabelText('No velocity yet')).toBeOnTheScreen();
 });
 

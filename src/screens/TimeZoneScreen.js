@@ -36,7 +36,7 @@ export function TimeZoneScreen({ route }) {
         <TextField
           isLabelHidden
           label={t('search')}
-          placeholder={t('search')}
+          placeholder={t('placeholder')}
           hint={t('hint')}
           inputMode="search"
           autoCorrect={false}

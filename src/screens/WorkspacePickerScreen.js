@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { ConnectionBanner } from '../components/Project/ConnectionBanner';
-import { IconButton, Logo, Screen, ScreenHeader } from '../components/ui';
+import { Columns, IconButton, Logo, Screen, ScreenHeader } from '../components/ui';
 import { PickerList } from '../components/Workspaces/PickerList';
 import { ReceivedInviteCard } from '../components/Workspaces/ReceivedInviteCard';
-import { TileCard } from '../components/Workspaces/TileCard';
 import { useConfirmSignOut } from '../hooks/useConfirmSignOut';
 import { useGoBack } from '../hooks/useGoBack';
 import { useReceivedInvites } from '../hooks/useInvites';
@@ -21,18 +20,16 @@ export function WorkspacePickerScreen({ navigation }) {
   const invites = invitesQuery.data ?? [];
   const goBack = useGoBack();
 
-  const renderWorkspace = ({ id, name, role, projectCount, memberCount }) => (
-    <TileCard
-      tileText={Array.from(name.toUpperCase())[0]}
-      title={name}
-      subtitle={[
-        t('projectCount', { count: projectCount }),
-        t('memberCount', { count: memberCount }),
-      ].join(' · ')}
-      badge={role === 'admin' ? t('common:role.admin') : null}
-      onPress={() => navigation.navigate('ProjectList', { workspaceId: id })}
-    />
-  );
+  const getCardProps = ({ id, name, role, projectCount, memberCount }) => ({
+    tileText: Array.from(name.toUpperCase())[0],
+    title: name,
+    subtitle: [
+      t('projectCount', { count: projectCount }),
+      t('memberCount', { count: memberCount }),
+    ].join(' · '),
+    badge: role === 'admin' ? t('common:role.admin') : null,
+    onPress: () => navigation.navigate('ProjectList', { workspaceId: id }),
+  });
 
   return (
     <Screen>
@@ -55,7 +52,7 @@ export function WorkspacePickerScreen({ navigation }) {
       <ConnectionBanner />
       <PickerList
         query={query}
-        renderRecord={renderWorkspace}
+        getCardProps={getCardProps}
         emptyState={{
           icon: 'briefcase',
           title: t('workspaces.emptyTitle'),
@@ -69,11 +66,11 @@ export function WorkspacePickerScreen({ navigation }) {
         }}
         header={
           invites.length === 0 ? null : (
-            <>
+            <Columns>
               {invites.map((invite) => (
                 <ReceivedInviteCard key={invite.id} invite={invite} />
               ))}
-            </>
+            </Columns>
           )
         }
         onRefresh={() => Promise.all([query.refetch(), invitesQuery.refetch()])}

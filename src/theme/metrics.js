@@ -19,7 +19,7 @@ export const sizes = {
   fabClearance: 92,
   drawer: 300,
   activityPanel: 320,
-  /** Maximum width of forms, sheets and toasts. */
+  /** Maximum width of forms and sheets. */
   contentWidth: 560,
   /** Minimum window width for two columns of cards, at the default font scale. */
   twoColumnWidth: 680,

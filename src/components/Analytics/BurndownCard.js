@@ -6,7 +6,8 @@ import { useTheme } from '../../theme';
 import { ChartLegend } from '../Chart/ChartLegend';
 import { LineChart } from '../Chart/LineChart';
 import { useIsTablet } from '../ui';
-import { AnalyticsCard, CardNote, UnloadedCard } from './AnalyticsCard';
+import { AnalyticsCard, CardNote } from './AnalyticsCard';
+import { EmptyCard, UnloadedCard } from './CardPlaceholder';
 import { describeBurndown } from './describeBurndown';
 
 const HEIGHTS = { phone: 176, tablet: 360 };
@@ -18,7 +19,10 @@ export function BurndownCard({ burndown, query }) {
   const today = useToday();
   const height = useIsTablet() ? HEIGHTS.tablet : HEIGHTS.phone;
   const title = t('burndown.title');
-  if (!query.data) return <UnloadedCard title={title} query={query} height={height} />;
+  if (!query.data) return <UnloadedCard title={title} query={query} chartHeight={height} />;
+  if (burndown.every((day) => !day.totalPoints && !day.idealPoints)) {
+    return <EmptyCard title={title} icon="trending-down" message={t('burndown.empty')} />;
+  }
 
   const buildSeries = (key, field, appearance) => ({
     name: t(`burndown.${key}`),

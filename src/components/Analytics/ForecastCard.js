@@ -8,8 +8,9 @@ import { useForecast, useForecastLabel } from '../../hooks/useForecast';
 import { useFormatDate } from '../../hooks/useFormatDate';
 import { useSprints } from '../../hooks/useProjectData';
 import { createStyles, radius, spacing } from '../../theme';
-import { Badge, Text } from '../ui';
+import { Badge, Text, useIsNarrowerThan } from '../ui';
 import { AnalyticsCard, CardNote } from './AnalyticsCard';
+import { EmptyCard } from './CardPlaceholder';
 import { ForecastTimeline } from './ForecastTimeline';
 
 const VERDICT_APPEARANCE = {
@@ -17,6 +18,9 @@ const VERDICT_APPEARANCE = {
   atRisk: { tone: 'amber', icon: 'alert-triangle' },
   late: { tone: 'red', icon: 'alert-circle' },
 };
+
+// Below this width, three dates no longer fit side by side.
+const PACE_ROW_MIN_WIDTH = 280;
 
 function describeMargin(likelyDate, dueDate, t) {
   if (dueDate === null) return t('forecast.margin.none');
@@ -29,10 +33,11 @@ function PaceDates({ forecast }) {
   const { t } = useTranslation('analytics');
   const styles = useStyles();
   const formatDate = useFormatDate();
+  const isStacked = useIsNarrowerThan(PACE_ROW_MIN_WIDTH);
   return (
-    <View style={styles.paces}>
+    <View style={[styles.paces, !isStacked && styles.row]}>
       {['earliestDate', 'likelyDate', 'latestDate'].map((field) => (
-        <View key={field} accessible style={styles.pace}>
+        <View key={field} accessible style={[styles.pace, isStacked ? styles.row : styles.cell]}>
           <CardNote>{t(`forecast.${field}`)}</CardNote>
           <Text variant="control">
             {forecast[field] ? formatDate(forecast[field]) : t('forecast.noDate')}
@@ -52,14 +57,14 @@ export function ForecastCard({ release, summary }) {
   const title = t('forecast.title');
   if (forecast.status !== 'available') {
     return (
-      <AnalyticsCard title={title}>
-        <CardNote>
-          {t(`forecast.unavailable.${forecast.status}`, {
-            sprintCount,
-            minCount: MIN_FORECAST_SPRINT_COUNT,
-          })}
-        </CardNote>
-      </AnalyticsCard>
+      <EmptyCard
+        title={title}
+        icon="calendar"
+        message={t(`forecast.unavailable.${forecast.status}`, {
+          sprintCount,
+          minCount: MIN_FORECAST_SPRINT_COUNT,
+        })}
+      />
     );
   }
 
@@ -92,9 +97,10 @@ export function ForecastCard({ release, summary }) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  paces: { flexDirection: 'row', marginTop: 'auto', gap: spacing.sm },
+  row: { flexDirection: 'row', justifyContent: 'space-between' },
+  cell: { flex: 1 },
+  paces: { marginTop: 'auto', gap: spacing.sm },
   pace: {
-    flex: 1,
     padding: spacing.sm,
     borderRadius: radius.smallCard,
     backgroundColor: colors.surface,

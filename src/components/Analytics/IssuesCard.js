@@ -4,7 +4,8 @@ import { useToday } from '../../hooks/useProjectData';
 import { useTheme } from '../../theme';
 import { ChartLegend } from '../Chart/ChartLegend';
 import { LineChart } from '../Chart/LineChart';
-import { AnalyticsCard, CardNote, UnloadedCard } from './AnalyticsCard';
+import { AnalyticsCard } from './AnalyticsCard';
+import { EmptyCard, UnloadedCard } from './CardPlaceholder';
 
 const HEIGHT = 140;
 
@@ -14,15 +15,11 @@ export function IssuesCard({ issueCounts, emptyMessage, query }) {
   const { colors } = useTheme();
   const today = useToday();
   const title = t('issues.title');
-  if (!issueCounts) return <UnloadedCard title={title} query={query} height={HEIGHT} />;
+  if (!issueCounts) return <UnloadedCard title={title} query={query} chartHeight={HEIGHT} />;
 
   const latestDay = issueCounts.findLast((day) => day.openedCount !== null);
   if (!latestDay || latestDay.openedCount + latestDay.fixedCount === 0) {
-    return (
-      <AnalyticsCard title={title}>
-        <CardNote>{emptyMessage}</CardNote>
-      </AnalyticsCard>
-    );
+    return <EmptyCard title={title} icon="alert-circle" message={emptyMessage} />;
   }
 
   const buildSeries = (key, color, strokeWidth) => ({

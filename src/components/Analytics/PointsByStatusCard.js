@@ -5,7 +5,8 @@ import Svg, { Rect } from 'react-native-svg';
 import { createStyles, radius, spacing, useTheme } from '../../theme';
 import { STATUS_APPEARANCE } from '../Item/itemAppearance';
 import { Badge } from '../ui';
-import { AnalyticsCard, CardNote, UnloadedCard } from './AnalyticsCard';
+import { AnalyticsCard, CardNote } from './AnalyticsCard';
+import { UnloadedCard } from './CardPlaceholder';
 
 const BAR_HEIGHT = 14;
 const STATUS_BY_FIELD = { todo: 'todo', inProgress: 'in_progress', done: 'done' };
@@ -16,7 +17,7 @@ export function PointsByStatusCard({ pointsByStatus, unestimatedCount, query }) 
   const { colors } = useTheme();
   const styles = useStyles();
   const title = t('status.title');
-  if (!pointsByStatus) return <UnloadedCard title={title} query={query} height={3 * BAR_HEIGHT} />;
+  if (!pointsByStatus) return <UnloadedCard title={title} query={query} lineCount={2} />;
 
   const sumPoints = (segments) => segments.reduce((sum, segment) => sum + segment.points, 0);
   const segments = Object.entries(STATUS_BY_FIELD).map(([field, status]) => ({

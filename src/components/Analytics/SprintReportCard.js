@@ -3,12 +3,12 @@ import { View } from 'react-native';
 
 import { createStyles, radius, sizes, spacing } from '../../theme';
 import { Columns, Icon, Text, Touchable, useOverlay } from '../ui';
-import { AnalyticsCard, CardNote, UnloadedCard } from './AnalyticsCard';
+import { AnalyticsCard, CardNote } from './AnalyticsCard';
+import { EmptyCard, UnloadedCard } from './CardPlaceholder';
 import { formatChange } from './formatChange';
 import { ReportStoriesSheet } from './ReportStoriesSheet';
 
 const CHEVRON_SIZE = 16;
-const ROW_COUNT = 7;
 
 function FigureRow({ name, figure, value = String(figure.points) }) {
   const { t } = useTranslation('analytics');
@@ -61,14 +61,9 @@ export function SprintReportCard({ sprint, report, query }) {
   const styles = useStyles();
   const title = t('report.title');
   if (sprint.state === 'planned') {
-    return (
-      <AnalyticsCard title={title}>
-        <CardNote>{t('report.notStarted')}</CardNote>
-      </AnalyticsCard>
-    );
+    return <EmptyCard title={title} icon="clipboard" message={t('report.notStarted')} />;
   }
-  if (!report)
-    return <UnloadedCard title={title} query={query} height={ROW_COUNT * sizes.touchTarget} />;
+  if (!report) return <UnloadedCard title={title} query={query} lineCount={4} />;
 
   const { committed, added, removed, reestimated, done, carriedOver } = report;
   const isClosed = sprint.state === 'closed';
@@ -107,6 +102,7 @@ const useStyles = createStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
+    paddingVertical: spacing.xs,
   },
   totalRow: {
     marginHorizontal: -spacing.sm,

@@ -5,7 +5,8 @@ import { useSprints } from '../../hooks/useProjectData';
 import { useTheme } from '../../theme';
 import { ChartLegend } from '../Chart/ChartLegend';
 import { GroupedBarChart } from '../Chart/GroupedBarChart';
-import { AnalyticsCard, CardNote } from './AnalyticsCard';
+import { AnalyticsCard } from './AnalyticsCard';
+import { EmptyCard } from './CardPlaceholder';
 
 const HEIGHT = 144;
 
@@ -18,11 +19,7 @@ export function VelocityCard() {
   const sprints = getVelocitySprints(useSprints());
   const title = t('velocity.title');
   if (sprints.length === 0) {
-    return (
-      <AnalyticsCard title={title}>
-        <CardNote>{t('velocity.empty')}</CardNote>
-      </AnalyticsCard>
-    );
+    return <EmptyCard title={title} icon="bar-chart-2" message={t('velocity.empty')} />;
   }
 
   const buildSeries = (key, appearance) => ({

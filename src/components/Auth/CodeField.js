@@ -7,6 +7,8 @@ export function CodeField(props) {
   const { t } = useTranslation('auth');
   return (
     <TextField
+      // A whole code stays visible.
+      maxFontSizeMultiplier={1.4}
       placeholder={t('codePlaceholder')}
       autoComplete="one-time-code"
       autoCapitalize="characters"

@@ -36,7 +36,7 @@ export function ChartLegend({ entries }) {
       {entries.map((entry) => (
         <View key={entry.name} style={styles.entry}>
           <Swatch {...entry} />
-          <Text variant="metadata" color="secondaryText">
+          <Text variant="metadata" color="secondaryText" maxFontSizeMultiplier={1.4}>
             {entry.name}
           </Text>
         </View>

@@ -11,7 +11,7 @@ export function Notice({ icon, tone, message }) {
   const { tones } = useTheme();
   return (
     <View style={[styles.notice, { backgroundColor: tones[tone].fill }]}>
-      <Icon name={icon} size={18} tone={tone} style={styles.icon} />
+      <Icon name={icon} size={18} tone={tone} />
       <Text tone={tone} style={styles.message}>
         {message}
       </Text>
@@ -22,10 +22,10 @@ export function Notice({ icon, tone, message }) {
 const styles = StyleSheet.create({
   notice: {
     flexDirection: 'row',
+    alignItems: 'center',
     gap: spacing.md,
     padding: spacing.md,
     borderRadius: radius.control,
   },
-  icon: { marginTop: 1 },
   message: { flex: 1 },
 });

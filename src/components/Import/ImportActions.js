@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useIsOnline } from '../../hooks/useSyncState';
-import { sizes, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { OfflineHint } from '../Form/OfflineHint';
-import { Button, KeyboardBar } from '../ui';
+import { Button, KeyboardBar, useIsTablet } from '../ui';
 
 /** @typedef {{label: string, icon?: string, onPress: () => void, worksOffline?: boolean}} Action */
 
@@ -16,12 +16,17 @@ import { Button, KeyboardBar } from '../ui';
  */
 export function ImportActions({ action, preferredAction, children }) {
   const isOnline = useIsOnline();
+  const isTablet = useIsTablet();
   const { worksOffline, ...mainAction } = preferredAction || action;
   return (
     <KeyboardBar>
-      <View style={styles.column}>
-        {children}
-        <Button {...mainAction} isDisabled={!isOnline && !worksOffline} />
+      {children}
+      <View style={[styles.buttons, isTablet && styles.tabletButtons]}>
+        <Button
+          {...mainAction}
+          style={isTablet && styles.tabletButton}
+          isDisabled={!isOnline && !worksOffline}
+        />
         {preferredAction && isOnline && <Button {...action} variant="link" />}
         {!worksOffline && <OfflineHint />}
       </View>
@@ -30,10 +35,7 @@ export function ImportActions({ action, preferredAction, children }) {
 }
 
 const styles = StyleSheet.create({
-  column: {
-    width: '100%',
-    maxWidth: sizes.contentWidth - 2 * spacing.screen,
-    alignSelf: 'center',
-    gap: spacing.sm,
-  },
+  buttons: { gap: spacing.xs },
+  tabletButtons: { flexDirection: 'row-reverse', alignItems: 'center', gap: spacing.xxl },
+  tabletButton: { minWidth: 240 },
 });

@@ -23,9 +23,9 @@ export function InviteBanner({ workspaceId, memberCount, canInvite }) {
     <Gradient name="banner" style={styles.banner}>
       <View style={styles.row}>
         <Text variant="figure" color="onBanner">
-          {memberCount}
+          {memberCount}{' '}
           <Text weight="bold" color="onBanner" style={styles.unit}>
-            {` ${t('people', { count: memberCount })}`}
+            {t('people', { count: memberCount })}
           </Text>
         </Text>
         {canInvite && (

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
 
 import { useApi } from '../../hooks/useApi';
 import { useDevice } from '../../hooks/useDevice';
@@ -9,6 +9,9 @@ import { createStyles, radius, spacing } from '../../theme';
 import { Notice } from '../Form/Notice';
 import { Button, InlineError, SheetContent, Text } from '../ui';
 import { useInviteExpiry } from './useInviteExpiry';
+
+// Below this width, a full-size code would wrap.
+const LARGE_CODE_MIN_WIDTH = 375;
 
 /**
  * The code of an invite that was just created or resent. The server cannot show it again.
@@ -21,6 +24,7 @@ export function InviteCodeSheet({ invite }) {
   const { baseUrl } = useApi();
   const workspace = useWorkspace(invite.workspaceId);
   const expiry = useInviteExpiry(invite);
+  const codeVariant = useWindowDimensions().width < LARGE_CODE_MIN_WIDTH ? 'section' : 'title';
   const [isCopied, setIsCopied] = useState(false);
   const [errorMessage, setErrorMessage] = useState(null);
   const { email, code, isEmailQueued } = invite;
@@ -42,7 +46,7 @@ export function InviteCodeSheet({ invite }) {
         <Notice icon="alert-circle" tone="amber" message={t('unsentMessage')} />
       )}
       <View style={styles.codeBox}>
-        <Text selectable variant="title" style={styles.code}>
+        <Text selectable variant={codeVariant} weight="extrabold" style={styles.code}>
           {code}
         </Text>
         <Text variant="metadata" color="secondaryText" style={styles.note}>

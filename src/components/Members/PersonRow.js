@@ -20,7 +20,10 @@ export function PersonRow({ leading, title, subtitle, badge, onPress }) {
       {leading}
       <View style={styles.texts}>
         <View style={styles.heading}>
-          <Text variant="cardTitle" numberOfLines={1} style={styles.title}>
+          <Text
+            variant="cardTitle"
+            numberOfLines={title.includes(' ') ? 2 : 1}
+            style={styles.title}>
             {title}
           </Text>
           {badge && <Badge {...badge} />}

@@ -17,17 +17,29 @@ const PHASE_STYLES = {
   reconnected: { icon: 'check-circle', tone: 'green' },
 };
 
+// The banner does not scroll, so it scales less than the content under it.
+const MAX_FONT_SCALE = 1.5;
+
 function BannerRow({ icon, tone, message, actionLabel }) {
   const { tones } = useTheme();
   return (
     <View
       style={[styles.row, actionLabel && styles.actionRow, { backgroundColor: tones[tone].fill }]}>
       <Icon name={icon} size={16} tone={tone} />
-      <Text variant="control" weight="semibold" tone={tone} style={styles.message}>
+      <Text
+        variant="control"
+        weight="semibold"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        tone={tone}
+        style={styles.message}>
         {message}
       </Text>
       {actionLabel && (
-        <Text variant="control" weight="extrabold" tone={tone}>
+        <Text
+          variant="control"
+          weight="extrabold"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          tone={tone}>
           {actionLabel}
         </Text>
       )}

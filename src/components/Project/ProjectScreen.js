@@ -2,6 +2,7 @@ import { useRoute } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { usePreference } from '../../hooks/usePreference';
 import { useProjectStatus } from '../../hooks/useProjectData';
@@ -39,6 +40,7 @@ export function ProjectScreen({
 }) {
   const { t } = useTranslation('navigation');
   const styles = useStyles();
+  const topInset = useSafeAreaInsets().top;
   const isReady = useProjectStatus() === 'ready';
   const isWide = useWindowDimensions().width >= sizes.tabletBreakpoint;
   const [openPanel, setOpenPanel] = useState(null);
@@ -72,6 +74,7 @@ export function ProjectScreen({
             onTitlePress={isReady ? onTitlePress : undefined}
             onSubtitlePress={isReady ? onSubtitlePress : undefined}
             onBack={onBack}
+            isCrowded={Boolean(activity)}
             leading={!onBack && <IconButton icon="menu" label={t('openMenu')} onPress={showMenu} />}
             actions={
               <>
@@ -89,7 +92,7 @@ export function ProjectScreen({
           </View>
         </View>
         {isActivityDocked && (
-          <View style={styles.dock}>
+          <View style={[styles.dock, { marginTop: -topInset, paddingTop: topInset }]}>
             <ActivityPanel {...activity} isDocked onClose={() => setPrefersDocked(false)} />
           </View>
         )}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useOpenProject } from '../../hooks/useOpenProject';
 import { useIsOnline } from '../../hooks/useSyncState';
 import { useProjects, useWorkspace } from '../../hooks/useWorkspaces';
+import { sizes } from '../../theme';
 import { MenuSheet } from '../ui';
 import { KeyTile } from '../Workspaces/KeyTile';
 
@@ -21,7 +22,7 @@ export function ProjectSwitcherSheet({ project }) {
     ...projects.map(({ id, name, key }) => ({
       key: id,
       title: name,
-      leading: <KeyTile text={key} />,
+      leading: <KeyTile text={key} size={sizes.pill} />,
       isSelected: id === project.id,
       onPress: () => id !== project.id && openProject(id),
     })),

@@ -3,14 +3,17 @@ import { View } from 'react-native';
 
 import { useSessionState } from '../../hooks/useSession';
 import { createStyles, radius, sizes, spacing } from '../../theme';
-import { Icon, Text, Touchable } from '../ui';
+import { Icon, Text, Touchable, useIsNarrowerThan } from '../ui';
 import { SectionHeading } from './SectionHeading';
 
 const ICONS_BY_APPEARANCE = { system: 'smartphone', light: 'sun', dark: 'moon' };
+// Below this width, an option cannot hold its icon beside its label.
+const INLINE_ICON_MIN_WIDTH = 280;
 
 export function AppearancePicker() {
   const { t } = useTranslation('settings', { keyPrefix: 'appearance' });
   const styles = useStyles();
+  const isStacked = useIsNarrowerThan(INLINE_ICON_MIN_WIDTH);
   const appearance = useSessionState((state) => state.appearance);
   const setAppearance = useSessionState((state) => state.setAppearance);
 
@@ -28,7 +31,7 @@ export function AppearancePicker() {
               label={t(value)}
               aria-checked={isSelected}
               onPress={() => setAppearance(value)}
-              style={[styles.option, isSelected && styles.selected]}>
+              style={[styles.option, isStacked && styles.stacked, isSelected && styles.selected]}>
               <Icon name={icon} size={16} color={color} />
               <Text variant="control" color={color}>
                 {t(value)}
@@ -44,7 +47,6 @@ export function AppearancePicker() {
 const useStyles = createStyles(({ colors }) => ({
   group: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     padding: spacing.xs,
     borderWidth: 1,
     borderColor: colors.border,
@@ -62,5 +64,6 @@ const useStyles = createStyles(({ colors }) => ({
     paddingHorizontal: spacing.xs,
     borderRadius: radius.card - spacing.xs,
   },
+  stacked: { flexDirection: 'column', gap: 0, paddingVertical: spacing.sm },
   selected: { backgroundColor: colors.primary },
 }));

@@ -6,6 +6,8 @@ import { createStyles, radius } from '../../theme';
 import { PersonAvatar } from '../Members/PersonAvatar';
 import { Banner, Text } from '../ui';
 
+const MAX_FONT_SCALE = 1.5;
+
 export function ProfileBanner() {
   const styles = useStyles();
   const profile = useProfile();
@@ -16,10 +18,18 @@ export function ProfileBanner() {
         <PersonAvatar person={profile} team={members} size={56} />
       </View>
       <View style={styles.texts}>
-        <Text variant="title" color="onBanner" numberOfLines={2}>
+        <Text
+          variant="title"
+          color="onBanner"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          numberOfLines={2}>
           {profile.displayName}
         </Text>
-        <Text variant="smallCard" color="onBanner" numberOfLines={2}>
+        <Text
+          variant="smallCard"
+          color="onBanner"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          numberOfLines={2}>
           {profile.email}
         </Text>
       </View>

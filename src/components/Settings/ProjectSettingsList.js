@@ -4,6 +4,7 @@ import { ScrollView } from 'react-native';
 
 import { describeTimeZone } from '../../domain/timeZones';
 import { useIsAdmin } from '../../hooks/useProjectData';
+import { spacing } from '../../theme';
 import { ExportProjectRow } from '../Import/ExportProjectRow';
 import { ImportProjectRow } from '../Import/ImportProjectRow';
 import { Columns, EmptyState, usePageStyle } from '../ui';
@@ -31,7 +32,7 @@ export function ProjectSettingsList({ project }) {
   }
   return (
     <ScrollView contentContainerStyle={pageStyle}>
-      <Columns>
+      <Columns columnGap={spacing.lg}>
         <SettingsSection title={t('project.general')}>
           <SettingsRow
             needsConnection

@@ -6,6 +6,7 @@ import { formatServerUrl } from '../../domain/serverUrl';
 import { useProfile } from '../../hooks/useAccount';
 import { useApi } from '../../hooks/useApi';
 import { useConfirmSignOut } from '../../hooks/useConfirmSignOut';
+import { spacing } from '../../theme';
 import { Columns, usePageStyle } from '../ui';
 import { AppearancePicker } from './AppearancePicker';
 import { PhotoRow } from './PhotoRow';
@@ -28,7 +29,7 @@ export function SettingsList({ children }) {
   return (
     <ScrollView contentContainerStyle={pageStyle}>
       <ProfileBanner />
-      <Columns>
+      <Columns columnGap={spacing.lg}>
         <>
           <SettingsSection title={t('account')}>
             <SettingsRow

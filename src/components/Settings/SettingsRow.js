@@ -7,7 +7,7 @@ import { ToneTile } from '../Item/ToneTile';
 import { Icon, Text, Touchable } from '../ui';
 
 /**
- * One entry of a SettingsSection. A disabled one shows the reason under its subtitle.
+ * One entry of a SettingsSection. A disabled one shows the reason instead of its subtitle.
  * @param {object} props
  * @param {string} props.icon
  * @param {string} props.title
@@ -32,13 +32,13 @@ export function SettingsRow({
   const { colors } = useTheme();
   const isOnline = useIsOnline();
   const reason = disabledReason ?? (needsConnection && !isOnline ? t('needsConnection') : null);
-  const details = [subtitle, reason].filter(Boolean);
+  const detail = reason ?? subtitle;
   // Touchable's disabled look would also dim the reason, which must stay readable.
   const dimmedStyle = reason && styles.dimmed;
 
   return (
     <Touchable
-      label={[title, ...details].join(', ')}
+      label={[title, subtitle, reason].filter(Boolean).join(', ')}
       disabled={Boolean(reason) || isLoading}
       aria-busy={isLoading}
       onPress={onPress}
@@ -50,15 +50,11 @@ export function SettingsRow({
         <Text variant="cardTitle" color={isDestructive ? 'danger' : 'text'} style={dimmedStyle}>
           {title}
         </Text>
-        {details.map((detail) => (
-          <Text
-            key={detail}
-            variant="metadata"
-            color="secondaryText"
-            style={detail !== reason && dimmedStyle}>
+        {detail ? (
+          <Text variant="metadata" color="secondaryText">
             {detail}
           </Text>
-        ))}
+        ) : null}
       </View>
       {isLoading && <ActivityIndicator color={colors.accent} />}
       {!isLoading && !reason && <Icon name="chevron-right" size={18} color="secondaryText" />}

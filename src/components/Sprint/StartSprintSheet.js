@@ -6,9 +6,10 @@ import { findActiveSprint } from '../../domain/sprints';
 import { useProjectActions } from '../../hooks/useProjectActions';
 import { useSprint, useSprints } from '../../hooks/useProjectData';
 import { CommandButton } from '../Timebox/CommandButton';
+import { SheetNote } from '../Timebox/SheetNote';
 import { useOpenForm } from '../Timebox/useOpenForm';
 import { useSheetRecord } from '../Timebox/useSheetRecord';
-import { Button, OptionRow, SheetContent, Text, useOverlay } from '../ui';
+import { Button, OptionRow, SheetContent, useOverlay } from '../ui';
 import { CloseSprintSheet } from './CloseSprintSheet';
 import { useSprintItems } from './useSprintProgress';
 
@@ -59,7 +60,7 @@ export function StartSprintSheet({ sprintId }) {
         onPress={() => openSprintForm({ sprintId })}
       />
       {velocity !== null && (
-        <Text color="secondaryText">{t('start.velocity', { count: Math.round(velocity) })}</Text>
+        <SheetNote icon="bar-chart-2" text={t('start.velocity', { count: Math.round(velocity) })} />
       )}
       <CommandButton
         namespace="sprint"

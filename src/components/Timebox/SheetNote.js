@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { createStyles, radius, spacing } from '../../theme';
+import { createStyles, radius, sizes, spacing } from '../../theme';
 import { Icon, Text } from '../ui';
 
 /** @param {{icon: string, text: string, label?: string}} props `label` is for screen readers. */
@@ -8,7 +8,7 @@ export function SheetNote({ icon, text, label = text }) {
   const styles = useStyles();
   return (
     <View accessible aria-label={label} style={styles.note}>
-      <Icon name={icon} size={18} color="accent" />
+      <Icon name={icon} size={18} color="accent" style={styles.icon} />
       <Text style={styles.text}>{text}</Text>
     </View>
   );
@@ -23,5 +23,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radius.control,
     backgroundColor: colors.surface,
   },
+  // As wide as an OptionRow's icon tile, so that their texts line up.
+  icon: { width: sizes.pill, marginLeft: 1, textAlign: 'center' },
   text: { flex: 1 },
 }));

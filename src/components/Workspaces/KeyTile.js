@@ -16,16 +16,17 @@ function wrapKey(key) {
 
 /**
  * A project's key, or a workspace's initial, on a gradient chosen from its letters. Decorative.
- * @param {{text: string}} props
+ * @param {{text: string, size?: number}} props
  */
-export function KeyTile({ text }) {
-  const fontSize = FONT_SIZES_BY_LENGTH[Array.from(text).length];
+export function KeyTile({ text, size = sizes.touchTarget }) {
+  const scale = size / sizes.touchTarget;
+  const fontSize = FONT_SIZES_BY_LENGTH[Array.from(text).length] * scale;
 
   return (
     <Gradient
       aria-hidden
       name={GRADIENT_NAMES[getDefaultColorIndex(text, GRADIENT_NAMES.length)]}
-      style={styles.tile}>
+      style={[styles.tile, { width: size, height: size, borderRadius: radius.control * scale }]}>
       <Text
         weight="extrabold"
         color="onPrimary"
@@ -38,11 +39,5 @@ export function KeyTile({ text }) {
 }
 
 const styles = StyleSheet.create({
-  tile: {
-    width: sizes.touchTarget,
-    height: sizes.touchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.control,
-  },
+  tile: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -5,12 +5,13 @@ import { spacing } from '../../theme';
 import { OfflineHint } from '../Form/OfflineHint';
 import { Button, CardList, EmptyState, useIsTablet, useRefreshControl } from '../ui';
 import { QueryPlaceholder } from './QueryPlaceholder';
+import { TileCard } from './TileCard';
 
 /**
  * The workspaces or projects of a query, with its loading, error and empty states.
  * @param {object} props
  * @param {import('@tanstack/react-query').UseQueryResult<Array<{id: string}>>} props.query
- * @param {(record: any) => import('react').ReactElement} props.renderRecord
+ * @param {(record: any) => object} props.getCardProps Returns the props of a TileCard.
  * @param {{icon: string, title: string, message: string}} props.emptyState
  * @param {string} props.createLabel
  * @param {() => void} props.onCreate
@@ -20,7 +21,7 @@ import { QueryPlaceholder } from './QueryPlaceholder';
  */
 export function PickerList({
   query,
-  renderRecord,
+  getCardProps,
   emptyState,
   createLabel,
   onCreate,
@@ -45,7 +46,7 @@ export function PickerList({
   return (
     <CardList
       data={query.data}
-      renderItem={({ item }) => renderRecord(item)}
+      renderItem={({ item }) => <TileCard isLarge={isTablet} {...getCardProps(item)} />}
       refreshControl={refreshControl}
       ListHeaderComponentStyle={styles.header}
       ListHeaderComponent={header}

@@ -4,6 +4,8 @@ import { spacing } from '../../theme';
 import { Badge, Card, Icon, Text } from '../ui';
 import { KeyTile } from './KeyTile';
 
+const LARGE_TILE_SIZE = 64;
+
 /**
  * A workspace or a project, as a card that opens it.
  * @param {object} props Also takes the props of Touchable.
@@ -12,25 +14,36 @@ import { KeyTile } from './KeyTile';
  * @param {string} [props.subtitle]
  * @param {string | null} [props.badge]
  * @param {string} [props.icon]
+ * @param {boolean} [props.isLarge] For a tablet's grid.
  */
-export function TileCard({ tileText, title, subtitle, badge, icon = 'chevron-right', ...props }) {
+export function TileCard({
+  tileText,
+  title,
+  subtitle,
+  badge,
+  icon = 'chevron-right',
+  isLarge,
+  ...props
+}) {
   return (
     <Card
       label={[title, subtitle, badge].filter(Boolean).join(', ')}
-      style={styles.card}
+      style={[styles.card, isLarge && styles.largeCard]}
       {...props}>
-      <KeyTile text={tileText} />
+      <KeyTile text={tileText} size={isLarge ? LARGE_TILE_SIZE : undefined} />
       <View style={styles.texts}>
-        <Text variant="section" numberOfLines={2}>
-          {title}
-        </Text>
+        <View style={styles.heading}>
+          <Text variant="section" numberOfLines={2} style={styles.title}>
+            {title}
+          </Text>
+          {badge ? <Badge label={badge} tone="amber" /> : null}
+        </View>
         {subtitle ? (
           <Text variant="metadata" color="secondaryText" numberOfLines={2}>
             {subtitle}
           </Text>
         ) : null}
       </View>
-      {badge ? <Badge label={badge} tone="amber" /> : null}
       <Icon name={icon} />
     </Card>
   );
@@ -44,5 +57,8 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     padding: spacing.md,
   },
-  texts: { flex: 1 },
+  largeCard: { gap: spacing.lg, padding: spacing.xl },
+  texts: { flex: 1, gap: 2 },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  title: { flexShrink: 1 },
 });

@@ -9,7 +9,7 @@ import { Touchable } from './Touchable';
 const CONTENT_COLORS = {
   primary: 'onPrimary',
   secondary: 'text',
-  danger: 'danger',
+  danger: 'onAlert',
   link: 'accent',
 };
 
@@ -33,16 +33,18 @@ export function Button({
 }) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const color = CONTENT_COLORS[variant];
+  // A dimmed gradient leaves its label unreadable on a dark ground.
+  const look = variant === 'primary' && props.isDisabled ? 'secondary' : variant;
+  const color = CONTENT_COLORS[look];
   const isSmall = isCompact || variant === 'link';
   return (
     <Touchable
       label={label}
       aria-busy={isLoading}
       onPress={isLoading ? undefined : onPress}
-      style={[styles.button, isCompact && styles.compact, styles[variant], style]}
+      style={[styles.button, isCompact && styles.compact, styles[look], style]}
       {...props}>
-      {variant === 'primary' && <Gradient style={StyleSheet.absoluteFill} />}
+      {look === 'primary' && <Gradient style={StyleSheet.absoluteFill} />}
       {isLoading && <ActivityIndicator color={colors[color]} />}
       {icon && !isLoading && <Icon name={icon} size={18} color={color} />}
       <Text
@@ -56,14 +58,15 @@ export function Button({
   );
 }
 
-const useStyles = createStyles(({ colors, tones }) => ({
+const useStyles = createStyles(({ colors }) => ({
   button: {
+    maxWidth: '100%',
     minHeight: sizes.control,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.xxl,
+    paddingHorizontal: spacing.xl,
     paddingVertical: spacing.sm,
     borderRadius: radius.control,
     overflow: 'hidden',
@@ -71,7 +74,7 @@ const useStyles = createStyles(({ colors, tones }) => ({
   compact: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.lg },
   primary: { backgroundColor: colors.primary },
   secondary: { backgroundColor: colors.fill },
-  danger: { backgroundColor: tones.red.fill },
+  danger: { backgroundColor: colors.alert },
   link: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, paddingHorizontal: 0 },
   label: { flexShrink: 1, textAlign: 'center' },
 }));

@@ -62,6 +62,7 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     boxShadow: shadows.lifted,
   },
   texts: { gap: spacing.sm },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  // Stacked buttons put Cancel last, as on both platforms.
+  buttons: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: spacing.sm },
   button: { flexGrow: 1, minWidth: '45%' },
 }));

@@ -46,7 +46,7 @@ export function OptionRow({
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="metadata" color="secondaryText" numberOfLines={2}>
+          <Text variant="metadata" color="secondaryText" numberOfLines={3}>
             {subtitle}
           </Text>
         ) : null}

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { sizes, spacing } from '../../theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { splitSubtitle } from './splitSubtitle';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useIsNarrowerThan } from './useIsNarrowerThan';
@@ -11,14 +12,34 @@ import { useIsNarrowerThan } from './useIsNarrowerThan';
 // Below this width, four buttons leave too little room for a full-size title.
 const REGULAR_MIN_WIDTH = 375;
 const MAX_FONT_SCALE = 1.5;
-const MAX_UNBROKEN_LENGTH = 16;
+const MAX_TITLE_FONT_SCALE = 1.75;
+// The width that the margins and four buttons take from the titles.
+const CONTROLS_WIDTHS = { regular: 242, compact: 216 };
+const SUBTITLE_CHARACTER_WIDTH = 5.45;
 
-/** Makes "Planned · 18 – 29 Jan" wrap at a separator instead of inside one of its short parts. */
-function preventInnerBreaks(subtitle) {
-  return subtitle
-    .split(' · ')
-    .map((part) => (part.length <= MAX_UNBROKEN_LENGTH ? part.replaceAll(' ', '\u00A0') : part))
-    .join('\u00A0· ');
+function Subtitle({ text, isCompact, hasChevron }) {
+  const { width, fontScale } = useWindowDimensions();
+  const availableWidth = width - CONTROLS_WIDTHS[isCompact ? 'compact' : 'regular'];
+  const characterWidth = SUBTITLE_CHARACTER_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
+  const lines = splitSubtitle(text, availableWidth / characterWidth);
+  return (
+    <View style={styles.titleRow}>
+      <View style={styles.title}>
+        {lines.map((line, index) => (
+          <Text
+            key={index}
+            variant="metadata"
+            color="secondaryText"
+            // A single word, such as an email address, would wrap at an arbitrary letter.
+            numberOfLines={index === lines.length - 1 && line.includes(' ') ? 2 : 1}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {line}
+          </Text>
+        ))}
+      </View>
+      {hasChevron && <Icon name="chevron-down" size={14} color="secondaryText" />}
+    </View>
+  );
 }
 
 /**
@@ -30,6 +51,7 @@ function preventInnerBreaks(subtitle) {
  * @param {() => void} [props.onTitlePress] Makes the title a button with a chevron.
  * @param {() => void} [props.onSubtitlePress] The same, with the chevron after the subtitle.
  * @param {import('react').ReactNode} [props.actions] Icon buttons after the title.
+ * @param {boolean} [props.isCrowded] With three actions, a compact header also narrows its margins.
  */
 export function ScreenHeader({
   title,
@@ -39,6 +61,7 @@ export function ScreenHeader({
   onTitlePress,
   onSubtitlePress,
   actions,
+  isCrowded,
 }) {
   const { t } = useTranslation();
   const isCompact = useIsNarrowerThan(REGULAR_MIN_WIDTH);
@@ -51,29 +74,24 @@ export function ScreenHeader({
           variant={isCompact ? 'section' : 'title'}
           weight="extrabold"
           numberOfLines={isCompact ? 2 : 1}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
           style={styles.title}>
           {title}
         </Text>
         {onTitlePress && <Icon name="chevron-down" size={18} />}
       </View>
       {subtitle ? (
-        <View style={styles.titleRow}>
-          <Text
-            style={styles.title}
-            variant="metadata"
-            color="secondaryText"
-            numberOfLines={isCompact ? 2 : 1}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}>
-            {preventInnerBreaks(subtitle)}
-          </Text>
-          {onSubtitlePress && <Icon name="chevron-down" size={14} color="secondaryText" />}
-        </View>
+        <Subtitle text={subtitle} isCompact={isCompact} hasChevron={Boolean(onSubtitlePress)} />
       ) : null}
     </>
   );
   return (
-    <View style={[styles.header, isCompact && styles.compactHeader]}>
+    <View
+      style={[
+        styles.header,
+        isCompact && styles.compactHeader,
+        isCompact && isCrowded && styles.crowdedHeader,
+      ]}>
       {onBack && <IconButton icon="chevron-left" label={t('back')} onPress={onBack} />}
       {leading}
       {onPress ? (
@@ -100,7 +118,8 @@ const styles = StyleSheet.create({
     paddingTop: spacing.sm,
     paddingBottom: spacing.md,
   },
-  compactHeader: { gap: spacing.sm, paddingHorizontal: spacing.md },
+  compactHeader: { gap: spacing.sm },
+  crowdedHeader: { paddingHorizontal: spacing.md },
   titles: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center', marginRight: -6 },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   title: { flexShrink: 1 },

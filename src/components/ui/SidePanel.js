@@ -19,7 +19,7 @@ const SWIPE_CLOSE_DISTANCE = 64;
  * inset.
  * @param {object} props
  * @param {'left' | 'right'} props.side
- * @param {number} props.width
+ * @param {number} props.width Grows with the font scale.
  * @param {boolean} props.isOpen
  * @param {() => void} props.onClose
  * @param {import('react').ReactNode} props.children Mounted only while the panel is visible.
@@ -41,9 +41,10 @@ function SlidingPanel({ side, width: preferredWidth, isOpen, onClose, children }
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { width: windowWidth, fontScale } = useWindowDimensions();
   const width = Math.min(
-    preferredWidth + insets[side],
-    useWindowDimensions().width - sizes.touchTarget
+    preferredWidth * Math.max(fontScale, 1) + insets[side],
+    windowWidth - sizes.touchTarget
   );
   const closeDirection = side === 'left' ? -1 : 1;
   const openRatio = useSharedValue(0);

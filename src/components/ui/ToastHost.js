@@ -12,6 +12,8 @@ import { useKeyboardHeight } from './useKeyboardHeight';
 const MESSAGE_DURATION_MS = 4000;
 const ACTION_DURATION_MS = 6000;
 const SLIDE_DURATION_MS = 180;
+// On a tablet, this keeps a toast at the left, clear of the docked activity panel.
+const MAX_WIDTH = 420;
 
 /** @param {import('./useOverlay').ToastOptions} options */
 export function showToast(options) {
@@ -82,10 +84,9 @@ export const ToastHost = memo(function ToastHost() {
 });
 
 const useStyles = createStyles(({ colors, shadows }) => ({
-  host: { pointerEvents: 'box-none', marginHorizontal: spacing.screen },
+  host: { pointerEvents: 'box-none', maxWidth: MAX_WIDTH, marginHorizontal: spacing.screen },
   toast: {
     width: '100%',
-    maxWidth: sizes.contentWidth,
     minHeight: sizes.control,
     flexDirection: 'row',
     flexWrap: 'wrap',
