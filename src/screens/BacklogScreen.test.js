@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildItem, buildRelease, buildSprint } from '../../test/builders';
 import { pressButton } from '../../test/interactions';
+import { renderApp } from '../../test/renderApp';
 import {
   buildStories,
   listRowTitles,
@@ -179,4 +180,13 @@ describe('row menu', () => {
     expect(screen.getByText('Plan to…')).toBeOnTheScreen();
     expect(screen.queryByText('Delete story')).toBeNull();
   });
+});
+
+it("shows the project's key before the totals when its name is long", async () => {
+  await renderApp({
+    project: { name: 'Online Shop', key: 'OS' },
+    items: [buildItem({ points: 8 })],
+  });
+
+  expect(await screen.findByText('OS · 1 story · 8 pts')).toBeOnTheScreen();
 });
