@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildItem, buildSprint, createId } from '../../test/builders';
-import { pressButton } from '../../test/interactions';
+import { fillField, pressButton } from '../../test/interactions';
 import { renderApp } from '../../test/renderApp';
 import { openItem, renderItemDetail } from '../../test/renderItemDetail';
 
@@ -121,6 +121,18 @@ describe('deletion', () => {
       expect(screen.queryAllByRole('button', { name: 'Delete story' })).toHaveLength(expectedCount);
     }
   );
+
+  it('says that the story was deleted beside a description typed offline', async () => {
+    const { fakeApi, story, user, setOffline } = await renderItemDetail();
+    await setOffline(true);
+    await fillField('Description', 'Typed offline');
+    await fakeApi.connectAs(user).items.delete(story.id);
+
+    await setOffline(false);
+
+    expect(await screen.findByText(/^Its item was deleted/)).toBeOnTheScreen();
+    expect(screen.getByText('Typed offline')).toBeOnTheScreen();
+  });
 
   it('closes the open picker and says so when the story is deleted on another phone', async () => {
     const { fakeApi, story, user } = await renderItemDetail();

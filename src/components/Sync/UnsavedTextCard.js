@@ -46,7 +46,9 @@ export function UnsavedTextCard({ unsavedText, onEdit }) {
       <Text variant="metadata" color="danger">
         {errorKey
           ? t(`common:validation.${errorKey}`)
-          : t(`unsaved.${reason}`, { name: updatedBy ?? t('teammate') })}
+          : t(`unsaved.${isItemDeleted ? 'itemDeleted' : reason}`, {
+              name: updatedBy ?? t('teammate'),
+            })}
       </Text>
       <View style={styles.actions}>
         <Button
