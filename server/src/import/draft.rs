@@ -18,7 +18,6 @@ pub struct ParsedFile {
 }
 
 pub struct Draft {
-    pub source: Source,
     pub row: usize,
     pub row_type: RowType,
     pub title: String,
@@ -64,18 +63,6 @@ pub fn parse_rows(Table { header, rows }: Table) -> Result<ParsedFile, FileError
         (draft.rank.is_none(), number.map_or(u64::MAX, f64::to_bits), draft.rank.clone())
     });
     Ok(ParsedFile { header, drafts })
-}
-
-impl Draft {
-    /// Returns a description line that lets search find the item by its Jira or Linear key.
-    pub fn describe_tracker_key(&self) -> Option<String> {
-        let tracker_name = match self.source {
-            Source::Jira => "Jira",
-            Source::Linear => "Linear",
-            Source::Furlong | Source::Spreadsheet => return None,
-        };
-        Some(format!("{tracker_name} key: {}", self.key.as_ref()?))
-    }
 }
 
 /// The `import_key` or `import_alias` of the item that has the id `id` in `source`.

@@ -1,7 +1,5 @@
 //! Fits one row to the rules of an item, and records each change that this takes.
 
-use std::iter;
-
 use serde::Serialize;
 use uuid::Uuid;
 
@@ -15,8 +13,6 @@ use super::{
     values::{RowType, convert_status, is_placeholder},
 };
 use crate::items::{DESCRIPTION_LENGTH, ItemType, POINT_VALUES, Severity, Status, TITLE_LENGTH};
-
-const PARAGRAPH_SEPARATOR: &str = "\n\n";
 
 /// The serialized names are those of the columns of `items`.
 #[derive(Serialize)]
@@ -113,18 +109,14 @@ impl ItemBuilder<'_> {
         Some(format!("{}: {name}", if is_epic { "Epic" } else { "Parent" }))
     }
 
-    /// The line with the tracker's key comes last, and is never truncated.
     fn resolve_description(&mut self, footer_lines: impl Iterator<Item = String>) -> String {
-        let key_line = self.draft.describe_tracker_key();
-        let reserved_length =
-            key_line.as_ref().map_or(0, |line| PARAGRAPH_SEPARATOR.len() + line.chars().count());
-        let mut text =
-            join_paragraphs(iter::once(self.draft.description.clone()).chain(footer_lines));
-        if let Some(truncated) = truncate_text(&text, DESCRIPTION_LENGTH.end() - reserved_length) {
-            self.changes.push(Reason::new(ReasonCode::DescriptionTruncated));
-            text = truncated;
-        }
-        join_paragraphs(iter::once(text).chain(key_line))
+        let body = Some(self.draft.description.clone()).filter(|body| !body.is_empty());
+        let description = body.into_iter().chain(footer_lines).collect::<Vec<_>>().join("\n\n");
+        let Some(truncated) = truncate_text(&description, *DESCRIPTION_LENGTH.end()) else {
+            return description;
+        };
+        self.changes.push(Reason::new(ReasonCode::DescriptionTruncated));
+        truncated
     }
 
     fn resolve_assignee(&mut self, stored: &StoredRecords) -> Option<Uuid> {
@@ -156,8 +148,4 @@ impl ItemBuilder<'_> {
         }
         Some(points)
     }
-}
-
-fn join_paragraphs(paragraphs: impl Iterator<Item = String>) -> String {
-    paragraphs.filter(|text| !text.is_empty()).collect::<Vec<_>>().join(PARAGRAPH_SEPARATOR)
 }

@@ -95,8 +95,7 @@ fn list_left_out_columns<'a>(
         draft.filled_columns.iter().map(|&index| &file.header.columns[usize::from(index)]);
     columns.filter(move |column| match column.field {
         None | Some(Field::Sprint | Field::Comment | Field::Labels | Field::Resolution) => true,
-        Some(Field::StartedAt | Field::CompletedAt | Field::CanceledAt) => true,
-        Some(Field::Key) => draft.describe_tracker_key().is_none(),
+        Some(Field::Key | Field::StartedAt | Field::CompletedAt | Field::CanceledAt) => true,
         Some(Field::Severity | Field::Priority) => item_type != ItemType::Issue,
         Some(Field::Release) => item_type == ItemType::Task,
         Some(_) => false,

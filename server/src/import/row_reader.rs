@@ -95,7 +95,6 @@ impl<'a> RowReader<'a> {
         let import_key =
             format_import_key(self.source, &tracker_id.map_or_else(content_hash, create_excerpt));
         Ok(Draft {
-            source: self.source,
             row: self.row,
             row_type,
             skip_reason: self.find_skip_reason(row_type, &title),
