@@ -51,7 +51,7 @@ defineBoardScene('-add-task', async ({ page }) => {
 defineBoardScene('-filtered', async ({ page }) => {
   await tapButton(page, 'Filter by assignee');
   await tapButton(page, /^Sam/);
-  await page.getByText('Clear filter').waitFor();
+  await page.getByRole('button', { name: 'Clear filter' }).waitFor();
 });
 
 async function openPlannedSprint({ page }) {

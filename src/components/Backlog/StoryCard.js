@@ -78,7 +78,11 @@ export function StoryCard({
           {story.title}
         </Text>
         <View style={styles.metadata}>
-          <Text variant="metadata" color="secondaryText" numberOfLines={1} style={styles.key}>
+          <Text
+            variant="metadata"
+            color="secondaryText"
+            numberOfLines={1}
+            style={styles.unshrinkable}>
             {itemKey}
           </Text>
           {tasks.length > 0 && (
@@ -90,7 +94,7 @@ export function StoryCard({
             </View>
           )}
           <CommentCount item={story} />
-          {hasStatusLabel && <StatusBadge item={story} />}
+          {hasStatusLabel && <StatusBadge item={story} style={styles.unshrinkable} />}
           {hasStatus && !hasStatusLabel && (
             <Icon
               name={STATUS_APPEARANCE[story.status].icon}
@@ -146,7 +150,7 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     gap: spacing.sm,
     overflow: 'hidden',
   },
-  key: { flexShrink: 0 },
+  unshrinkable: { flexShrink: 0 },
   taskCount: { flexDirection: 'row', alignItems: 'center', gap: 3 },
   checkbox: {
     width: AVATAR_SIZE,

@@ -2,11 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { NO_ISSUE_FILTER, SEVERITIES } from '../../domain/issues';
-import { sizes, spacing } from '../../theme';
+import { spacing } from '../../theme';
+import { ClearFilterButton } from '../Board/ClearFilterButton';
 import { AssigneeFilterSheet } from '../Item/AssigneeFilterSheet';
 import { SEVERITY_APPEARANCE } from '../Item/itemAppearance';
 import { ToneTile } from '../Item/ToneTile';
-import { IconButton, MenuSheet, Pill, useOverlay } from '../ui';
+import { MenuSheet, Pill, useOverlay } from '../ui';
 import { useFilterNames } from './useFilterNames';
 
 function SeverityFilterSheet({ value, onChange }) {
@@ -57,14 +58,7 @@ export function IssueFilters({ filter, onChange }) {
         />
       ))}
       {(names.severity ?? names.assignee) !== null && (
-        <IconButton
-          variant="plain"
-          icon="x"
-          color="accent"
-          label={t('filter.clear')}
-          onPress={() => onChange(NO_ISSUE_FILTER)}
-          style={styles.clear}
-        />
+        <ClearFilterButton label={t('filter.clear')} onPress={() => onChange(NO_ISSUE_FILTER)} />
       )}
     </View>
   );
@@ -79,5 +73,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.screen,
   },
   shrinkingPill: { flexShrink: 1 },
-  clear: { margin: (sizes.pill - sizes.touchTarget) / 2 },
 });

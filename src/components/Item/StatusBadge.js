@@ -8,8 +8,11 @@ import { StatusPickerSheet } from './StatusPickerSheet';
 
 const BADGE_HEIGHT = 19;
 
-/** @param {{item: object, isEditable?: boolean}} props An editable badge opens the status picker. */
-export function StatusBadge({ item, isEditable = false }) {
+/**
+ * @param {{item: object, isEditable?: boolean, style?: object}} props An editable badge opens the
+ *   status picker.
+ */
+export function StatusBadge({ item, isEditable = false, style }) {
   const { t } = useTranslation('item');
   const { openSheet } = useOverlay();
   const value = t(`common:status.${item.status}`);
@@ -20,6 +23,7 @@ export function StatusBadge({ item, isEditable = false }) {
       tone={STATUS_APPEARANCE[item.status].tone}
       icon={hasCheck ? 'check' : undefined}
       hasChevron={isEditable && !hasCheck}
+      style={style}
     />
   );
   if (!isEditable) return badge;

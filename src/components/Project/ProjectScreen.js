@@ -64,6 +64,12 @@ export function ProjectScreen({
     [isWide, setPrefersDocked]
   );
 
+  function closeDock() {
+    setPrefersDocked(false);
+    // The panel can have been open when a rotation docked it.
+    closePanel();
+  }
+
   return (
     <>
       <Screen collapsable={false} aria-hidden={isMenuOpen || isActivityOpen} style={styles.screen}>
@@ -93,7 +99,7 @@ export function ProjectScreen({
         </View>
         {isActivityDocked && (
           <View style={[styles.dock, { marginTop: -topInset, paddingTop: topInset }]}>
-            <ActivityPanel {...activity} isDocked onClose={() => setPrefersDocked(false)} />
+            <ActivityPanel {...activity} isDocked onClose={closeDock} />
           </View>
         )}
       </Screen>

@@ -87,3 +87,13 @@ it('docks an open activity panel when a rotation makes room for it', async () =>
 
   expect(screen.getByText('Gift cards')).toBeOnTheScreen();
 });
+
+it('closes the activity panel with one press after a rotation has docked it', async () => {
+  await renderBacklog();
+  await pressButton('Activity');
+  await setWindowWidth(820);
+
+  await pressButton('Close activity');
+
+  expect(screen.queryByRole('button', { name: 'Close activity' })).not.toBeOnTheScreen();
+});

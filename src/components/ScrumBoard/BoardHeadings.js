@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { groupByColumn } from '../../domain/sprintLanes';
 import { spacing } from '../../theme';
+import { ClearFilterButton } from '../Board/ClearFilterButton';
 import { ColumnHeadings } from '../Board/ColumnHeadings';
 import { AssigneeFilterSheet } from '../Item/AssigneeFilterSheet';
 import { SmallControl } from '../Item/SmallControl';
@@ -35,7 +36,7 @@ export function BoardHeadings({ lanes, assigneeFilter, onChangeFilter }) {
             onPress={openFilter}
             style={styles.filterPill}
           />
-          <Pill icon="x" label={t('filter.clear')} onPress={() => onChangeFilter(null)} />
+          <ClearFilterButton label={t('filter.clear')} onPress={() => onChangeFilter(null)} />
         </View>
       )}
       {lanes.length > 0 && (
@@ -60,6 +61,7 @@ export function BoardHeadings({ lanes, assigneeFilter, onChangeFilter }) {
 const styles = StyleSheet.create({
   filters: {
     flexDirection: 'row',
+    alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.screen,
     paddingTop: spacing.sm,
