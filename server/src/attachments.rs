@@ -16,7 +16,7 @@ use crate::{
     comments::{self, Comment},
     error::{ApiError, ApiResult},
     extract::Path,
-    project_transaction::{self, WriteResponse, Writer},
+    project_transaction::{self, Target, WriteResponse, Writer},
     projects::fetch_member_project,
     realtime::Event,
     state::AppState,
@@ -63,23 +63,25 @@ struct CreateAttachmentRequest {
     ),
 )]
 async fn create_attachment(
+    State(state): State<AppState>,
+    caller: Caller,
     writer: Writer,
     Path(comment_id): Path<Uuid>,
     upload: Upload,
 ) -> ApiResult<WriteResponse> {
     // Checked before anything reaches the disk, and again under the lock.
-    let pool = &writer.state.pool;
+    let pool = &state.pool;
     let comment = comments::fetch_comment(pool, comment_id).await?;
-    fetch_member_project(pool, comment.project_id, writer.user_id, "comment").await?;
-    comment.require_author(writer.user_id)?;
+    fetch_member_project(pool, comment.project_id, caller.user_id, "comment").await?;
+    comment.require_author(caller.user_id)?;
 
-    let (file, id) = upload.receive_file(&writer.state, MAX_ATTACHMENT_BYTES).await?;
+    let (file, id) = upload.receive_file(&state, MAX_ATTACHMENT_BYTES).await?;
     let id = id.unwrap_or_else(Uuid::new_v4);
     let file_name = parse_file_name(&file.file_name)?;
-    let target = comments::find_target(&writer, comment_id).await?;
+    let target = Target::Comment(comment_id);
     project_transaction::run(writer, target, move |mut transaction| async move {
         let comment = comments::fetch_project_comment(&mut transaction, comment_id).await?;
-        comment.require_author(transaction.writer.user_id)?;
+        comment.require_author(transaction.user_id)?;
         if comment.attachments.iter().any(|attachment| attachment.id == id) {
             return transaction.commit(StatusCode::OK, &comment).await;
         }

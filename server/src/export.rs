@@ -2,7 +2,8 @@
 
 use axum::{extract::State, http::header, response::IntoResponse};
 use csv::{QuoteStyle, Terminator, WriterBuilder};
-use sqlx::PgExecutor;
+use futures_util::{TryStreamExt, stream::BoxStream};
+use sqlx::PgPool;
 use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
 
@@ -18,7 +19,7 @@ use crate::{
 /// Without it, Excel reads the file in the system's legacy encoding.
 const BYTE_ORDER_MARK: &str = "\u{feff}";
 
-/// In the order of the cells that `select_rows` returns.
+/// In the order of the cells that `stream_rows` returns.
 const HEADER: [&str; 15] = [
     "Key",
     "Type",
@@ -52,22 +53,20 @@ async fn export_project(
 ) -> ApiResult<impl IntoResponse> {
     let project = fetch_member_project(&state.pool, id, caller.user_id, "project").await?;
     let _permit = state.full_load_permits.acquire().await.map_err(ApiError::internal)?;
-    let rows = select_rows(&state.pool, &project).await?;
-    let file = write_csv(&rows).map_err(ApiError::internal)?;
+    let file = write_csv(stream_rows(&state.pool, &project)).await?;
 
     let file_name = format!("{}-{}.csv", project.key, project.to_local_date(state.clock.now()));
     let headers = [
         (header::CONTENT_TYPE, "text/csv; charset=utf-8".to_owned()),
         (header::CONTENT_DISPOSITION, format!("attachment; filename=\"{file_name}\"")),
-        (header::CACHE_CONTROL, "no-store".to_owned()),
     ];
     Ok((headers, file))
 }
 
-async fn select_rows(
-    executor: impl PgExecutor<'_>,
-    project: &Project,
-) -> sqlx::Result<Vec<[String; HEADER.len()]>> {
+fn stream_rows<'a>(
+    pool: &'a PgPool,
+    project: &'a Project,
+) -> BoxStream<'a, sqlx::Result<[String; HEADER.len()]>> {
     let format_key = |number| format!("{}-{number}", project.key);
     let format_date = |instant| project.to_local_date(instant).to_string();
     // The join with memberships keeps a former member's address out of the file.
@@ -90,7 +89,7 @@ async fn select_rows(
         project.id,
         project.workspace_id,
     )
-    .map(|row| {
+    .map(move |row| {
         [
             format_key(row.number),
             format_label(&row.item_type),
@@ -109,8 +108,7 @@ async fn select_rows(
             row.id.to_string(),
         ]
     })
-    .fetch_all(executor)
-    .await
+    .fetch(pool)
 }
 
 /// Turns an enum value into the app's wording: `in_progress` becomes "In progress".
@@ -120,17 +118,19 @@ fn format_label(value: &str) -> String {
     label
 }
 
-fn write_csv(rows: &[[String; HEADER.len()]]) -> std::io::Result<Vec<u8>> {
+async fn write_csv(
+    mut rows: BoxStream<'_, sqlx::Result<[String; HEADER.len()]>>,
+) -> ApiResult<Vec<u8>> {
     let mut writer = WriterBuilder::new()
         .quote_style(QuoteStyle::Always)
         .terminator(Terminator::CRLF)
         .from_writer(Vec::from(BYTE_ORDER_MARK));
-    writer.write_record(HEADER)?;
-    for row in rows {
-        for cell in row {
-            writer.write_field(add_guard(cell).as_bytes())?;
-        }
-        writer.write_record(None::<&[u8]>)?;
+    writer.write_record(HEADER).map_err(ApiError::internal)?;
+    while let Some(row) = rows.try_next().await? {
+        let cells = row.each_ref().map(|cell| add_guard(cell));
+        writer
+            .write_record(cells.iter().map(|cell| cell.as_bytes()))
+            .map_err(ApiError::internal)?;
     }
-    writer.into_inner().map_err(|error| error.into_error())
+    writer.into_inner().map_err(ApiError::internal)
 }

@@ -21,6 +21,7 @@ mod users;
 mod workspaces;
 
 // Shared by the resources.
+pub mod allocator;
 mod authorization;
 mod cleanup;
 mod client_address;
@@ -34,6 +35,7 @@ mod extract;
 mod formula_guard;
 pub mod openapi;
 mod pagination;
+mod plans;
 mod project_transaction;
 pub mod rank;
 mod realtime;

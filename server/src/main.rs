@@ -1,10 +1,10 @@
 use std::{env, error::Error, io::IsTerminal, process::ExitCode, sync::Arc};
 
-use furlong_server::{clock::SystemClock, config::Config, server::Server};
+use furlong_server::{allocator, clock::SystemClock, config::Config, server::Server};
 use tracing_subscriber::EnvFilter;
 
-#[tokio::main]
-async fn main() -> ExitCode {
+fn main() -> ExitCode {
+    allocator::limit_retained_memory();
     let filter = EnvFilter::try_from_default_env()
         .unwrap_or_else(|_| "info,sqlx=warn,tokio_cron_scheduler=warn".into());
     tracing_subscriber::fmt()
@@ -13,7 +13,7 @@ async fn main() -> ExitCode {
         .with_target(false)
         .init();
 
-    match run_server().await {
+    match run_server() {
         Ok(()) => ExitCode::SUCCESS,
         Err(error) => {
             eprintln!("{error}");
@@ -22,6 +22,7 @@ async fn main() -> ExitCode {
     }
 }
 
+#[tokio::main]
 async fn run_server() -> Result<(), Box<dyn Error>> {
     let config = Config::parse(|name| env::var(name).ok())?;
     let server = Server::bind(config, Arc::new(SystemClock)).await?;

@@ -148,7 +148,7 @@ async fn update_project(
     Path(id): Path<Uuid>,
     Json(request): Json<UpdateProjectRequest>,
 ) -> ApiResult<WriteResponse> {
-    project_transaction::run(writer, Target::project(id), move |mut transaction| async move {
+    project_transaction::run(writer, Target::Project(id), move |mut transaction| async move {
         transaction.role.require_admin()?;
         let mut project = transaction.project.clone();
         if let Some(name) = request.name {
@@ -176,7 +176,7 @@ async fn update_project(
 /// Deletes a project and everything in it. Admins only.
 #[utoipa::path(delete, path = "/projects/{id}", responses((status = NO_CONTENT)))]
 async fn delete_project(writer: Writer, Path(id): Path<Uuid>) -> ApiResult<WriteResponse> {
-    project_transaction::run(writer, Target::project(id), move |mut transaction| async move {
+    project_transaction::run(writer, Target::Project(id), move |mut transaction| async move {
         transaction.role.require_admin()?;
         // Items go first, because they reference the sprints and releases that the cascade deletes.
         sqlx::query!("DELETE FROM items WHERE project_id = $1", id)

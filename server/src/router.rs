@@ -13,6 +13,7 @@ use tower_http::{
     catch_panic::CatchPanicLayer,
     compression::{CompressionLayer, Predicate, predicate::SizeAbove},
     cors::{AllowHeaders, AllowMethods, CorsLayer},
+    set_header::SetResponseHeaderLayer,
     trace::{DefaultOnResponse, TraceLayer},
 };
 use tracing::{Level, Span};
@@ -55,6 +56,11 @@ pub fn build_router(state: AppState, cors_origins: Vec<HeaderValue>) -> Router {
     let compression = CompressionLayer::new()
         .quality(CompressionLevel::Precise(2))
         .compress_when(SizeAbove::new(MIN_COMPRESSED_BYTES.into()).and(is_compressible));
+    // A phone's HTTP stack would keep responses on disk, also after sign-out.
+    let no_store = SetResponseHeaderLayer::if_not_present(
+        header::CACHE_CONTROL,
+        HeaderValue::from_static("no-store"),
+    );
     let cors = CorsLayer::new()
         .allow_origin(cors_origins)
         .allow_methods(AllowMethods::mirror_request())
@@ -74,6 +80,7 @@ pub fn build_router(state: AppState, cors_origins: Vec<HeaderValue>) -> Router {
         })
         .layer(DefaultBodyLimit::max(MAX_JSON_BYTES))
         .layer(CatchPanicLayer::custom(|_| ApiError::internal("handler panicked").into_response()))
+        .layer(no_store)
         .layer(compression)
         .layer(cors)
         .layer(trace)

@@ -57,6 +57,7 @@ impl Server {
             password_hasher: PasswordHasher::new(),
             write_permits: Default::default(),
             full_load_permits: Semaphore::new(MAX_CONCURRENT_FULL_LOADS),
+            import_permits: Default::default(),
             publisher: Publisher::start(pool.clone()),
             sockets: Default::default(),
             storage: Storage::open(config.storage_directory).await.map_err(StartError::Storage)?,

@@ -10,6 +10,8 @@ use std::{
 };
 
 use chrono::NaiveDate;
+use serde::{Serialize, Serializer};
+use serde_json::json;
 use sqlx::PgExecutor;
 use uuid::Uuid;
 
@@ -73,16 +75,15 @@ impl SnapshotDeltas {
             self.add_points(scope_id, -Points::from_estimate(item.points, item.status));
         }
     }
+}
 
-    /// The non-zero differences, as the rows that `jsonb_to_recordset` reads.
-    pub fn to_json(&self) -> serde_json::Value {
-        self.0
-            .iter()
-            .filter(|(_, points)| **points != Points::default())
-            .map(|(scope_id, points)| {
-                serde_json::json!({ "scope_id": scope_id, "remaining": points.remaining, "total": points.total })
-            })
-            .collect()
+/// The non-zero differences, as the rows that `jsonb_to_recordset` reads.
+impl Serialize for SnapshotDeltas {
+    fn serialize<S: Serializer>(&self, serializer: S) -> Result<S::Ok, S::Error> {
+        let deltas = self.0.iter().filter(|(_, points)| **points != Points::default());
+        serializer.collect_seq(deltas.map(|(scope_id, points)| {
+            json!({ "scope_id": scope_id, "remaining": points.remaining, "total": points.total })
+        }))
     }
 }
 

@@ -5,11 +5,7 @@ use sqlx::PgExecutor;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use crate::{
-    changes::VersionRange,
-    error::{ApiError, ApiResult},
-    project_transaction::ProjectTransaction,
-};
+use crate::{changes::VersionRange, project_transaction::ProjectTransaction};
 
 #[derive(Clone, Copy, Serialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "snake_case")]
@@ -19,17 +15,6 @@ pub enum RecordType {
     Sprint,
     Release,
     Member,
-}
-
-impl RecordType {
-    pub fn name(self) -> &'static str {
-        match self {
-            Self::Item => "item",
-            Self::Sprint => "sprint",
-            Self::Release => "release",
-            Self::Member => "member",
-        }
-    }
 }
 
 #[derive(Serialize, ToSchema)]
@@ -55,25 +40,6 @@ pub async fn insert_tombstones(
     .execute(transaction.connection())
     .await?;
     Ok(())
-}
-
-/// Answers 404 for a deleted `id`. Creates check this, so that a late one revives nothing.
-pub async fn require_not_deleted(
-    executor: impl PgExecutor<'_>,
-    record_type: RecordType,
-    id: Uuid,
-) -> ApiResult<()> {
-    let tombstone = sqlx::query!(
-        "SELECT id FROM tombstones WHERE id = $1 AND type = $2",
-        id,
-        record_type as RecordType,
-    )
-    .fetch_optional(executor)
-    .await?;
-    match tombstone {
-        Some(_) => Err(ApiError::not_found(record_type.name())),
-        None => Ok(()),
-    }
 }
 
 /// Marks the member as deleted in each project of the workspace, at its current version.

@@ -4,6 +4,8 @@ use serde::Serialize;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
+use crate::plans::PlanTarget;
+
 #[derive(Clone, Copy, Serialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "snake_case")]
 #[sqlx(type_name = "activity_kind", rename_all = "snake_case")]
@@ -13,14 +15,6 @@ pub enum ActivityKind {
     Commented,
     Planned,
     PointsChanged,
-}
-
-#[derive(Clone, Copy, PartialEq, Serialize, ToSchema, sqlx::Type)]
-#[serde(rename_all = "snake_case")]
-#[sqlx(type_name = "plan_target", rename_all = "snake_case")]
-pub enum PlanTarget {
-    Sprint,
-    Release,
 }
 
 /// Serializes to the columns of `activities`.

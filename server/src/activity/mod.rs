@@ -1,23 +1,26 @@
 //! The activity feed.
 
 mod entry;
+mod queries;
 
 use axum::extract::State;
 use chrono::{DateTime, Utc};
 use serde::{Deserialize, Serialize};
-use sqlx::PgExecutor;
 use utoipa::{IntoParams, ToSchema};
 use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
 
-pub use entry::{ActivityKind, NewActivity, PlanTarget};
+pub use entry::{ActivityKind, NewActivity};
+pub use queries::find_activity;
 
 use crate::{
     auth::Caller,
+    database::begin_snapshot_read,
     error::ApiResult,
     extract::{Json, Path, Query},
     items::ItemType,
     pagination::{Page, PageQuery},
+    plans::PlanTarget,
     projects::fetch_member_project,
     state::AppState,
 };
@@ -50,11 +53,20 @@ pub struct Activity {
     position: i64,
 }
 
-#[derive(Deserialize, ToSchema)]
+#[derive(Clone, Copy, Deserialize, ToSchema)]
 #[serde(rename_all = "snake_case")]
 enum Board {
     Backlog,
     Issues,
+}
+
+impl Board {
+    fn to_item_type(self) -> ItemType {
+        match self {
+            Self::Backlog => ItemType::Story,
+            Self::Issues => ItemType::Issue,
+        }
+    }
 }
 
 #[derive(Deserialize, IntoParams)]
@@ -85,48 +97,9 @@ async fn list_activity(
     Query(filter): Query<ActivityFilter>,
     Query(page): Query<PageQuery>,
 ) -> ApiResult<Json<Page<Activity>>> {
-    fetch_member_project(&state.pool, id, caller.user_id, "project").await?;
-    let item_type = filter.board.map(|board| match board {
-        Board::Backlog => ItemType::Story,
-        Board::Issues => ItemType::Issue,
-    });
-    let scope_ids: Vec<Uuid> = filter.sprint_id.into_iter().chain(filter.release_id).collect();
-    let rows = sqlx::query_as!(
-        Activity,
-        r#"SELECT activities.id, activities.project_id, item_id, type AS "item_type: ItemType",
-                  number AS item_number, title AS item_title, actor_id, display_name AS actor_name,
-                  kind AS "kind: ActivityKind", from_value AS "from", to_value AS "to",
-                  plan_target AS "plan_target: PlanTarget", at, position
-           FROM activities JOIN items ON items.id = item_id JOIN users ON users.id = actor_id
-           WHERE activities.project_id = $1 AND position < $2 AND scope_ids @> $3
-             AND ($4::item_type IS NULL OR type = $4) AND ($5::uuid IS NULL OR item_id = $5)
-           ORDER BY position DESC LIMIT $6"#,
-        id,
-        page.before_position(),
-        &scope_ids,
-        item_type as Option<ItemType>,
-        filter.item_id,
-        page.row_limit(),
-    )
-    .fetch_all(&state.pool)
-    .await?;
+    let mut snapshot = begin_snapshot_read(&state.pool).await?;
+    fetch_member_project(&mut *snapshot, id, caller.user_id, "project").await?;
+    let ids = queries::select_page_ids(&mut *snapshot, id, &filter, &page).await?;
+    let rows = queries::select_activities(&mut *snapshot, &ids).await?;
     Ok(Json(Page::from_rows(rows, &page, |activity| activity.position)))
-}
-
-pub async fn find_activity(
-    executor: impl PgExecutor<'_>,
-    id: Uuid,
-) -> sqlx::Result<Option<Activity>> {
-    sqlx::query_as!(
-        Activity,
-        r#"SELECT activities.id, activities.project_id, item_id, type AS "item_type: ItemType",
-                  number AS item_number, title AS item_title, actor_id, display_name AS actor_name,
-                  kind AS "kind: ActivityKind", from_value AS "from", to_value AS "to",
-                  plan_target AS "plan_target: PlanTarget", at, position
-           FROM activities JOIN items ON items.id = item_id JOIN users ON users.id = actor_id
-           WHERE activities.id = $1"#,
-        id,
-    )
-    .fetch_optional(executor)
-    .await
 }

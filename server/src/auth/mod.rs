@@ -14,7 +14,7 @@ use uuid::Uuid;
 pub use credentials::confirm_password;
 use credentials::{Credentials, verify_credentials};
 pub use password::PasswordHasher;
-pub use session::{Caller, TokenKeys};
+pub use session::{Caller, Token, TokenKeys};
 
 use crate::{
     client_address::ClientAddress,

@@ -15,7 +15,7 @@ use crate::{
 
 const PASSWORD_LENGTH: RangeInclusive<usize> = 8..=128;
 const MAX_CONCURRENT_HASHES: usize = 2;
-/// OWASP's 46 MiB, one pass. glibc returns a buffer of this size to the system; it keeps 19 MiB ones.
+/// OWASP's 46 MiB, one pass.
 const MEMORY_KIB: u32 = 46 * 1024;
 
 pub struct PasswordHasher {

@@ -2,11 +2,12 @@
 
 use axum::{
     extract::FromRequestParts,
-    http::{header, request::Parts},
+    http::{HeaderMap, header, request::Parts},
 };
 use chrono::{DateTime, TimeDelta, Utc};
 use jsonwebtoken::{Algorithm, DecodingKey, EncodingKey, Header, Validation};
 use serde::{Deserialize, Serialize};
+use sqlx::PgExecutor;
 use uuid::Uuid;
 
 use super::Credentials;
@@ -26,7 +27,7 @@ pub struct TokenKeys {
 impl TokenKeys {
     pub fn new(secret: &str) -> jsonwebtoken::errors::Result<Self> {
         let mut validation = Validation::new(Algorithm::HS256);
-        // `Caller::from_token` checks the expiry, against the injected clock.
+        // `Token::decode` checks the expiry, against the injected clock.
         validation.validate_exp = false;
         Ok(Self {
             encoding: EncodingKey::from_secret(secret.as_bytes())?,
@@ -45,6 +46,44 @@ struct Claims {
     exp: i64,
 }
 
+/// A correctly signed token that has not expired. Its session may have ended.
+#[derive(Clone, Copy)]
+pub struct Token {
+    pub user_id: Uuid,
+    pub session_id: Uuid,
+}
+
+impl Token {
+    pub fn decode(state: &AppState, token: &str) -> ApiResult<Self> {
+        let keys = &state.token_keys;
+        jsonwebtoken::decode::<Claims>(token, &keys.decoding, &keys.validation)
+            .ok()
+            .filter(|token| token.claims.exp > state.clock.now().timestamp())
+            .map(|token| Self { user_id: token.claims.sub, session_id: token.claims.sid })
+            .ok_or_else(ApiError::unauthorized)
+    }
+
+    pub fn from_headers(state: &AppState, headers: &HeaderMap) -> ApiResult<Self> {
+        let authorization = headers.get(header::AUTHORIZATION);
+        match authorization.and_then(|value| value.to_str().ok()?.split_once(' ')) {
+            Some((scheme, token)) if scheme.eq_ignore_ascii_case("bearer") => {
+                Self::decode(state, token)
+            }
+            _ => Err(ApiError::unauthorized()),
+        }
+    }
+
+    pub async fn require_active_session(
+        self,
+        executor: impl PgExecutor<'_>,
+        now: DateTime<Utc>,
+    ) -> ApiResult<Caller> {
+        let caller = Caller { user_id: self.user_id, session_id: self.session_id };
+        let is_active = caller.has_active_session(executor, now).await?;
+        is_active.then_some(caller).ok_or_else(ApiError::unauthorized)
+    }
+}
+
 /// The signed-in user. A handler that extracts it answers 401 without a valid bearer token.
 #[derive(Clone, Copy)]
 pub struct Caller {
@@ -53,27 +92,18 @@ pub struct Caller {
 }
 
 impl Caller {
-    pub async fn from_token(state: &AppState, token: &str) -> ApiResult<Self> {
-        let keys = &state.token_keys;
-        let claims = jsonwebtoken::decode::<Claims>(token, &keys.decoding, &keys.validation)
-            .map_err(|_| ApiError::unauthorized())?
-            .claims;
-        let caller = Self { user_id: claims.sub, session_id: claims.sid };
-        if claims.exp > state.clock.now().timestamp() && caller.has_active_session(state).await? {
-            Ok(caller)
-        } else {
-            Err(ApiError::unauthorized())
-        }
-    }
-
-    pub async fn has_active_session(&self, state: &AppState) -> sqlx::Result<bool> {
+    pub async fn has_active_session(
+        self,
+        executor: impl PgExecutor<'_>,
+        now: DateTime<Utc>,
+    ) -> sqlx::Result<bool> {
         sqlx::query_scalar!(
             r#"SELECT EXISTS (SELECT FROM sessions WHERE id = $1 AND user_id = $2 AND expires_at > $3) AS "exists!""#,
             self.session_id,
             self.user_id,
-            state.clock.now(),
+            now,
         )
-        .fetch_one(&state.pool)
+        .fetch_one(executor)
         .await
     }
 }
@@ -82,13 +112,8 @@ impl FromRequestParts<AppState> for Caller {
     type Rejection = ApiError;
 
     async fn from_request_parts(parts: &mut Parts, state: &AppState) -> ApiResult<Self> {
-        let authorization = parts.headers.get(header::AUTHORIZATION);
-        match authorization.and_then(|value| value.to_str().ok()?.split_once(' ')) {
-            Some((scheme, token)) if scheme.eq_ignore_ascii_case("bearer") => {
-                Self::from_token(state, token).await
-            }
-            _ => Err(ApiError::unauthorized()),
-        }
+        let token = Token::from_headers(state, &parts.headers)?;
+        token.require_active_session(&state.pool, state.clock.now()).await
     }
 }
 

@@ -10,7 +10,7 @@ use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
 
 pub use model::{Comment, build_excerpt};
-pub use queries::{fetch_comment, fetch_project_comment, find_comment, find_target};
+pub use queries::{fetch_comment, fetch_project_comment, find_comment};
 
 use crate::{
     auth::Caller,

@@ -6,7 +6,7 @@ use crate::{
     attachments::Attachment,
     error::{ApiError, ApiResult},
     pagination::PageQuery,
-    project_transaction::{ProjectTransaction, Target, Writer},
+    project_transaction::ProjectTransaction,
     realtime::Event,
 };
 
@@ -68,26 +68,6 @@ pub async fn select_page_ids(
     )
     .fetch_all(executor)
     .await
-}
-
-/// Finds the project of a deleted comment too, so that a repeated write reaches its response.
-pub async fn find_target(writer: &Writer, id: Uuid) -> ApiResult<Target> {
-    let project_id = sqlx::query_scalar!(
-        r#"SELECT project_id AS "project_id!" FROM comments WHERE id = $1
-           UNION ALL SELECT project_id FROM comment_tombstones WHERE id = $1"#,
-        id,
-    )
-    .fetch_optional(&writer.state.pool)
-    .await?
-    .ok_or_else(|| ApiError::not_found("comment"))?;
-    Ok(Target { project_id, resource: "comment" })
-}
-
-pub async fn require_not_deleted(executor: impl PgExecutor<'_>, id: Uuid) -> ApiResult<()> {
-    let tombstone = sqlx::query!("SELECT id FROM comment_tombstones WHERE id = $1", id)
-        .fetch_optional(executor)
-        .await?;
-    tombstone.map_or(Ok(()), |_| Err(ApiError::not_found("comment")))
 }
 
 /// Keeps the item's `updated_at`, so that a comment never conflicts with an edit.

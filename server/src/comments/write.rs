@@ -13,7 +13,6 @@ use crate::{
     notifications::notify_mentioned_users,
     project_transaction::{self, ClientHeaders, Target, WriteResponse, Writer},
     realtime::Event,
-    tombstones::RecordType,
 };
 
 #[derive(Deserialize, ToSchema)]
@@ -44,17 +43,17 @@ pub async fn create_comment(
     writer: Writer,
     Json(request): Json<CreateCommentRequest>,
 ) -> ApiResult<WriteResponse> {
-    let target = Target::find(&writer, RecordType::Item, request.item_id).await?;
+    let target = Target::Item(request.item_id);
     project_transaction::run(writer, target, move |mut transaction| async move {
         let item = fetch_project_item(&mut transaction, request.item_id).await?;
         let id = request.id.unwrap_or_else(Uuid::new_v4);
-        if let Some(comment) = queries::find_comment(transaction.connection(), id).await? {
+        if transaction.is_id_used(Target::Comment(id)).await? {
+            let comment = queries::fetch_project_comment(&mut transaction, id).await?;
             if comment.item_id != item.id {
                 return Err(ApiError::duplicate_id());
             }
             return transaction.commit(StatusCode::OK, &comment).await;
         }
-        queries::require_not_deleted(transaction.connection(), id).await?;
 
         let body = parse_body(&request.body, request.has_attachments.unwrap_or_default())?;
         let workspace_id = transaction.project.workspace_id;
@@ -69,7 +68,7 @@ pub async fn create_comment(
             id,
             item.project_id,
             item.id,
-            transaction.writer.user_id,
+            transaction.user_id,
             activity.id,
             body,
             &mentions,
@@ -94,10 +93,9 @@ pub async fn update_comment(
     Path(id): Path<Uuid>,
     Json(request): Json<UpdateCommentRequest>,
 ) -> ApiResult<WriteResponse> {
-    let target = queries::find_target(&writer, id).await?;
-    project_transaction::run(writer, target, move |mut transaction| async move {
+    project_transaction::run(writer, Target::Comment(id), move |mut transaction| async move {
         let comment = queries::fetch_project_comment(&mut transaction, id).await?;
-        comment.require_author(transaction.writer.user_id)?;
+        comment.require_author(transaction.user_id)?;
         let body = parse_body(&request.body, !comment.attachments.is_empty())?;
         let workspace_id = transaction.project.workspace_id;
         let members = select_members(transaction.connection(), workspace_id).await?;
@@ -132,10 +130,9 @@ pub async fn update_comment(
 /// Deletes a comment with its files, activity and notifications. Its author or an admin can.
 #[utoipa::path(delete, path = "/comments/{id}", params(ClientHeaders), responses((status = NO_CONTENT)))]
 pub async fn delete_comment(writer: Writer, Path(id): Path<Uuid>) -> ApiResult<WriteResponse> {
-    let target = queries::find_target(&writer, id).await?;
-    project_transaction::run(writer, target, move |mut transaction| async move {
+    project_transaction::run(writer, Target::Comment(id), move |mut transaction| async move {
         let comment = queries::fetch_project_comment(&mut transaction, id).await?;
-        if comment.author_id != transaction.writer.user_id {
+        if comment.author_id != transaction.user_id {
             transaction.role.require_admin()?;
         }
         sqlx::query!(

@@ -5,7 +5,7 @@ use super::{
     file_error::FileError,
     report::{Reason, ReasonCode},
     row_reader::RowReader,
-    table::Table,
+    table::read_table,
     text::normalize_keyword,
     values::{self, RowType},
 };
@@ -45,11 +45,9 @@ pub struct Draft {
     pub rank: Option<String>,
 }
 
-pub fn parse_rows(Table { header, rows }: Table) -> Result<ParsedFile, FileError> {
-    let mut drafts = rows
-        .iter()
-        .map(|row| RowReader::new(&header, row).read_draft())
-        .collect::<Result<Vec<_>, _>>()?;
+pub fn parse_file(bytes: Vec<u8>) -> Result<ParsedFile, FileError> {
+    let (header, mut drafts) =
+        read_table(bytes, |header, row| RowReader::new(header, row).read_draft())?;
     if let [_, .., last] = drafts.as_mut_slice()
         && !last.has_tracker_id
         && matches!(normalize_keyword(&last.title).as_str(), "total" | "grandtotal" | "sum")

@@ -4,7 +4,10 @@ use serde::Serialize;
 use serde_json::json;
 use utoipa::ToSchema;
 
-use super::table::{MAX_COLUMNS, MAX_FILLED_CELLS, MAX_ROWS};
+use super::{
+    rows::MAX_COLUMNS,
+    table::{MAX_FILLED_CELLS, MAX_ROWS},
+};
 use crate::error::ApiError;
 
 #[derive(Debug, thiserror::Error)]

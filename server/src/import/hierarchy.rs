@@ -7,7 +7,7 @@ use uuid::Uuid;
 use super::{
     draft::{Draft, ParsedFile, format_import_key},
     file_error::FileError,
-    queries::{StoredItem, StoredRecords},
+    stored::{StoredItem, StoredRecords},
     text::create_excerpt,
     values::RowType,
 };

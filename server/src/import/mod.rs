@@ -1,29 +1,34 @@
 //! CSV import: `table` reads the file, `draft` interprets its rows, `plan` compares them with the
-//! project, and `queries` stores the result.
+//! project, and `insert` stores the result.
 
 mod columns;
 mod draft;
 mod file_error;
 mod hierarchy;
+mod insert;
 mod new_item;
+mod permit;
 mod plan;
-mod queries;
 mod report;
 mod row_reader;
+mod rows;
+mod stored;
 mod table;
 mod text;
 mod values;
 
-use axum::http::StatusCode;
+use axum::{extract::State, http::StatusCode};
 use serde::Deserialize;
 use utoipa::{IntoParams, ToSchema};
 use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
 
 pub use file_error::ImportErrorDetails;
+pub use permit::ImportPermits;
 
-use self::{draft::ParsedFile, file_error::FileError, report::ImportReport};
+use self::report::ImportReport;
 use crate::{
+    auth::Caller,
     authorization::require_workspace_member,
     database::begin_snapshot_read,
     error::{ApiError, ApiResult},
@@ -31,7 +36,7 @@ use crate::{
     project_transaction::{self, Target, WriteResponse, Writer},
     projects::fetch_member_project,
     state::AppState,
-    storage::Upload,
+    storage::{FileContent, Upload},
 };
 
 const MAX_FILE_BYTES: usize = 20 * 1024 * 1024;
@@ -50,10 +55,10 @@ struct ImportQuery {
 }
 
 #[derive(ToSchema)]
+#[expect(dead_code, reason = "describes the multipart body in the OpenAPI document")]
 struct ImportRequest {
     /// A UTF-8 CSV file of at most 20 MiB and 20,000 rows.
-    #[schema(value_type = String, format = Binary)]
-    file: Vec<u8>,
+    file: FileContent,
 }
 
 /// Imports a CSV file in one transaction, with no activity and no notifications. Admins only.
@@ -66,42 +71,43 @@ struct ImportRequest {
     responses((status = OK, body = ImportReport)),
 )]
 async fn import_items(
+    State(state): State<AppState>,
+    caller: Caller,
     writer: Writer,
     Path(id): Path<Uuid>,
     Query(query): Query<ImportQuery>,
     upload: Upload,
 ) -> ApiResult<WriteResponse> {
-    let state = writer.state.clone();
     // Checked before the upload is read, and again under the project lock.
-    let project = fetch_member_project(&state.pool, id, writer.user_id, "project").await?;
-    require_workspace_member(&state.pool, project.workspace_id, writer.user_id)
+    let project = fetch_member_project(&state.pool, id, caller.user_id, "project").await?;
+    require_workspace_member(&state.pool, project.workspace_id, caller.user_id)
         .await?
         .require_admin()?;
-    let request = ImportRequest { file: upload.read_file(MAX_FILE_BYTES).await? };
-    let file = parse_upload(&state, request.file).await?;
+    // The upload waits on disk, so that memory holds only the file that has the permit.
+    let (upload, _) = upload.receive_file(&state, MAX_FILE_BYTES).await?;
+    let permit = state.import_permits.acquire().await;
+    let bytes = upload.into_bytes().await?;
+    // A task keeps running when the client disconnects, so each one owns the permit.
+    let parsing = tokio::task::spawn_blocking(move || (draft::parse_file(bytes), permit));
+    let (file, permit) = parsing.await.map_err(ApiError::internal)?;
+    let file = file?;
 
     if query.dry_run {
         let mut snapshot = begin_snapshot_read(&state.pool).await?;
-        let stored = queries::select_stored_records(&mut snapshot, &project).await?;
+        let stored = stored::select_stored_records(&mut snapshot, &project).await?;
         snapshot.commit().await?;
-        let report = plan::plan_import(&file, &stored)?.report;
+        let report = plan::plan_import(file, stored)?.report;
         return WriteResponse::new(StatusCode::OK, &report, project.version);
     }
-    project_transaction::run(writer, Target::project(id), |mut transaction| async move {
+    // A repeat skips the rows that are stored, so the report, which can be megabytes, is not kept.
+    let writer = writer.without_replay();
+    project_transaction::run(writer, Target::Project(id), |mut transaction| async move {
+        let _permit = permit;
         transaction.role.require_admin()?;
-        let stored = queries::select_stored_records(transaction.connection(), &project).await?;
-        let plan = plan::plan_import(&file, &stored)?;
-        queries::insert_records(&mut transaction, &plan).await?;
+        let stored = stored::select_stored_records(transaction.connection(), &project).await?;
+        let plan = plan::plan_import(file, stored)?;
+        insert::insert_records(&mut transaction, &plan).await?;
         transaction.commit(StatusCode::OK, &plan.report).await
     })
     .await
-}
-
-/// Parsing is CPU-bound, so it shares the limit of the full loads.
-async fn parse_upload(state: &AppState, bytes: Vec<u8>) -> ApiResult<ParsedFile> {
-    let _permit = state.full_load_permits.acquire().await.map_err(ApiError::internal)?;
-    let parse = move || draft::parse_rows(table::read_table(&bytes)?);
-    let result: Result<_, FileError> =
-        tokio::task::spawn_blocking(parse).await.map_err(ApiError::internal)?;
-    Ok(result?)
 }

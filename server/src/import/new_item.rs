@@ -7,9 +7,9 @@ use super::{
     columns::Source,
     draft::{Draft, format_import_key},
     hierarchy::Story,
-    queries::StoredRecords,
     report::{Reason, ReasonCode},
-    text::truncate_text,
+    stored::StoredRecords,
+    text::{join_with_spaces, truncate_text},
     values::{RowType, convert_status, is_placeholder},
 };
 use crate::items::{DESCRIPTION_LENGTH, ItemType, POINT_VALUES, Severity, Status, TITLE_LENGTH};
@@ -83,11 +83,10 @@ impl ItemBuilder<'_> {
 
     /// Returns the title, and the whole of one that had to be cut.
     fn resolve_title(&mut self) -> (String, Option<String>) {
-        let lines: Vec<_> = self.draft.title.lines().map(str::trim).collect();
-        if lines.len() > 1 {
+        if self.draft.title.contains('\n') {
             self.changes.push(Reason::new(ReasonCode::TitleLinesJoined));
         }
-        let title = lines.join(" ");
+        let title = join_with_spaces(self.draft.title.lines().map(str::trim));
         let Some(truncated) = truncate_text(&title, *TITLE_LENGTH.end()) else {
             return (title, None);
         };

@@ -11,8 +11,8 @@ use super::{
     file_error::FileError,
     hierarchy::Hierarchy,
     new_item::{ItemBuilder, NewItem},
-    queries::StoredRecords,
     report::{ImportCounts, ImportReport, Reason, ReasonCode, RowReport, count_left_out},
+    stored::StoredRecords,
     text::{create_excerpt, normalize_name, truncate_text},
 };
 use crate::{items::ItemType, validation::NAME_LENGTH};
@@ -30,11 +30,12 @@ pub struct NewRelease {
     name: String,
 }
 
-pub fn plan_import(file: &ParsedFile, stored: &StoredRecords) -> Result<ImportPlan, FileError> {
-    let skip_reasons = find_skip_reasons(&file.drafts, stored);
+/// It takes `file` and `stored` by value, so that their memory is free before the plan is stored.
+pub fn plan_import(file: ParsedFile, stored: StoredRecords) -> Result<ImportPlan, FileError> {
+    let skip_reasons = find_skip_reasons(&file.drafts, &stored);
     let item_ids: Vec<_> =
         skip_reasons.iter().map(|reason| reason.is_none().then(Uuid::new_v4)).collect();
-    let hierarchy = Hierarchy::build(file, stored, &item_ids)?;
+    let hierarchy = Hierarchy::build(&file, &stored, &item_ids)?;
     let mut releases = ReleaseResolver { ids: stored.release_ids.clone(), created: Vec::new() };
     let (mut items, mut rows, mut left_out) = (Vec::new(), Vec::new(), Vec::new());
 
@@ -43,11 +44,11 @@ pub fn plan_import(file: &ParsedFile, stored: &StoredRecords) -> Result<ImportPl
         if let Some(id) = item_ids[index] {
             let (parent, story) = (hierarchy.find_parent(index), hierarchy.find_story(index));
             let mut item =
-                ItemBuilder { draft, parent, story, changes: &mut reasons }.build(id, stored);
+                ItemBuilder { draft, parent, story, changes: &mut reasons }.build(id, &stored);
             if let Some(name) = draft.release_name.as_ref().filter(|_| story.is_none()) {
                 item.release_id = releases.resolve_id(name, &mut reasons);
             }
-            left_out.push(list_left_out_columns(file, draft, item.item_type));
+            left_out.push(list_left_out_columns(&file, draft, item.item_type));
             items.push(item);
         }
         if !reasons.is_empty() {

@@ -7,7 +7,7 @@ use super::{
     draft::{Draft, format_import_key},
     file_error::FileError,
     report::{Reason, ReasonCode},
-    table::Row,
+    rows::Row,
     text::{create_excerpt, normalize_keyword},
     values::{self, NumberError, RowType},
 };
@@ -149,7 +149,11 @@ impl<'a> RowReader<'a> {
             _ => "story",
         };
         let key = self.find_value(Field::Key).unwrap_or_default();
-        format!("{:x}", Sha256::digest([key, type_name, title, description].join("\0")))
+        let mut hasher = Sha256::new();
+        for part in [key, "\0", type_name, "\0", title, "\0", description] {
+            hasher.update(part);
+        }
+        format!("{:x}", hasher.finalize())
     }
 
     fn find_skip_reason(&self, row_type: RowType, title: &str) -> Option<Reason> {

@@ -1,17 +1,15 @@
 //! Reads a file's bytes as a header and rows, whatever its separator and its lines above the header.
 
-use std::{cmp::Reverse, collections::HashSet, iter};
-
-use csv::{ReaderBuilder, StringRecord};
+use std::{cmp::Reverse, collections::HashSet};
 
 use super::{
     columns::{Field, Header},
     file_error::FileError,
+    rows::{MAX_COLUMNS, Row, Rows},
     text::create_excerpt,
 };
 
 pub const MAX_ROWS: usize = 20_000;
-pub const MAX_COLUMNS: usize = 10_000;
 pub const MAX_FILLED_CELLS: usize = 2_000_000;
 const MAX_HEADER_ROW: usize = 100;
 const MAX_HEADER_OFFSET: usize = 1024 * 1024;
@@ -19,36 +17,24 @@ const MAX_REPORTED_COLUMNS: usize = 30;
 /// A one-column file matches them all. It gets the first, so that its commas stay text.
 const SEPARATORS: [u8; 4] = [b'\t', b',', b';', b'|'];
 
-pub struct Table {
-    pub header: Header,
-    pub rows: Vec<Row>,
-}
-
-pub struct Row {
-    /// As a spreadsheet numbers it: blank lines count, and line breaks inside a cell do not.
-    pub number: usize,
-    pub cells: StringRecord,
-    has_unclosed_quote: bool,
-}
-
-pub fn read_table(bytes: &[u8]) -> Result<Table, FileError> {
-    let text = std::str::from_utf8(bytes)
-        .map_err(|error| FileError::NotUtf8 { row: find_row_at(bytes, error.valid_up_to()) })?;
-    if let Some(offset) = text.find('\0') {
-        return Err(FileError::NulCharacter { row: find_row_at(bytes, offset) });
-    }
-    let text = text.trim_start_matches('\u{feff}').replace("\r\n", "\n").replace('\r', "\n") + "\n";
-
+/// Returns the header, and what `parse_row` makes of each row. Rows are parsed as they are read,
+/// because the cells of a wide file take eight times its size.
+pub fn read_table<T>(
+    bytes: Vec<u8>,
+    parse_row: impl Fn(&Header, &Row) -> Result<T, FileError>,
+) -> Result<(Header, Vec<T>), FileError> {
+    let text = decode_text(bytes)?;
+    let text = text.trim_start_matches('\u{feff}');
     let (separator, header_row, header) =
         find_header(&text[..text.floor_char_boundary(MAX_HEADER_OFFSET)])?;
     if let Some(duplicate) = header.list_columns(Field::Title).nth(1) {
         let value = duplicate.name.clone();
         return Err(FileError::DuplicateTitleColumn { row: header_row.number, value });
     }
-    let column_names: HashSet<_> = list_filled_cells(&header_row).collect();
+    let column_names: HashSet<_> = header_row.list_filled_cells().collect();
     let mut rows = Vec::new();
     let mut filled_cell_count = 0;
-    for row in read_rows(&text, separator) {
+    for row in Rows::new(text, separator) {
         // The header repeats where several exports were joined.
         let is_header = row.cells.as_byte_record() == header_row.cells.as_byte_record();
         if !is_header && is_other_header(&row, &column_names) {
@@ -58,7 +44,7 @@ pub fn read_table(bytes: &[u8]) -> Result<Table, FileError> {
             continue;
         }
         validate_row(&row, header.columns.len())?;
-        filled_cell_count += list_filled_cells(&row).count();
+        filled_cell_count += row.list_filled_cells().count();
         if filled_cell_count > MAX_FILLED_CELLS {
             return Err(FileError::TooManyCells);
         }
@@ -68,9 +54,30 @@ pub fn read_table(bytes: &[u8]) -> Result<Table, FileError> {
         if rows.len() == MAX_ROWS {
             return Err(FileError::TooManyRows);
         }
-        rows.push(row);
+        rows.push(parse_row(&header, &row)?);
     }
-    if rows.is_empty() { Err(FileError::NoRows) } else { Ok(Table { header, rows }) }
+    if rows.is_empty() { Err(FileError::NoRows) } else { Ok((header, rows)) }
+}
+
+/// Returns the text with every line, the last included, ended by a line feed. It makes no copy.
+fn decode_text(mut bytes: Vec<u8>) -> Result<String, FileError> {
+    let mut is_after_return = false;
+    bytes.retain_mut(|byte| {
+        let is_second_half = is_after_return && *byte == b'\n';
+        is_after_return = *byte == b'\r';
+        if is_after_return {
+            *byte = b'\n';
+        }
+        !is_second_half
+    });
+    bytes.push(b'\n');
+    let text = String::from_utf8(bytes).map_err(|error| FileError::NotUtf8 {
+        row: find_row_at(error.as_bytes(), error.utf8_error().valid_up_to()),
+    })?;
+    match text.find('\0') {
+        Some(offset) => Err(FileError::NulCharacter { row: find_row_at(text.as_bytes(), offset) }),
+        None => Ok(text),
+    }
 }
 
 fn find_row_at(bytes: &[u8], offset: usize) -> usize {
@@ -78,72 +85,32 @@ fn find_row_at(bytes: &[u8], offset: usize) -> usize {
     1 + unquoted_parts.flatten().filter(|&&byte| byte == b'\n').count()
 }
 
-/// Returns the rows that are not blank.
-fn read_rows(text: &str, separator: u8) -> impl Iterator<Item = Row> {
-    let mut reader = ReaderBuilder::new()
-        .delimiter(separator)
-        .has_headers(false)
-        .flexible(true)
-        .from_reader(text.as_bytes());
-    let mut number = 0;
-    let mut cells = StringRecord::new();
-    iter::from_fn(move || {
-        loop {
-            let start = reader.position().byte() as usize;
-            // A flexible reader of valid text in memory cannot fail.
-            reader.read_record(&mut cells).ok()?.then_some(())?;
-            let source = &text[start..reader.position().byte() as usize];
-            number += 1 + source.bytes().take_while(|&byte| byte == b'\n').count();
-            if is_blank(&cells) {
-                continue;
-            }
-            // `clone` would copy the whole buffer, which is as large as the longest row so far.
-            let cells = cells.iter().take(MAX_COLUMNS + 1).collect();
-            let has_unclosed_quote = !are_line_breaks_quoted(&cells, source);
-            return Some(Row { number, cells, has_unclosed_quote });
-        }
-    })
-}
-
-/// The reader accepts an unclosed quote, and reads the following lines into the cell, up to the
-/// next stray quote. Such a cell does not appear in `source` in its correctly quoted form.
-fn are_line_breaks_quoted(cells: &StringRecord, source: &str) -> bool {
-    let mut multiline_cells = cells.iter().filter(|cell| cell.contains('\n'));
-    let skip_cell = |rest, cell: &str| {
-        let quoted_cell = format!("\"{}\"", cell.replace('"', "\"\""));
-        str::split_once(rest, &quoted_cell).map(|(_, after)| after)
-    };
-    multiline_cells.try_fold(source, skip_cell).is_some()
-}
-
 /// Whether the row names a title column and mostly `column_names`, as another table's header does.
 fn is_other_header(row: &Row, column_names: &HashSet<&str>) -> bool {
-    let match_count = list_filled_cells(row).filter(|cell| column_names.contains(cell)).count();
+    let match_count = row.list_filled_cells().filter(|cell| column_names.contains(cell)).count();
     match_count >= 2
-        && match_count * 2 > list_filled_cells(row).count()
+        && match_count * 2 > row.list_filled_cells().count()
         && has_title(&Header::parse(&row.cells))
 }
 
 /// The header is the first row that has a title column and the most known columns.
 fn find_header(text: &str) -> Result<(u8, Row, Header), FileError> {
-    let mut candidates = Vec::new();
-    for separator in SEPARATORS {
-        for row in read_rows(text, separator).take(MAX_HEADER_ROW) {
+    let candidates = SEPARATORS.into_iter().flat_map(|separator| {
+        Rows::new(text, separator).take(MAX_HEADER_ROW).map(move |row| {
             let header = Header::parse(&row.cells);
-            candidates.push((separator, row, header));
-        }
-    }
+            (separator, row, header)
+        })
+    });
     let (separator, row, header) = candidates
-        .into_iter()
         .min_by_key(|(_, row, header)| {
-            let width = if has_title(header) { 0 } else { list_filled_cells(row).count() };
+            let width = if has_title(header) { 0 } else { row.list_filled_cells().count() };
             let score = (has_title(header), header.count_known_columns(), width);
             // Names ignore punctuation, so "#,Title" also matches as one cell. The split form wins.
             (Reverse(score), row.number, Reverse(row.cells.len()))
         })
         .ok_or(FileError::NoRows)?;
     if !has_title(&header) {
-        let names = list_filled_cells(&row).take(MAX_REPORTED_COLUMNS);
+        let names = row.list_filled_cells().take(MAX_REPORTED_COLUMNS);
         return Err(FileError::MissingTitleColumn { columns: names.map(create_excerpt).collect() });
     }
     Ok((separator, row, header))
@@ -164,16 +131,4 @@ fn validate_row(row: &Row, column_count: usize) -> Result<(), FileError> {
         Some(cell) => Err(FileError::ExtraCell { row: row.number, value: create_excerpt(cell) }),
         None => Ok(()),
     }
-}
-
-fn list_filled_cells(row: &Row) -> impl Iterator<Item = &str> {
-    row.cells.iter().map(str::trim).filter(|cell| !cell.is_empty())
-}
-
-/// A rule of dashes or a Markdown fence counts as blank.
-fn is_blank(cells: &StringRecord) -> bool {
-    cells
-        .as_slice()
-        .chars()
-        .all(|character| matches!(character, '-' | '`') || character.is_whitespace())
 }

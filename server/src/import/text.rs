@@ -13,7 +13,13 @@ pub fn normalize_keyword(text: &str) -> String {
 
 /// Returns the form in which people's and releases' names are compared.
 pub fn normalize_name(name: &str) -> String {
-    name.split_whitespace().collect::<Vec<_>>().join(" ").to_lowercase()
+    join_with_spaces(name.split_whitespace()).to_lowercase()
+}
+
+/// Unlike `join`, it needs no list of the parts, of which one cell can have millions.
+pub fn join_with_spaces<'a>(mut parts: impl Iterator<Item = &'a str>) -> String {
+    let first = parts.next().unwrap_or_default().to_owned();
+    parts.fold(first, |text, part| text + " " + part)
 }
 
 /// Returns `text` cut to `max_length` with an ellipsis, or `None` when it already fits.

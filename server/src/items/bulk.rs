@@ -4,20 +4,13 @@ use uuid::Uuid;
 
 use super::{Item, ItemType, Status};
 use crate::{
-    activity::{ActivityKind, NewActivity, PlanTarget},
+    activity::{ActivityKind, NewActivity},
+    plans::{Plan, PlanTarget},
     project_transaction::ProjectTransaction,
     realtime::Event,
     snapshots::Points,
     workspace_transaction::WorkspaceTransaction,
 };
-
-/// A sprint or a release.
-#[derive(Clone, Copy)]
-pub struct Plan<'a> {
-    pub target: PlanTarget,
-    pub id: Uuid,
-    pub name: &'a str,
-}
 
 #[derive(PartialEq)]
 pub enum Selection {
@@ -54,8 +47,8 @@ pub async fn move_planned_items(
         field,
         selection == Selection::All,
         transaction.now,
-        transaction.writer.user_id,
-        transaction.writer.client.id,
+        transaction.user_id,
+        transaction.client.id,
         transaction.next_version(),
     )
     .fetch_all(transaction.connection())
@@ -93,8 +86,8 @@ pub async fn move_tasks_with_story(
         story.id,
         story.sprint_id,
         transaction.now,
-        transaction.writer.user_id,
-        transaction.writer.client.id,
+        transaction.user_id,
+        transaction.client.id,
         transaction.next_version(),
     )
     .execute(transaction.connection())

@@ -4,7 +4,6 @@ use std::collections::HashMap;
 
 use chrono::{DateTime, Utc};
 use serde::{Deserialize, Serialize};
-use serde_json::Value;
 use sqlx::types::Json;
 use utoipa::ToSchema;
 use uuid::Uuid;
@@ -12,14 +11,16 @@ use uuid::Uuid;
 use super::Item;
 use crate::{
     error::{ApiError, ApiResult},
-    project_transaction::{ProjectTransaction, Writer},
+    project_transaction::ProjectTransaction,
     users::fetch_user,
 };
 
-/// A value of `items.field_changes`: the last change of one field.
+/// The column `items.field_changes`: the last change of each field, by its API name.
+pub type FieldChanges = HashMap<String, FieldChange>;
+
 #[derive(Clone, Copy, Serialize, Deserialize)]
 #[serde(rename_all = "camelCase")]
-struct FieldChange {
+pub struct FieldChange {
     at: DateTime<Utc>,
     user_id: Uuid,
     client_id: Option<Uuid>,
@@ -59,14 +60,14 @@ pub fn list_changed_fields(before: &Item, after: &Item) -> Vec<&'static str> {
     .collect()
 }
 
-/// Builds the entries of `items.field_changes` for a change of `fields` by `writer`.
+/// Builds the entries of `items.field_changes` for a change of `fields` in `transaction`.
 pub fn build_field_changes(
+    transaction: &ProjectTransaction,
     fields: &[&str],
-    writer: &Writer,
     at: DateTime<Utc>,
-) -> serde_json::Result<Value> {
-    let change = FieldChange { at, user_id: writer.user_id, client_id: writer.client.id };
-    serde_json::to_value(fields.iter().map(|field| (field, change)).collect::<HashMap<_, _>>())
+) -> FieldChanges {
+    let change = FieldChange { at, user_id: transaction.user_id, client_id: transaction.client.id };
+    fields.iter().map(|&field| (field.to_owned(), change)).collect()
 }
 
 /// Answers 409 when another client changed one of `fields` after `seen_at`. A request without
@@ -81,13 +82,13 @@ pub async fn require_no_conflict(
         return Ok(());
     }
     let Json(changes) = sqlx::query_scalar!(
-        r#"SELECT field_changes AS "changes: Json<HashMap<String, FieldChange>>" FROM items WHERE id = $1"#,
+        r#"SELECT field_changes AS "changes: Json<FieldChanges>" FROM items WHERE id = $1"#,
         item.id,
     )
     .fetch_one(transaction.connection())
     .await?;
 
-    let Writer { user_id, client, .. } = transaction.writer;
+    let ProjectTransaction { user_id, client, .. } = *transaction;
     let editor_id = if client.id.is_some() {
         fields
             .iter()

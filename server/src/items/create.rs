@@ -3,7 +3,9 @@ use serde::Deserialize;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::{Item, ItemType, Severity, Status, queries, ranking, references};
+use super::{
+    Item, ItemType, Severity, Status, conflict::FieldChanges, queries, ranking, references,
+};
 use crate::{
     activity::{ActivityKind, NewActivity},
     error::ApiResult,
@@ -11,7 +13,6 @@ use crate::{
     notifications::notify_assignee,
     project_transaction::{self, ClientHeaders, ProjectTransaction, Target, WriteResponse, Writer},
     realtime::Event,
-    tombstones::{self, RecordType},
 };
 
 #[derive(Deserialize, ToSchema)]
@@ -46,43 +47,34 @@ pub async fn create_item(
     writer: Writer,
     Json(request): Json<CreateItemRequest>,
 ) -> ApiResult<WriteResponse> {
-    project_transaction::run(
-        writer,
-        Target::project(request.project_id),
-        |mut transaction| async move {
-            if let Some(id) = request.id {
-                if let Some(item) = queries::find_project_item(&mut transaction, id).await? {
-                    return transaction.commit(StatusCode::OK, &item).await;
-                }
-                tombstones::require_not_deleted(transaction.connection(), RecordType::Item, id)
-                    .await?;
-            }
-            let mut item = build_item(&mut transaction, request).await?;
-            item.validate()?;
-            resolve_references(&mut transaction, &mut item).await?;
+    let target = Target::Project(request.project_id);
+    project_transaction::run(writer, target, |mut transaction| async move {
+        let id = request.id.unwrap_or_else(Uuid::new_v4);
+        if transaction.is_id_used(Target::Item(id)).await? {
+            let item = queries::fetch_project_item(&mut transaction, id).await?;
+            return transaction.commit(StatusCode::OK, &item).await;
+        }
+        let mut item = build_item(&mut transaction, id, request).await?;
+        item.validate()?;
+        resolve_references(&mut transaction, &mut item).await?;
 
-            queries::insert_item(&mut transaction, &item).await?;
-            transaction.record_change(Event::ItemCreated);
-            transaction.record_activity(NewActivity::new(
-                ActivityKind::Created,
-                item.id,
-                item.scope_ids(),
-            ));
-            transaction.snapshot_deltas.add_item(&item);
-            notify_assignee(&mut transaction, &item).await?;
-            transaction.commit(StatusCode::CREATED, &item).await
-        },
-    )
+        queries::save_item(&mut transaction, &mut item, &FieldChanges::new()).await?;
+        transaction.record_change(Event::ItemCreated);
+        transaction.record_activity(NewActivity::new(ActivityKind::Created, id, item.scope_ids()));
+        transaction.snapshot_deltas.add_item(&item);
+        notify_assignee(&mut transaction, &item).await?;
+        transaction.commit(StatusCode::CREATED, &item).await
+    })
     .await
 }
 
 async fn build_item(
     transaction: &mut ProjectTransaction,
+    id: Uuid,
     request: CreateItemRequest,
 ) -> ApiResult<Item> {
-    let id = request.id.unwrap_or_else(Uuid::new_v4);
     let rank = match request.rank {
-        Some(rank) => ranking::resolve_rank(transaction, id, &rank).await?,
+        Some(rank) => rank,
         None => ranking::generate_last_rank(transaction).await?,
     };
     let status = request.status.unwrap_or(request.item_type.allowed_statuses()[0]);
@@ -102,7 +94,7 @@ async fn build_item(
         parent_id: request.parent_id,
         sprint_id: request.sprint_id,
         release_id: request.release_id,
-        created_by: transaction.writer.user_id,
+        created_by: transaction.user_id,
         created_at: transaction.now,
         updated_at: transaction.now,
         done_at: status.resolve_done_at(None, transaction.now),

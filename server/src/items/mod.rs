@@ -13,7 +13,7 @@ use axum::extract::State;
 use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
 
-pub(crate) use bulk::{Plan, Selection, move_planned_items, unassign_unfinished_items};
+pub(crate) use bulk::{Selection, move_planned_items, unassign_unfinished_items};
 pub(crate) use conflict::ItemConflict;
 pub(crate) use model::{DESCRIPTION_LENGTH, POINT_VALUES, TITLE_LENGTH};
 pub use model::{Item, ItemType, Severity, Status};
@@ -54,10 +54,9 @@ async fn get_item(
 /// Deletes an item, and the tasks of a story. Members delete their own items; admins delete any.
 #[utoipa::path(delete, path = "/items/{id}", params(ClientHeaders), responses((status = NO_CONTENT)))]
 async fn delete_item(writer: Writer, Path(id): Path<Uuid>) -> ApiResult<WriteResponse> {
-    let target = Target::find(&writer, RecordType::Item, id).await?;
-    project_transaction::run(writer, target, move |mut transaction| async move {
+    project_transaction::run(writer, Target::Item(id), move |mut transaction| async move {
         let item = fetch_project_item(&mut transaction, id).await?;
-        if item.created_by != transaction.writer.user_id {
+        if item.created_by != transaction.user_id {
             transaction.role.require_admin()?;
         }
         let deleted_ids = sqlx::query_scalar!(

@@ -7,6 +7,7 @@ use serde::{Deserialize, Serialize, Serializer};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
+use super::ranking::validate_rank;
 use crate::{
     error::{ApiError, ApiResult},
     validation::validate_text,
@@ -137,6 +138,7 @@ impl Item {
     pub(crate) fn validate(&self) -> ApiResult<()> {
         validate_text("title", &self.title, TITLE_LENGTH)?;
         validate_text("description", &self.description, DESCRIPTION_LENGTH)?;
+        validate_rank(&self.rank)?;
         let allowed_statuses = self.item_type.allowed_statuses();
         if !allowed_statuses.contains(&self.status) {
             let names: Vec<_> = allowed_statuses.iter().map(Status::to_string).collect();

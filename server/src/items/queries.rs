@@ -1,9 +1,8 @@
 use futures_util::stream::BoxStream;
-use serde_json::Value;
-use sqlx::PgExecutor;
+use sqlx::{PgExecutor, types::Json};
 use uuid::Uuid;
 
-use super::{Item, ItemType, Severity, Status};
+use super::{Item, ItemType, Severity, Status, conflict::FieldChanges, ranking::generate_rank};
 use crate::{
     changes::VersionRange,
     error::{ApiError, ApiResult},
@@ -56,12 +55,40 @@ pub fn stream_changed_items<'a>(
     .fetch(executor)
 }
 
-pub async fn insert_item(transaction: &mut ProjectTransaction, item: &Item) -> sqlx::Result<()> {
-    sqlx::query!(
-        "INSERT INTO items (id, project_id, type, number, title, description, status, rank,
-                            assignee_id, points, severity, parent_id, sprint_id, release_id,
-                            created_by, created_at, updated_at, done_at, version)
-         VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $17, $18, $19)",
+/// Stores a new or edited item, and merges `field_changes` into its stored ones. When another item
+/// has its rank, it gets one between that and the next greater rank.
+pub async fn save_item(
+    transaction: &mut ProjectTransaction,
+    item: &mut Item,
+    field_changes: &FieldChanges,
+) -> ApiResult<()> {
+    // Collisions are rare, so the statement that stores the item also looks for one.
+    let next_ranks = upsert_item(transaction, item, field_changes).await?;
+    if next_ranks.first() == Some(&item.rank) {
+        item.rank = generate_rank(Some(&item.rank), next_ranks.get(1).map(String::as_str))?;
+        upsert_item(transaction, item, field_changes).await?;
+    }
+    Ok(())
+}
+
+/// Returns the first two ranks, of the project's other items, that are not less than `item.rank`.
+async fn upsert_item(
+    transaction: &mut ProjectTransaction,
+    item: &Item,
+    field_changes: &FieldChanges,
+) -> ApiResult<Vec<String>> {
+    sqlx::query_scalar!(
+        r#"INSERT INTO items (id, project_id, type, number, title, description, status, rank,
+                              assignee_id, points, severity, parent_id, sprint_id, release_id,
+                              created_by, created_at, updated_at, done_at, field_changes, version)
+           VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $17, $18, $19, $20)
+           ON CONFLICT (id) DO UPDATE
+           SET title = $5, description = $6, status = $7, rank = $8, assignee_id = $9, points = $10,
+               severity = $11, parent_id = $12, sprint_id = $13, release_id = $14, updated_at = $17,
+               done_at = $18, field_changes = items.field_changes || $19, version = $20
+           WHERE items.project_id = $2
+           RETURNING ARRAY(SELECT rank FROM items WHERE project_id = $2 AND rank >= $8 AND id <> $1
+                           ORDER BY rank LIMIT 2) AS "next_ranks!""#,
         item.id,
         item.project_id,
         item.item_type as ItemType,
@@ -80,42 +107,10 @@ pub async fn insert_item(transaction: &mut ProjectTransaction, item: &Item) -> s
         item.created_at,
         item.updated_at,
         item.done_at,
+        Json(field_changes) as _,
         transaction.next_version(),
     )
-    .execute(transaction.connection())
-    .await?;
-    Ok(())
-}
-
-/// Stores the editable fields of `item`, and merges `field_changes` into its stored ones.
-pub async fn save_item(
-    transaction: &mut ProjectTransaction,
-    item: &Item,
-    field_changes: Value,
-) -> sqlx::Result<()> {
-    sqlx::query!(
-        "UPDATE items
-         SET title = $2, description = $3, status = $4, rank = $5, assignee_id = $6, points = $7,
-             severity = $8, parent_id = $9, sprint_id = $10, release_id = $11, updated_at = $12,
-             done_at = $13, field_changes = field_changes || $14, version = $15
-         WHERE id = $1",
-        item.id,
-        item.title,
-        item.description,
-        item.status as Status,
-        item.rank,
-        item.assignee_id,
-        item.points,
-        item.severity as Option<Severity>,
-        item.parent_id,
-        item.sprint_id,
-        item.release_id,
-        item.updated_at,
-        item.done_at,
-        field_changes,
-        transaction.next_version(),
-    )
-    .execute(transaction.connection())
-    .await?;
-    Ok(())
+    .fetch_optional(transaction.connection())
+    .await?
+    .ok_or_else(ApiError::duplicate_id)
 }

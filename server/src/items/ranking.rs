@@ -1,6 +1,4 @@
-//! Gives an item a rank that no other item of its project has.
-
-use uuid::Uuid;
+//! Validates and generates the ranks of items.
 
 use crate::{
     error::{ApiError, ApiResult},
@@ -31,33 +29,16 @@ pub async fn generate_last_ranks(
     Ok(ranks)
 }
 
-/// Returns `rank`, or, when another item has it, a rank between it and the next greater one.
-pub async fn resolve_rank(
-    transaction: &mut ProjectTransaction,
-    item_id: Uuid,
-    rank: &str,
-) -> ApiResult<String> {
+pub fn validate_rank(rank: &str) -> ApiResult<()> {
     if rank.len() > MAX_KEY_LENGTH || !is_valid_key(rank) {
         let requirement =
             format!("must be a fractional-index key of at most {MAX_KEY_LENGTH} characters");
         return Err(ApiError::invalid_field("rank", requirement));
     }
-    let next_ranks = sqlx::query_scalar!(
-        "SELECT rank FROM items WHERE project_id = $1 AND rank >= $2 AND id <> $3 ORDER BY rank LIMIT 2",
-        transaction.project.id,
-        rank,
-        item_id,
-    )
-    .fetch_all(transaction.connection())
-    .await?;
-    if next_ranks.first().is_some_and(|first| first == rank) {
-        generate_rank(Some(rank), next_ranks.get(1).map(String::as_str))
-    } else {
-        Ok(rank.to_owned())
-    }
+    Ok(())
 }
 
-fn generate_rank(before: Option<&str>, after: Option<&str>) -> ApiResult<String> {
+pub fn generate_rank(before: Option<&str>, after: Option<&str>) -> ApiResult<String> {
     generate_key_between(before, after).filter(|rank| rank.len() <= MAX_KEY_LENGTH).ok_or_else(
         || {
             ApiError::invalid_field(

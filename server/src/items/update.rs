@@ -4,15 +4,15 @@ use serde::Deserialize;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::{Item, ItemType, Severity, Status, bulk, conflict, queries, ranking, references};
+use super::{Item, ItemType, Severity, Status, bulk, conflict, queries, references};
 use crate::{
-    activity::{ActivityKind, NewActivity, PlanTarget},
+    activity::{ActivityKind, NewActivity},
     error::ApiResult,
     extract::{Json, Path, deserialize_present},
     notifications::notify_assignee,
+    plans::PlanTarget,
     project_transaction::{self, ClientHeaders, ProjectTransaction, Target, WriteResponse, Writer},
     realtime::Event,
-    tombstones::RecordType,
 };
 
 #[derive(Deserialize, ToSchema)]
@@ -75,8 +75,7 @@ pub async fn update_item(
     Path(id): Path<Uuid>,
     Json(request): Json<UpdateItemRequest>,
 ) -> ApiResult<WriteResponse> {
-    let target = Target::find(&writer, RecordType::Item, id).await?;
-    project_transaction::run(writer, target, move |mut transaction| async move {
+    project_transaction::run(writer, Target::Item(id), move |mut transaction| async move {
         let before = queries::fetch_project_item(&mut transaction, id).await?;
         let seen_at = request.updated_at.unwrap_or(before.created_at);
         let mut after = request.apply_to(before.clone());
@@ -89,12 +88,9 @@ pub async fn update_item(
         let changed_fields = conflict::list_changed_fields(&before, &after);
         if !changed_fields.is_empty() {
             after.updated_at = transaction.now.max(before.updated_at + TimeDelta::microseconds(1));
-            let field_changes = conflict::build_field_changes(
-                &changed_fields,
-                &transaction.writer,
-                after.updated_at,
-            )?;
-            queries::save_item(&mut transaction, &after, field_changes).await?;
+            let field_changes =
+                conflict::build_field_changes(&transaction, &changed_fields, after.updated_at);
+            queries::save_item(&mut transaction, &mut after, &field_changes).await?;
             transaction.record_change(Event::ItemUpdated);
             transaction.snapshot_deltas.subtract_item(&before);
             transaction.snapshot_deltas.add_item(&after);
@@ -120,9 +116,6 @@ async fn apply_rules(
     // An item that was imported finished has no `done_at`, and an edit must not give it one.
     if !(before.status.is_finished() && after.status.is_finished()) {
         after.done_at = after.status.resolve_done_at(before.done_at, transaction.now);
-    }
-    if after.rank != before.rank {
-        after.rank = ranking::resolve_rank(transaction, after.id, &after.rank).await?;
     }
     if after.assignee_id != before.assignee_id {
         references::validate_assignee(transaction, after.assignee_id).await?;

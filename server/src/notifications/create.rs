@@ -32,7 +32,7 @@ async fn insert_notifications(
     comment_id: Option<Uuid>,
     user_ids: &[Uuid],
 ) -> sqlx::Result<()> {
-    let actor_id = transaction.writer.user_id;
+    let actor_id = transaction.user_id;
     let recipient_ids: Vec<Uuid> = user_ids.iter().copied().filter(|id| *id != actor_id).collect();
     if recipient_ids.is_empty() {
         return Ok(());

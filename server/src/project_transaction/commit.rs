@@ -2,6 +2,7 @@
 
 use axum::http::StatusCode;
 use serde::Serialize;
+use sqlx::types::Json;
 
 use super::{ProjectTransaction, WriteResponse};
 use crate::{
@@ -45,7 +46,7 @@ impl ProjectTransaction {
             _ => Some(Event::ProjectChanged),
         };
         let events = cursor_event.map(|event| (event, None)).into_iter().chain(self.announcements);
-        self.writer.state.publisher.publish(events.map(|(event, recipient_id)| {
+        self.state.publisher.publish(events.map(|(event, recipient_id)| {
             Signal::Project(ProjectSignal {
                 workspace_id: self.project.workspace_id,
                 project_id: self.project.id,
@@ -91,15 +92,15 @@ impl ProjectTransaction {
             self.project.id,
             response.project_version,
             self.project.next_number,
-            self.writer.user_id,
+            self.user_id,
             self.now,
-            serde_json::to_value(&self.activities)?,
+            Json(&self.activities) as _,
             self.today(),
-            self.snapshot_deltas.to_json(),
-            self.writer.client.id,
-            self.writer.client.sequence,
+            Json(&self.snapshot_deltas) as _,
+            self.client.id,
+            self.client.sequence,
             i32::from(response.status.as_u16()),
-            response.body,
+            self.client.sequence.and(response.body.as_deref()),
         )
         .execute(&mut *self.transaction)
         .await?;

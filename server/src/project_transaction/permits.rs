@@ -19,6 +19,11 @@ const PERMIT_TIMEOUT: Duration = Duration::from_secs(8);
 pub struct WritePermits(Mutex<HashMap<Uuid, Weak<Semaphore>>>);
 
 impl WritePermits {
+    /// Returns `None` when every permit is held or awaited.
+    pub fn try_acquire(&self, project_id: Uuid) -> Option<OwnedSemaphorePermit> {
+        self.get_semaphore(project_id).try_acquire_owned().ok()
+    }
+
     pub async fn acquire(&self, project_id: Uuid) -> ApiResult<OwnedSemaphorePermit> {
         tokio::time::timeout(PERMIT_TIMEOUT, self.get_semaphore(project_id).acquire_owned())
             .await

@@ -1,42 +1,61 @@
 //! Finds the project that a write belongs to.
 
+use sqlx::PgConnection;
 use uuid::Uuid;
 
-use super::Writer;
-use crate::{
-    error::{ApiError, ApiResult},
-    tombstones::RecordType,
-};
+use crate::error::ApiError;
 
-/// The project that a write locks.
+/// The record whose project a write locks.
 #[derive(Clone, Copy)]
-pub struct Target {
-    pub project_id: Uuid,
-    /// What the 404 names, so that it does not reveal a record in another workspace.
-    pub resource: &'static str,
+pub enum Target {
+    Project(Uuid),
+    Item(Uuid),
+    Sprint(Uuid),
+    Release(Uuid),
+    Comment(Uuid),
 }
 
 impl Target {
-    pub fn project(project_id: Uuid) -> Self {
-        Self { project_id, resource: "project" }
+    /// Finds the project of a deleted record too, because a repeated write must still reach its
+    /// stored response.
+    pub(super) async fn find_project_id(
+        self,
+        connection: &mut PgConnection,
+    ) -> sqlx::Result<Option<Uuid>> {
+        let query = match self {
+            Self::Project(id) => return Ok(Some(id)),
+            Self::Item(id) => sqlx::query_scalar!(
+                "SELECT coalesce((SELECT project_id FROM items WHERE id = $1),
+                                 (SELECT project_id FROM tombstones WHERE id = $1 AND type = 'item' LIMIT 1))",
+                id,
+            ),
+            Self::Sprint(id) => sqlx::query_scalar!(
+                "SELECT coalesce((SELECT project_id FROM sprints WHERE id = $1),
+                                 (SELECT project_id FROM tombstones WHERE id = $1 AND type = 'sprint' LIMIT 1))",
+                id,
+            ),
+            Self::Release(id) => sqlx::query_scalar!(
+                "SELECT coalesce((SELECT project_id FROM releases WHERE id = $1),
+                                 (SELECT project_id FROM tombstones WHERE id = $1 AND type = 'release' LIMIT 1))",
+                id,
+            ),
+            Self::Comment(id) => sqlx::query_scalar!(
+                "SELECT coalesce((SELECT project_id FROM comments WHERE id = $1),
+                                 (SELECT project_id FROM comment_tombstones WHERE id = $1))",
+                id,
+            ),
+        };
+        query.fetch_one(connection).await
     }
 
-    /// Finds the project of an item, sprint or release. It finds that of a deleted one too,
-    /// because a repeated write must still reach its stored response.
-    pub async fn find(writer: &Writer, record_type: RecordType, id: Uuid) -> ApiResult<Self> {
-        let resource = record_type.name();
-        let project_id = sqlx::query_scalar!(
-            r#"SELECT project_id AS "project_id!" FROM items WHERE id = $1 AND $2::record_type = 'item'
-               UNION ALL SELECT project_id FROM sprints WHERE id = $1 AND $2 = 'sprint'
-               UNION ALL SELECT project_id FROM releases WHERE id = $1 AND $2 = 'release'
-               UNION ALL SELECT project_id FROM tombstones WHERE id = $1 AND type = $2
-               LIMIT 1"#,
-            id,
-            record_type as RecordType,
-        )
-        .fetch_optional(&writer.state.pool)
-        .await?
-        .ok_or_else(|| ApiError::not_found(resource))?;
-        Ok(Self { project_id, resource })
+    /// The same 404 for a missing record and for one in another workspace.
+    pub(super) fn build_not_found_error(self) -> ApiError {
+        ApiError::not_found(match self {
+            Self::Project(_) => "project",
+            Self::Item(_) => "item",
+            Self::Sprint(_) => "sprint",
+            Self::Release(_) => "release",
+            Self::Comment(_) => "comment",
+        })
     }
 }

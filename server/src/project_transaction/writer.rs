@@ -12,7 +12,7 @@ use utoipa::IntoParams;
 use uuid::Uuid;
 
 use crate::{
-    auth::Caller,
+    auth::Token,
     error::{ApiError, ApiResult},
     state::AppState,
 };
@@ -31,18 +31,26 @@ pub struct ClientHeaders {
     pub sequence: Option<i64>,
 }
 
-/// The extractor of a project write: the signed-in user and the queue headers.
+/// The extractor of a project write: the token and the queue headers. `run` checks the session, so
+/// a handler that needs the user before that extracts `Caller` as well.
 pub struct Writer {
-    pub state: AppState,
-    pub user_id: Uuid,
-    pub client: ClientHeaders,
+    pub(super) state: AppState,
+    pub(super) token: Token,
+    pub(super) client: ClientHeaders,
+}
+
+impl Writer {
+    /// Ignores `Client-Sequence`, so that the write's response is not stored.
+    pub fn without_replay(self) -> Self {
+        Self { client: ClientHeaders { sequence: None, ..self.client }, ..self }
+    }
 }
 
 impl FromRequestParts<AppState> for Writer {
     type Rejection = ApiError;
 
     async fn from_request_parts(parts: &mut Parts, state: &AppState) -> ApiResult<Self> {
-        let caller = Caller::from_request_parts(parts, state).await?;
+        let token = Token::from_headers(state, &parts.headers)?;
         let client = ClientHeaders {
             id: parse_header(&parts.headers, "Client-Id", "must be a UUID")?,
             sequence: parse_header(&parts.headers, "Client-Sequence", "must be an integer")?,
@@ -50,7 +58,7 @@ impl FromRequestParts<AppState> for Writer {
         if client.sequence.is_some() && client.id.is_none() {
             return Err(ApiError::invalid_field("Client-Id", "is required with Client-Sequence"));
         }
-        Ok(Self { state: state.clone(), user_id: caller.user_id, client })
+        Ok(Self { state: state.clone(), token, client })
     }
 }
 

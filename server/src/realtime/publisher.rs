@@ -1,10 +1,13 @@
 //! Sends signals to every instance.
 
-use sqlx::PgPool;
+use std::time::Instant;
+
+use sqlx::{PgPool, Postgres, pool::PoolConnection};
 use tokio::sync::mpsc;
 use tokio_util::{sync::CancellationToken, task::TaskTracker};
 
 use super::{CHANNEL, Signal};
+use crate::database::PING_AFTER_IDLE;
 
 const QUEUE_CAPACITY: usize = 10_000;
 
@@ -42,6 +45,7 @@ impl Publisher {
 /// Sends whatever is queued, with no timer: a delay would make clients skip versions and pull.
 async fn send_batches(pool: PgPool, mut receiver: mpsc::Receiver<Signal>, stop: CancellationToken) {
     let mut batch = Vec::new();
+    let mut connection = None;
     loop {
         tokio::select! {
             biased;
@@ -50,11 +54,30 @@ async fn send_batches(pool: PgPool, mut receiver: mpsc::Receiver<Signal>, stop: 
         }
         let payloads: Vec<String> =
             batch.drain(..).map(|signal| serde_json::json!(signal).to_string()).collect();
-        let result = sqlx::query!("SELECT pg_notify($1, unnest($2::text[]))", CHANNEL, &payloads)
-            .execute(&pool)
-            .await;
-        if let Err(error) = result {
-            tracing::warn!(%error, signal_count = payloads.len(), "cannot notify");
+        match send_payloads(&pool, connection.take(), &payloads).await {
+            Ok(used_connection) => connection = Some(used_connection),
+            Err(error) => tracing::warn!(%error, signal_count = payloads.len(), "cannot notify"),
         }
     }
+}
+
+struct HeldConnection {
+    connection: PoolConnection<Postgres>,
+    acquired_at: Instant,
+}
+
+/// Reuses a recently acquired connection, because returning one to the pool costs a round trip.
+async fn send_payloads(
+    pool: &PgPool,
+    previous: Option<HeldConnection>,
+    payloads: &[String],
+) -> sqlx::Result<HeldConnection> {
+    let mut held = match previous.filter(|held| held.acquired_at.elapsed() < PING_AFTER_IDLE) {
+        Some(held) => held,
+        None => HeldConnection { connection: pool.acquire().await?, acquired_at: Instant::now() },
+    };
+    sqlx::query!("SELECT pg_notify($1, unnest($2::text[]))", CHANNEL, payloads)
+        .execute(&mut *held.connection)
+        .await?;
+    Ok(held)
 }

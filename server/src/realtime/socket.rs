@@ -22,7 +22,7 @@ use utoipa::IntoParams;
 
 use super::registry::SocketHandle;
 use crate::{
-    auth::Caller,
+    auth::{Caller, Token},
     error::{ApiError, ApiResult},
     extract::Query,
     state::AppState,
@@ -55,7 +55,8 @@ pub async fn open_socket(
     Query(query): Query<SocketQuery>,
     upgrade: Result<WebSocketUpgrade, WebSocketUpgradeRejection>,
 ) -> ApiResult<Response> {
-    let caller = Caller::from_token(&state, &query.token).await?;
+    let token = Token::decode(&state, &query.token)?;
+    let caller = token.require_active_session(&state.pool, state.clock.now()).await?;
     let upgrade = upgrade.map_err(|rejection| {
         ApiError::new(rejection.status(), "upgrade_required", rejection.body_text())
     })?;
@@ -132,7 +133,7 @@ fn is_heartbeat(message: &Message) -> bool {
 
 /// Returns `None` when the session has ended.
 async fn build_heartbeat(state: &AppState, caller: Caller) -> sqlx::Result<Option<Utf8Bytes>> {
-    if !caller.has_active_session(state).await? {
+    if !caller.has_active_session(&state.pool, state.clock.now()).await? {
         return Ok(None);
     }
     let projects = sqlx::query!(

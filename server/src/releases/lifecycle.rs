@@ -11,7 +11,6 @@ use crate::{
     extract::{Json, Path, deserialize_present},
     items::{self, Selection},
     project_transaction::{self, ClientHeaders, ProjectTransaction, Target, WriteResponse, Writer},
-    tombstones::RecordType,
 };
 
 #[derive(Deserialize, ToSchema)]
@@ -29,8 +28,7 @@ pub async fn mark_released(
     Path(id): Path<Uuid>,
     Json(request): Json<MarkReleasedRequest>,
 ) -> ApiResult<WriteResponse> {
-    let target = Target::find(&writer, RecordType::Release, id).await?;
-    project_transaction::run(writer, target, move |mut transaction| async move {
+    project_transaction::run(writer, Target::Release(id), move |mut transaction| async move {
         let mut release = queries::fetch_project_release(&mut transaction, id).await?;
         release.require_open()?;
         release.state = ReleaseState::Released;

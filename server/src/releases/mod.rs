@@ -12,19 +12,14 @@ use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
 
 pub use model::{Release, ReleaseState};
-pub use queries::{
-    fetch_member_release, find_project_release, insert_release, select_changed_releases,
-};
+pub use queries::{fetch_member_release, find_project_release, select_changed_releases};
 
 use crate::{
     error::ApiResult,
     extract::{Json, Path, deserialize_present},
-    items::{self, Selection},
+    plans,
     project_transaction::{self, ClientHeaders, Target, WriteResponse, Writer},
-    realtime::Event,
-    snapshots,
     state::AppState,
-    tombstones::{self, RecordType},
     validation::parse_name,
 };
 
@@ -67,20 +62,25 @@ async fn create_release(
     writer: Writer,
     Json(request): Json<CreateReleaseRequest>,
 ) -> ApiResult<WriteResponse> {
-    let target = Target::project(request.project_id);
+    let target = Target::Project(request.project_id);
     project_transaction::run(writer, target, move |mut transaction| async move {
         let id = request.id.unwrap_or_else(Uuid::new_v4);
-        if let Some(release) = find_project_release(&mut transaction, id).await? {
+        if transaction.is_id_used(Target::Release(id)).await? {
+            let release = queries::fetch_project_release(&mut transaction, id).await?;
             return transaction.commit(StatusCode::OK, &release).await;
         }
-        tombstones::require_not_deleted(transaction.connection(), RecordType::Release, id).await?;
-        let name = parse_name("name", &request.name)?;
         let release = Release {
+            id,
+            project_id: request.project_id,
+            name: parse_name("name", &request.name)?,
+            start_date: request.start_date,
             due_date: request.due_date,
-            ..Release::new(id, request.project_id, name, request.start_date)
+            state: ReleaseState::Open,
+            released_at: None,
+            released_on: None,
         };
         release.validate_dates()?;
-        insert_release(&mut transaction, &release).await?;
+        queries::insert_release(&mut transaction, &release).await?;
         transaction.commit(StatusCode::CREATED, &release).await
     })
     .await
@@ -93,8 +93,7 @@ async fn update_release(
     Path(id): Path<Uuid>,
     Json(request): Json<UpdateReleaseRequest>,
 ) -> ApiResult<WriteResponse> {
-    let target = Target::find(&writer, RecordType::Release, id).await?;
-    project_transaction::run(writer, target, move |mut transaction| async move {
+    project_transaction::run(writer, Target::Release(id), move |mut transaction| async move {
         let before = queries::fetch_project_release(&mut transaction, id).await?;
         let mut after = before.clone();
         if let Some(name) = request.name {
@@ -114,19 +113,9 @@ async fn update_release(
 /// Deletes a release and unplans its items. Admins only.
 #[utoipa::path(delete, path = "/releases/{id}", params(ClientHeaders), responses((status = NO_CONTENT)))]
 async fn delete_release(writer: Writer, Path(id): Path<Uuid>) -> ApiResult<WriteResponse> {
-    let target = Target::find(&writer, RecordType::Release, id).await?;
-    project_transaction::run(writer, target, move |mut transaction| async move {
+    project_transaction::run(writer, Target::Release(id), move |mut transaction| async move {
         let release = queries::fetch_project_release(&mut transaction, id).await?;
-        transaction.role.require_admin()?;
-        items::move_planned_items(&mut transaction, release.as_plan(), None, Selection::All)
-            .await?;
-        snapshots::delete_snapshots(&mut transaction, id).await?;
-        sqlx::query!("DELETE FROM releases WHERE id = $1", id)
-            .execute(transaction.connection())
-            .await?;
-        tombstones::insert_tombstones(&mut transaction, RecordType::Release, &[id]).await?;
-        transaction.record_change(Event::ReleaseDeleted(id));
-        transaction.commit_without_content().await
+        plans::delete_plan(transaction, release.as_plan()).await
     })
     .await
 }

@@ -6,9 +6,8 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use crate::{
-    activity::PlanTarget,
     error::{ApiError, ApiResult},
-    items::Plan,
+    plans::{Plan, PlanTarget},
     validation::validate_date,
 };
 
@@ -39,20 +38,6 @@ pub struct Release {
 }
 
 impl Release {
-    /// An open release without a due date.
-    pub fn new(id: Uuid, project_id: Uuid, name: String, start_date: NaiveDate) -> Self {
-        Self {
-            id,
-            project_id,
-            name,
-            start_date,
-            due_date: None,
-            state: ReleaseState::Open,
-            released_at: None,
-            released_on: None,
-        }
-    }
-
     pub fn is_released(&self) -> bool {
         self.state == ReleaseState::Released
     }

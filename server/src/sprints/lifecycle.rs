@@ -12,7 +12,6 @@ use crate::{
     extract::{Json, Path},
     items::{self, Selection},
     project_transaction::{self, ClientHeaders, ProjectTransaction, Target, WriteResponse, Writer},
-    tombstones::RecordType,
 };
 
 #[derive(Deserialize, ToSchema)]
@@ -25,8 +24,7 @@ pub struct CloseSprintRequest {
 /// Starts a sprint and stores its committed stories. A project has at most one active sprint.
 #[utoipa::path(post, path = "/sprints/{id}/start", params(ClientHeaders), responses((status = OK, body = Sprint)))]
 pub async fn start_sprint(writer: Writer, Path(id): Path<Uuid>) -> ApiResult<WriteResponse> {
-    let target = Target::find(&writer, RecordType::Sprint, id).await?;
-    project_transaction::run(writer, target, move |mut transaction| async move {
+    project_transaction::run(writer, Target::Sprint(id), move |mut transaction| async move {
         let mut sprint = queries::fetch_project_sprint(&mut transaction, id).await?;
         sprint.require_not_closed()?;
         if sprint.state == SprintState::Active {
@@ -52,8 +50,7 @@ pub async fn close_sprint(
     Path(id): Path<Uuid>,
     Json(request): Json<CloseSprintRequest>,
 ) -> ApiResult<WriteResponse> {
-    let target = Target::find(&writer, RecordType::Sprint, id).await?;
-    project_transaction::run(writer, target, move |mut transaction| async move {
+    project_transaction::run(writer, Target::Sprint(id), move |mut transaction| async move {
         let mut sprint = queries::fetch_project_sprint(&mut transaction, id).await?;
         sprint.require_not_closed()?;
         if sprint.state != SprintState::Active {

@@ -18,12 +18,10 @@ pub use queries::{fetch_member_sprint, find_project_sprint, select_changed_sprin
 use crate::{
     error::ApiResult,
     extract::{Json, Path, deserialize_present},
-    items::{self, Selection},
-    project_transaction::{self, ClientHeaders, Target, WriteResponse, Writer},
+    plans,
+    project_transaction::{self, ClientHeaders, ProjectTransaction, Target, WriteResponse, Writer},
     realtime::Event,
-    snapshots,
     state::AppState,
-    tombstones::{self, RecordType},
     validation::parse_name,
 };
 
@@ -72,36 +70,41 @@ async fn create_sprint(
     writer: Writer,
     Json(request): Json<CreateSprintRequest>,
 ) -> ApiResult<WriteResponse> {
-    project_transaction::run(
-        writer,
-        Target::project(request.project_id),
-        move |mut transaction| async move {
-            let id = request.id.unwrap_or_else(Uuid::new_v4);
-            if let Some(sprint) = find_project_sprint(&mut transaction, id).await? {
-                return transaction.commit(StatusCode::OK, &sprint).await;
-            }
-            tombstones::require_not_deleted(transaction.connection(), RecordType::Sprint, id)
-                .await?;
-            model::validate_dates(request.start_date, request.end_date)?;
-            sqlx::query!(
-                "INSERT INTO sprints (id, project_id, name, goal, start_date, end_date, version)
-             VALUES ($1, $2, $3, $4, $5, $6, $7)",
-                id,
-                request.project_id,
-                parse_name("name", &request.name)?,
-                model::parse_goal(request.goal)?,
-                request.start_date,
-                request.end_date,
-                transaction.next_version(),
-            )
-            .execute(transaction.connection())
-            .await?;
-            transaction.record_change(Event::SprintCreated);
-            let sprint = queries::fetch_project_sprint(&mut transaction, id).await?;
-            transaction.commit(StatusCode::CREATED, &sprint).await
-        },
-    )
+    let target = Target::Project(request.project_id);
+    project_transaction::run(writer, target, move |mut transaction| async move {
+        let id = request.id.unwrap_or_else(Uuid::new_v4);
+        let mut status = StatusCode::OK;
+        if !transaction.is_id_used(Target::Sprint(id)).await? {
+            insert_sprint(&mut transaction, id, request).await?;
+            status = StatusCode::CREATED;
+        }
+        let sprint = queries::fetch_project_sprint(&mut transaction, id).await?;
+        transaction.commit(status, &sprint).await
+    })
     .await
+}
+
+async fn insert_sprint(
+    transaction: &mut ProjectTransaction,
+    id: Uuid,
+    request: CreateSprintRequest,
+) -> ApiResult<()> {
+    model::validate_dates(request.start_date, request.end_date)?;
+    sqlx::query!(
+        "INSERT INTO sprints (id, project_id, name, goal, start_date, end_date, version)
+         VALUES ($1, $2, $3, $4, $5, $6, $7)",
+        id,
+        request.project_id,
+        parse_name("name", &request.name)?,
+        model::parse_goal(request.goal)?,
+        request.start_date,
+        request.end_date,
+        transaction.next_version(),
+    )
+    .execute(transaction.connection())
+    .await?;
+    transaction.record_change(Event::SprintCreated);
+    Ok(())
 }
 
 /// Edits a sprint; the last write of each field wins. A closed sprint keeps its dates.
@@ -111,8 +114,7 @@ async fn update_sprint(
     Path(id): Path<Uuid>,
     Json(request): Json<UpdateSprintRequest>,
 ) -> ApiResult<WriteResponse> {
-    let target = Target::find(&writer, RecordType::Sprint, id).await?;
-    project_transaction::run(writer, target, move |mut transaction| async move {
+    project_transaction::run(writer, Target::Sprint(id), move |mut transaction| async move {
         let before = queries::fetch_project_sprint(&mut transaction, id).await?;
         let mut after = before.clone();
         if let Some(name) = request.name {
@@ -138,18 +140,9 @@ async fn update_sprint(
 /// Deletes a sprint and unplans its items. Admins only.
 #[utoipa::path(delete, path = "/sprints/{id}", params(ClientHeaders), responses((status = NO_CONTENT)))]
 async fn delete_sprint(writer: Writer, Path(id): Path<Uuid>) -> ApiResult<WriteResponse> {
-    let target = Target::find(&writer, RecordType::Sprint, id).await?;
-    project_transaction::run(writer, target, move |mut transaction| async move {
+    project_transaction::run(writer, Target::Sprint(id), move |mut transaction| async move {
         let sprint = queries::fetch_project_sprint(&mut transaction, id).await?;
-        transaction.role.require_admin()?;
-        items::move_planned_items(&mut transaction, sprint.as_plan(), None, Selection::All).await?;
-        snapshots::delete_snapshots(&mut transaction, id).await?;
-        sqlx::query!("DELETE FROM sprints WHERE id = $1", id)
-            .execute(transaction.connection())
-            .await?;
-        tombstones::insert_tombstones(&mut transaction, RecordType::Sprint, &[id]).await?;
-        transaction.record_change(Event::SprintDeleted(id));
-        transaction.commit_without_content().await
+        plans::delete_plan(transaction, sprint.as_plan()).await
     })
     .await
 }

@@ -8,9 +8,8 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use crate::{
-    activity::PlanTarget,
     error::{ApiError, ApiResult},
-    items::Plan,
+    plans::{Plan, PlanTarget},
     validation::{parse_text, validate_date},
 };
 

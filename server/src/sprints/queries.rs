@@ -10,7 +10,7 @@ use crate::{
     realtime::Event,
 };
 
-pub async fn find_sprint(executor: impl PgExecutor<'_>, id: Uuid) -> sqlx::Result<Option<Sprint>> {
+async fn find_sprint(executor: impl PgExecutor<'_>, id: Uuid) -> sqlx::Result<Option<Sprint>> {
     sqlx::query_as!(
         Sprint,
         r#"SELECT id, project_id, name, goal, start_date, end_date, state AS "state: SprintState",

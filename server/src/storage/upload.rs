@@ -1,4 +1,4 @@
-//! Streams the `file` part of a multipart request to disk or into memory.
+//! Streams the `file` part of a multipart request to disk.
 
 use std::{path::PathBuf, time::Duration};
 
@@ -79,42 +79,11 @@ impl Upload {
             }
             Ok((file.ok_or_else(|| ApiError::invalid_field("file", "is required"))?, id))
         };
-        limit_duration(read_parts).await
+        timeout(UPLOAD_TIMEOUT, read_parts).await.map_err(|_| {
+            let message = format!("the upload must finish within {UPLOAD_TIMEOUT:?}");
+            ApiError::new(StatusCode::REQUEST_TIMEOUT, "upload_timeout", message)
+        })?
     }
-
-    /// Returns the content of the `file` part, and stores nothing.
-    pub async fn read_file(mut self, max_bytes: usize) -> ApiResult<Vec<u8>> {
-        let read_parts = async {
-            while let Some(multipart) = &mut self.0
-                && let Some(mut field) = multipart.next_field().await?
-            {
-                if field.name() == Some("file") {
-                    let mut content = Vec::new();
-                    while let Some(chunk) = field.chunk().await? {
-                        require_size(content.len() + chunk.len(), max_bytes)?;
-                        content.extend_from_slice(&chunk);
-                    }
-                    return Ok(content);
-                }
-            }
-            Err(ApiError::invalid_field("file", "is required"))
-        };
-        limit_duration(read_parts).await
-    }
-}
-
-async fn limit_duration<T>(upload: impl Future<Output = ApiResult<T>>) -> ApiResult<T> {
-    timeout(UPLOAD_TIMEOUT, upload).await.map_err(|_| {
-        let message = format!("the upload must finish within {UPLOAD_TIMEOUT:?}");
-        ApiError::new(StatusCode::REQUEST_TIMEOUT, "upload_timeout", message)
-    })?
-}
-
-fn require_size(size_bytes: usize, max_bytes: usize) -> ApiResult<()> {
-    if size_bytes > max_bytes {
-        return Err(ApiError::payload_too_large("file", max_bytes).with_field("file"));
-    }
-    Ok(())
 }
 
 /// A file on disk. Dropping it without calling `keep` removes it.
@@ -131,6 +100,11 @@ impl UploadedFile {
     /// Call it before the commit, because a commit that reports an error may have succeeded.
     pub fn keep(mut self) {
         self.is_kept = true;
+    }
+
+    /// Returns the content, and removes the file.
+    pub async fn into_bytes(self) -> std::io::Result<Vec<u8>> {
+        tokio::fs::read(&self.path).await
     }
 
     /// Identifies the file's format from its first bytes.
@@ -177,7 +151,9 @@ async fn write_file(
     let mut file = File::create_new(&uploaded.path).await?;
     while let Some(chunk) = field.chunk().await? {
         uploaded.size_bytes += chunk.len();
-        require_size(uploaded.size_bytes, max_bytes)?;
+        if uploaded.size_bytes > max_bytes {
+            return Err(ApiError::payload_too_large("file", max_bytes).with_field("file"));
+        }
         file.write_all(&chunk).await?;
     }
     // `sync_all` does not report the error of a buffered write, and `flush` does.

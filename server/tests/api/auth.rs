@@ -74,6 +74,15 @@ async fn logout_revokes_only_its_own_session() {
 }
 
 #[tokio::test]
+async fn write_to_an_unknown_record_gets_401_after_logout() {
+    let app = TestApp::start().await;
+    let ada = app.sign_up("Ada").await;
+    ada.post("/auth/logout", json!({})).await.expect(204);
+
+    ada.delete(&format!("/items/{}", Uuid::new_v4())).await.expect_error(401, "unauthorized");
+}
+
+#[tokio::test]
 async fn token_expires_after_30_days() {
     let app = TestApp::start().await;
     let ada = app.sign_up("Ada").await;

@@ -56,3 +56,28 @@ async fn outage_delays_only_the_current_codes_and_two_instances_send_each_once()
     wait_until(async || fetch_attempt_counts(&project.app).await.is_empty()).await;
     assert_eq!(mail.count_unread_emails(), 0);
 }
+
+#[tokio::test]
+async fn percent_encoded_user_and_password_are_decoded_for_the_login() {
+    let build_url = |address| format!("smtp://ada%40example.com:p%3Aw@{address}");
+    let (mut mail, app) = TestMailServer::start_with_url(build_url).await;
+    let project = TestProject::start_on(app).await;
+
+    project.post_invite("sam@example.com").await.expect(201);
+
+    // Base64 of "\0ada@example.com\0p:w".
+    let expected = "AGFkYUBleGFtcGxlLmNvbQBwOnc=";
+    assert_eq!(mail.receive_email().await.credentials.as_deref(), Some(expected));
+}
+
+#[tokio::test]
+async fn required_tls_keeps_the_email_from_a_server_without_starttls() {
+    let build_url = |address| format!("smtp://{address}?tls=required");
+    let (mail, app) = TestMailServer::start_with_url(build_url).await;
+    let project = TestProject::start_on(app).await;
+
+    project.post_invite("sam@example.com").await.expect(201);
+
+    wait_until(async || fetch_attempt_counts(&project.app).await == [1]).await;
+    assert_eq!(mail.count_unread_emails(), 0);
+}

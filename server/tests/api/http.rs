@@ -11,6 +11,15 @@ async fn health_answers_get_and_head_without_a_token() {
 }
 
 #[tokio::test]
+async fn json_response_may_not_be_cached() {
+    let app = TestApp::start().await;
+
+    let response = app.sign_up("Ada").await.get("/workspaces").await;
+
+    assert_eq!(response.headers["cache-control"], "no-store");
+}
+
+#[tokio::test]
 async fn routing_errors_have_the_json_error_shape() {
     let app = TestApp::start().await;
     let ada = app.sign_up("Ada").await;

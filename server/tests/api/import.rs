@@ -92,6 +92,25 @@ async fn dry_run_returns_the_same_report_and_stores_nothing() {
 }
 
 #[tokio::test]
+async fn uploaded_file_is_not_kept() {
+    let project = TestProject::start().await;
+
+    project.import_csv(JIRA_CSV).await;
+
+    assert_eq!(project.app.count_stored_files(), 0);
+}
+
+#[tokio::test]
+async fn task_can_come_many_rows_before_its_story() {
+    let project = TestProject::start().await;
+    let file = format!("Title,Parent\nTask,Story\n{}Story,\n", "Other,\n".repeat(500));
+
+    project.import_csv(&file).await;
+
+    assert_includes(&project.list_items().await[0], json!({ "number": 1, "parent": "Story" }));
+}
+
+#[tokio::test]
 async fn misspelled_dry_run_parameter_is_refused() {
     let project = TestProject::start().await;
 

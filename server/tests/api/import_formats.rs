@@ -26,6 +26,7 @@ test_formats! {
     reads_a_clean_file: "Title,Points,Status\n\"Café, bar\",3,To Do\nWi-Fi,5,Done\n",
     reads_a_byte_order_mark_and_crlf: "\u{feff}Title,Points,Status\r\n\"Café, bar\",3,To Do\r\nWi-Fi,5,Done",
     reads_semicolons_and_decimal_commas: "Title;Points;Status\nCafé, bar;3,0;To Do\nWi-Fi;5,00;Done\n",
+    reads_carriage_returns_alone: "Title;Points;Status\rCafé, bar;3;\rWi-Fi;5;Done\r",
     reads_tabs: "Title\tPoints\tStatus\nCafé, bar\t3\tTo Do\nWi-Fi\t5\tDone\n",
     reads_any_case_and_spacing: " STATUS ;story_points;title\nTODO; 3 pts ; Café, bar \ndone.;5;Wi-Fi\n",
     reads_lines_above_the_header: "sep=;\nTitle;Spring plan\n\nTitle;Points;Status\nCafé, bar;3;\nWi-Fi;5;Done\n",
@@ -72,6 +73,8 @@ test_refusals! {
         => "ambiguous_parent", { "row": 4, "value": "A" },
     refuses_a_header_alone: "Title,Points\n" => "no_rows", { "field": "file" },
     refuses_more_than_10000_columns: format!("Title,Points\nA{}\n", ",".repeat(10_000))
+        => "too_many_columns", { "field": "file" },
+    refuses_a_value_after_10000_empty_cells: format!("Title,Points\nA\n{}B\n", ",".repeat(10_001))
         => "too_many_columns", { "field": "file" },
     refuses_more_than_2000000_values: format!("Title{}\n{}", ",".repeat(199), format!("A{}\n", ",1".repeat(199)).repeat(10_000))
         => "too_many_cells", { "field": "file" },

@@ -22,6 +22,7 @@ mod invites;
 mod item_create;
 mod item_delete;
 mod item_update;
+mod locking;
 mod members;
 mod mentions;
 mod notifications;

@@ -47,6 +47,21 @@ async fn every_route_admits_exactly_the_callers_in_its_row() {
     }
 }
 
+#[tokio::test]
+async fn every_route_that_needs_a_session_refuses_one_that_ended() {
+    let fixture = Fixture::start().await;
+    fixture.team.admin.post("/auth/logout", json!({})).await.expect(204);
+
+    for route in list_routes() {
+        let ([anonymous_status, ..], _) = find_row(&fixture, &route);
+        if anonymous_status == 401 {
+            let response = call_route(&fixture, &route, CALLER_NAMES.len() - 1).await;
+
+            assert_eq!(response.status, 401, "{route}: {}", response.body);
+        }
+    }
+}
+
 /// Returns the id, in `other`, of the record that the request field `field` refers to.
 fn find_foreign_id(other: &Fixture, field: &str) -> Value {
     let resource = match field {

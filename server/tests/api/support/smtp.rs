@@ -1,5 +1,6 @@
 use std::{
     io,
+    net::SocketAddr,
     sync::{
         Arc,
         atomic::{AtomicBool, Ordering},
@@ -21,6 +22,8 @@ pub struct TestMailServer {
 }
 
 pub struct TestEmail {
+    /// The argument of `AUTH PLAIN`, in Base64.
+    pub credentials: Option<String>,
     pub recipients: Vec<String>,
     /// The headers and the body.
     pub lines: Vec<String>,
@@ -36,8 +39,13 @@ impl TestEmail {
 impl TestMailServer {
     /// Also starts a server that sends its email here.
     pub async fn start_with_app() -> (Self, TestApp) {
+        Self::start_with_url(|address| format!("smtp://{address}")).await
+    }
+
+    /// As `start_with_app`, with the `SMTP_URL` that `build_url` returns.
+    pub async fn start_with_url(build_url: fn(SocketAddr) -> String) -> (Self, TestApp) {
         let listener = TcpListener::bind("127.0.0.1:0").await.unwrap();
-        let url = format!("smtp://{}", listener.local_addr().unwrap());
+        let url = build_url(listener.local_addr().unwrap());
         let (sender, emails) = mpsc::unbounded_channel();
         let server = Self { is_available: Arc::new(AtomicBool::new(true)), emails };
         let is_available = server.is_available.clone();
@@ -75,9 +83,16 @@ async fn serve_connection(
     let (reader, mut writer) = stream.into_split();
     let mut input = BufReader::new(reader).lines();
     let mut recipients = Vec::new();
+    let mut credentials = None;
     writer.write_all(b"220 localhost\r\n").await?;
     while let Some(command) = input.next_line().await? {
-        if let Some(recipient) = command.strip_prefix("RCPT TO:") {
+        if command.starts_with("EHLO") {
+            writer.write_all(b"250-localhost\r\n250-AUTH PLAIN\r\n").await?;
+        } else if let Some(argument) = command.strip_prefix("AUTH PLAIN ") {
+            credentials = Some(argument.to_owned());
+            writer.write_all(b"235 Authenticated\r\n").await?;
+            continue;
+        } else if let Some(recipient) = command.strip_prefix("RCPT TO:") {
             recipients.push(recipient.to_owned());
         } else if command == "DATA" {
             writer.write_all(b"354 Continue\r\n").await?;
@@ -85,7 +100,8 @@ async fn serve_connection(
             while let Some(line) = input.next_line().await?.filter(|line| line != ".") {
                 lines.push(line);
             }
-            let email = TestEmail { recipients: std::mem::take(&mut recipients), lines };
+            let recipients = std::mem::take(&mut recipients);
+            let email = TestEmail { credentials: credentials.clone(), recipients, lines };
             emails.send(email).map_err(|_| io::ErrorKind::BrokenPipe)?;
         }
         writer.write_all(b"250 OK\r\n").await?;

@@ -1,23 +1,12 @@
-//! What an import reads from the project, and its bulk inserts.
+//! What an import reads from the project.
 
 use std::collections::HashMap;
 
-use serde::Serialize;
-use sqlx::{PgConnection, types::Json};
+use sqlx::PgConnection;
 use uuid::Uuid;
 
-use super::{
-    columns::Source, draft::format_import_key, new_item::NewItem, plan::ImportPlan,
-    text::normalize_name,
-};
-use crate::{
-    error::ApiResult,
-    items::{self, ItemType},
-    project_transaction::ProjectTransaction,
-    projects::Project,
-    realtime::Event,
-    snapshots::Points,
-};
+use super::{columns::Source, draft::format_import_key, text::normalize_name};
+use crate::{items::ItemType, projects::Project};
 
 pub struct StoredItem {
     pub id: Uuid,
@@ -108,59 +97,4 @@ async fn select_member_ids(
     // An address identifies its owner, even if someone has it as a display name.
     member_ids.extend(members.into_iter().map(|member| (member.email, vec![member.id])));
     Ok(member_ids)
-}
-
-#[derive(Serialize)]
-struct ItemRow<'a> {
-    #[serde(flatten)]
-    item: &'a NewItem,
-    number: i32,
-    rank: String,
-}
-
-/// Appends the plan's items to the project. Finished ones get no `done_at`, so that no chart or
-/// forecast counts them as today's work.
-pub async fn insert_records(
-    transaction: &mut ProjectTransaction,
-    plan: &ImportPlan,
-) -> ApiResult<()> {
-    if plan.items.is_empty() {
-        return Ok(());
-    }
-    let ranks = items::generate_last_ranks(transaction, plan.items.len()).await?;
-    let rows: Vec<_> = (plan.items.iter().zip(ranks))
-        .map(|(item, rank)| ItemRow { item, rank, number: transaction.take_item_number() })
-        .collect();
-    sqlx::query!(
-        "WITH release AS (
-             INSERT INTO releases (id, project_id, name, start_date, version)
-             SELECT id, $1, name, $2, $3 FROM jsonb_populate_recordset(NULL::releases, $4)
-         )
-         INSERT INTO items (id, project_id, type, number, title, description, status, rank,
-                            assignee_id, points, severity, parent_id, sprint_id, release_id,
-                            created_by, created_at, updated_at, imported_at, version, import_key,
-                            import_alias)
-         SELECT id, $1, type, number, title, description, status, rank,
-                assignee_id, points, severity, parent_id, sprint_id, release_id,
-                $5, $6, $6, $6, $3, import_key, import_alias
-         FROM jsonb_populate_recordset(NULL::items, $7)",
-        transaction.project.id,
-        transaction.today(),
-        transaction.next_version(),
-        Json(&plan.releases) as _,
-        transaction.writer.user_id,
-        transaction.now,
-        Json(rows) as _,
-    )
-    .execute(transaction.connection())
-    .await?;
-
-    for item in &plan.items {
-        if let Some(release_id) = item.release_id {
-            let points = Points::from_estimate(item.points, item.status);
-            transaction.snapshot_deltas.add_points(release_id, points);
-        }
-    }
-    transaction.record_change(Event::ProjectChanged);
-    Ok(())
 }
