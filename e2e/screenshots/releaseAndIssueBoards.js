@@ -1,5 +1,5 @@
 import { expect } from '../support';
-import { dragToColumn, getCard, getColumnPoint } from '../support/board';
+import { dragToColumn, getCard, getColumn, getColumnPoint } from '../support/board';
 import { getButton, tapButtons } from '../support/buttons';
 import { goOffline } from '../support/network';
 import { createProject, createUser } from '../support/project';
@@ -37,7 +37,7 @@ defineReleaseScene('-drag', async ({ page, touch }) => {
   await touch.hold(getCard(page, STORY_TITLE));
   await touch.moveTo({ x: x - 16, y: y + 60 });
 });
-defineReleaseScene('-scrolled', ({ touch }) => touch.scroll({ x: 280, y: 520 }, 240));
+defineReleaseScene('-scrolled', ({ page, touch }) => touch.scroll(getColumn(page, 'done'), 240));
 defineReleaseScene('-switcher', openByTaps([/^Release 2, /], 'Releases'));
 defineReleaseScene('-menu', openByTaps(['Release actions'], 'Edit release'));
 defineReleaseScene(

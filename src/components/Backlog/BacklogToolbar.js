@@ -47,6 +47,7 @@ export const BacklogToolbar = memo(function BacklogToolbar({
               key={name}
               label={t(`view.${name}`) + (hasCounts ? ` ${storyCounts[name]}` : '')}
               isSelected={name === view}
+              maxFontScale={1.5}
               onPress={() => onSelectView(name)}
             />
           ))}

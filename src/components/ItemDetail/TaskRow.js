@@ -45,6 +45,7 @@ export const TaskRow = memo(function TaskRow({ task, isDragging, startDrag, onOp
         onAccessibilityAction={({ nativeEvent }) =>
           moveTask(task, INDEX_OFFSETS[nativeEvent.actionName])
         }
+        hasPressedLook={!isDragging}
         delayLongPress={LONG_PRESS_DURATION_MS}
         onLongPress={startDrag}
         onPress={() => onOpen(task.id)}

@@ -25,6 +25,7 @@ export function TypeFilter({ matches, value, onChange }) {
           key={type}
           label={`${t(`types.${type ?? 'all'}`)} ${countMatches(type)}`}
           isSelected={type === value}
+          maxFontScale={1.5}
           onPress={() => onChange(type)}
         />
       ))}
