@@ -2,8 +2,7 @@ import { format, parseISO } from 'date-fns';
 import { loadDemoData } from '../dev/demo';
 import { expect, test } from './support';
 import { tapButtons } from './support/buttons';
-
-const getChart = (page, name) => page.getByRole('img', { name });
+import { getChart } from './support/charts';
 
 test('shows the done points of two closed sprints as velocity bars', async ({
   page,

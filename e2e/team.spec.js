@@ -1,8 +1,7 @@
 import { expect, test } from './support';
 import { getButton, tapButtons } from './support/buttons';
+import { fillField } from './support/fields';
 import { createUser } from './support/project';
-
-const fillField = (page, name, text) => page.getByRole('textbox', { name, exact: true }).fill(text);
 
 async function readEmailedCode(backend, address) {
   const { text } = await backend.waitForEmail(address);

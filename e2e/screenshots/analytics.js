@@ -1,12 +1,9 @@
-import { addDays, formatISO } from 'date-fns';
+import { formatDayOffset } from '../../dev/demo/timeline';
 import { getButton, tapButtons } from '../support/buttons';
+import { getChart } from '../support/charts';
 import { failRequests, goOffline, stallRequests } from '../support/network';
 import { createProject } from '../support/project';
 import { defineScene } from '../support/scene';
-
-const getChart = (page, name) => page.getByRole('img', { name });
-const formatDayOffset = (dayCount) =>
-  formatISO(addDays(new Date(), dayCount), { representation: 'date' });
 
 defineScene('sprint-analytics', async ({ page, openDemo }) => {
   await openDemo('SprintAnalytics');

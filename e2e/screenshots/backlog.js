@@ -1,5 +1,6 @@
 import { getCenter } from '../support';
 import { getStory, tapSwipeAction } from '../support/backlog';
+import { tapFirstButton } from '../support/buttons';
 import { goOffline, stallRequests } from '../support/network';
 import { createProject, createUser } from '../support/project';
 import { defineScene } from '../support/scene';
@@ -20,8 +21,6 @@ const BOARD_SCREENS = {
   'issue-board': 'IssueBoard',
 };
 
-const tapButton = (page, name) => page.getByRole('button', { name }).first().tap();
-
 function defineBacklogScene(name, arrange) {
   defineScene(`backlog${name}`, async (fixtures) => {
     await fixtures.openDemo('Backlog');
@@ -37,7 +36,7 @@ async function createEmptyProject(backend, fields) {
 defineBacklogScene('');
 
 defineBacklogScene('-quick-add', async ({ page }) => {
-  await tapButton(page, 'Add story');
+  await tapFirstButton(page, 'Add story');
   await page.getByLabel('Story title').fill('Track a parcel');
   await page.keyboard.press('Enter');
   await page.getByLabel('Story title').fill('Choose a delivery slot');
@@ -52,7 +51,7 @@ defineBacklogScene('-drag', async ({ page, touch }) => {
 defineBacklogScene('-swipe', async (fixtures) => {
   const { page, touch } = fixtures;
   await tapSwipeAction(fixtures, 'Email a receipt after checkout', 'Plan to…');
-  await tapButton(page, /^Sprint 8/);
+  await tapFirstButton(page, /^Sprint 8/);
   await page.getByText('Plan to…').waitFor({ state: 'detached' });
   await touch.swipe(getStory(page, THIRD_TITLE), -130);
 });
@@ -68,37 +67,37 @@ defineBacklogScene('-menu', async (fixtures) => {
 });
 
 defineBacklogScene('-select', async ({ page }) => {
-  await tapButton(page, 'Select');
+  await tapFirstButton(page, 'Select');
   for (const title of [FIRST_TITLE, THIRD_TITLE, 'Gift cards']) await getStory(page, title).tap();
 });
 
 defineBacklogScene('-filter', async ({ page }) => {
-  await tapButton(page, 'Filter');
-  await tapButton(page, /^Unestimated/);
-  await tapButton(page, 'Filter, on');
+  await tapFirstButton(page, 'Filter');
+  await tapFirstButton(page, /^Unestimated/);
+  await tapFirstButton(page, 'Filter, on');
   await page.getByText('Clear filters').waitFor();
 });
 
 defineBacklogScene('-no-match', async ({ page }) => {
-  await tapButton(page, 'Filter');
-  await tapButton(page, /^Unestimated/);
-  await tapButton(page, 'Filter, on');
-  await tapButton(page, 'Assignee, Anyone');
-  await tapButton(page, /^Sam/);
+  await tapFirstButton(page, 'Filter');
+  await tapFirstButton(page, /^Unestimated/);
+  await tapFirstButton(page, 'Filter, on');
+  await tapFirstButton(page, 'Assignee, Anyone');
+  await tapFirstButton(page, /^Sam/);
   await page.getByText('No stories match').waitFor();
 });
 
 defineBacklogScene('-done', async ({ page }) => {
-  await tapButton(page, 'Filter');
-  await tapButton(page, 'Assignee, Anyone');
-  await tapButton(page, /^Jon/);
-  await tapButton(page, 'Done 1');
+  await tapFirstButton(page, 'Filter');
+  await tapFirstButton(page, 'Assignee, Anyone');
+  await tapFirstButton(page, /^Jon/);
+  await tapFirstButton(page, 'Done 1');
   await getStory(page, 'Update the cookie notice').waitFor();
 });
 
 defineBacklogScene('-offline', async ({ page }) => {
   await goOffline(page);
-  await tapButton(page, 'Add story');
+  await tapFirstButton(page, 'Add story');
   await page.getByLabel('Story title').fill('Track a parcel');
   await page.keyboard.press('Enter');
   await getStory(page, 'Track a parcel').waitFor();
@@ -127,6 +126,6 @@ defineScene('backlog-extreme', async ({ page, backend, openApp }) => {
     await project.createItem({ type: 'task', title: 'Task', parentId: story.id });
   }
   await openApp({ account: project.admin, project, screen: 'Backlog' });
-  await tapButton(page, /^No sprint/);
+  await tapFirstButton(page, /^No sprint/);
   await getStory(page, 'A').waitFor();
 });

@@ -1,17 +1,16 @@
 import { expect } from '../support';
+import { tapFirstButton } from '../support/buttons';
 import { defineScene } from '../support/scene';
 
 const LONG_TITLE =
   'Let a returning customer who forgot their password finish checking out as a guest, then link ' +
   'the order to their account afterwards without asking for the delivery address a second time, ever';
 
-const tapButton = (page, name) => page.getByRole('button', { name }).first().tap();
-
 async function openActivity({ page, openDemo }) {
   await openDemo('ScrumBoard');
   await page.getByText('Guest checkout').first().waitFor();
   const isDocked = page.viewportSize().width >= 768;
-  if (!isDocked) await tapButton(page, /^Activity$/);
+  if (!isDocked) await tapFirstButton(page, /^Activity$/);
   await page.getByRole('heading', { name: 'Today' }).waitFor();
 }
 
@@ -29,7 +28,7 @@ async function openNewItem(fixtures, fields, tasks = []) {
   const item = await createItem({ sprintId: demo.sprints.active.id, ...fields });
   for (const task of tasks) await createItem({ type: 'task', parentId: item.id, ...task });
   await openActivity(fixtures);
-  await tapButton(page, `created ${fields.title}, WEB-${item.number}`);
+  await tapFirstButton(page, `created ${fields.title}, WEB-${item.number}`);
   await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue(fields.title);
   return item;
 }
@@ -75,18 +74,18 @@ defineScene('item-long-text', async (fixtures) => {
 for (const field of ['Points', 'Assignee', 'Status']) {
   defineScene(`item-${field.toLowerCase()}-picker`, async (fixtures) => {
     await openStory(fixtures);
-    await tapButton(fixtures.page, new RegExp(`^${field}: `));
+    await tapFirstButton(fixtures.page, new RegExp(`^${field}: `));
   });
 }
 
 defineScene('item-story-picker', async (fixtures) => {
   await openTask(fixtures);
-  await tapButton(fixtures.page, 'Move to another story');
+  await tapFirstButton(fixtures.page, 'Move to another story');
 });
 
 defineScene('item-add-task', async (fixtures) => {
   await openStory(fixtures);
-  await tapButton(fixtures.page, 'Add a task');
+  await tapFirstButton(fixtures.page, 'Add a task');
   await fixtures.page.keyboard.type('Send a confirmation');
 });
 
@@ -121,8 +120,8 @@ defineScene('item-lost-text', async (fixtures) => {
 
 defineScene('item-delete', async (fixtures) => {
   await openStory(fixtures);
-  await tapButton(fixtures.page, /^More$/);
-  await tapButton(fixtures.page, 'Delete story');
+  await tapFirstButton(fixtures.page, /^More$/);
+  await tapFirstButton(fixtures.page, 'Delete story');
 });
 
 defineScene('item-deleted', async (fixtures) => {

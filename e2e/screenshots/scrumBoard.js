@@ -1,11 +1,10 @@
 import { getCard, getColumnPoint } from '../support/board';
+import { tapFirstButton } from '../support/buttons';
 import { defineScene } from '../support/scene';
 
 const LONG_TITLE = 'Internationalization of the subscription renewal reminder '
   .repeat(4)
   .slice(0, 200);
-
-const tapButton = (page, name) => page.getByRole('button', { name }).first().tap();
 
 function defineBoardScene(name, arrange) {
   defineScene(`scrum-board${name}`, async (fixtures) => {
@@ -33,30 +32,30 @@ defineBoardScene('-story-drag', async ({ page, touch }) => {
 defineBoardScene('-scrolled', async ({ page, touch }) => {
   const start = { x: 200, y: 560 };
   await touch.scroll(start, 400);
-  await tapButton(page, 'Expand Keep the basket between visits');
+  await tapFirstButton(page, 'Expand Keep the basket between visits');
   await touch.scroll(start, 240);
 });
 
 defineBoardScene('-lane-menu', async ({ page }) => {
-  await tapButton(page, 'Options for Apply a discount code');
+  await tapFirstButton(page, 'Options for Apply a discount code');
   await page.getByText('Move up').waitFor();
 });
 
 defineBoardScene('-add-task', async ({ page }) => {
-  await tapButton(page, 'Options for Apply a discount code');
-  await tapButton(page, 'Add a task');
+  await tapFirstButton(page, 'Options for Apply a discount code');
+  await tapFirstButton(page, 'Add a task');
   await page.getByLabel('Task title').fill('Expired code message');
 });
 
 defineBoardScene('-filtered', async ({ page }) => {
-  await tapButton(page, 'Filter by assignee');
-  await tapButton(page, /^Sam/);
+  await tapFirstButton(page, 'Filter by assignee');
+  await tapFirstButton(page, /^Sam/);
   await page.getByRole('button', { name: 'Clear filter' }).waitFor();
 });
 
 async function openPlannedSprint({ page }) {
-  await tapButton(page, /Sprint 7/);
-  await tapButton(page, /^Sprint 8/);
+  await tapFirstButton(page, /Sprint 7/);
+  await tapFirstButton(page, /^Sprint 8/);
   await getCard(page, 'Arrival estimate').waitFor();
 }
 
@@ -64,8 +63,8 @@ defineBoardScene('-planned', openPlannedSprint);
 
 defineBoardScene('-no-match', async ({ page }) => {
   await openPlannedSprint({ page });
-  await tapButton(page, 'Filter by assignee');
-  await tapButton(page, /^Maya/);
+  await tapFirstButton(page, 'Filter by assignee');
+  await tapFirstButton(page, /^Maya/);
   await page.getByText('No cards match').waitFor();
 });
 
@@ -76,8 +75,8 @@ defineBoardScene('-closed', async ({ page, demo: { accounts, sprints } }) => {
   await getCard(page, 'Arrival estimate')
     .or(page.getByText(/^Closed\./))
     .waitFor();
-  await tapButton(page, /Sprint \d/);
-  await tapButton(page, /^Sprint 7.*Closed/);
+  await tapFirstButton(page, /Sprint \d/);
+  await tapFirstButton(page, /^Sprint 7.*Closed/);
   await page.getByText('Slots API').waitFor();
 });
 

@@ -1,12 +1,10 @@
-import { getButton, tapButtons } from '../support/buttons';
+import { getButton, tapButtons, tapFirstButton } from '../support/buttons';
+import { fillField } from '../support/fields';
 import { failRequests, stallRequests } from '../support/network';
 import { createUser } from '../support/project';
 import { defineScene } from '../support/scene';
 
 const LONG_PROJECT_NAME = 'Warehouse management and delivery routing for the northern region';
-
-const tapButton = (page, name) => page.getByRole('button', { name }).first().tap();
-const fillField = (page, name, text) => page.getByRole('textbox', { name }).fill(text);
 
 async function addProjects({ accounts, workspace }) {
   for (const [name, key] of [
@@ -18,7 +16,7 @@ async function addProjects({ accounts, workspace }) {
 }
 
 async function addStory(page, title) {
-  await tapButton(page, 'Add story');
+  await tapFirstButton(page, 'Add story');
   await fillField(page, 'Story title', title);
   await page.keyboard.press('Enter');
 }
@@ -27,19 +25,19 @@ defineScene('sign-in', async ({ page, openApp }) => {
   await openApp();
   await fillField(page, 'Email', 'maya@example.com');
   await fillField(page, 'Password', 'wrong password');
-  await tapButton(page, 'Sign in');
+  await tapFirstButton(page, 'Sign in');
   await page.getByRole('alert').waitFor();
 });
 
 defineScene('sign-up', async ({ page, openApp }) => {
   await openApp();
-  await tapButton(page, 'Create an account');
+  await tapFirstButton(page, 'Create an account');
   await page.getByText('Your name').waitFor();
 });
 
 defineScene('server-address', async ({ page, openApp }) => {
   await openApp();
-  await tapButton(page, /^Change server/);
+  await tapFirstButton(page, /^Change server/);
   await page.getByText('Connect to your server').waitFor();
 });
 
@@ -57,28 +55,28 @@ defineScene('workspaces', async ({ page, demo, openApp }) => {
 defineScene('projects', async ({ page, demo, openApp }) => {
   await addProjects(demo);
   await openApp({ account: demo.accounts.maya });
-  await tapButton(page, /^Northwind/);
+  await tapFirstButton(page, /^Northwind/);
   await page.getByText('Mobile app').waitFor();
 });
 
 defineScene('project-form', async ({ page, demo, openApp }) => {
   await openApp({ account: demo.accounts.maya });
-  await tapButton(page, /^Northwind/);
-  await tapButton(page, 'New project');
+  await tapFirstButton(page, /^Northwind/);
+  await tapFirstButton(page, 'New project');
   await fillField(page, 'Project name', 'Payments');
 });
 
 defineScene('menu', async ({ page, openDemo }) => {
   await openDemo('ScrumBoard');
-  await tapButton(page, 'Open menu');
+  await tapFirstButton(page, 'Open menu');
   await page.getByText('Northwind', { exact: true }).waitFor();
 });
 
 defineScene('project-switcher', async ({ page, demo, openDemo }) => {
   await addProjects(demo);
   await openDemo();
-  await tapButton(page, 'Open menu');
-  await tapButton(page, /^Switch project, now/);
+  await tapFirstButton(page, 'Open menu');
+  await tapFirstButton(page, /^Switch project, now/);
   await page.getByText('Mobile app').waitFor();
 });
 
@@ -87,8 +85,8 @@ defineScene('sign-out-pending', async ({ page, backend, openDemo }) => {
   await page.getByRole('button', { name: 'Add story' }).waitFor();
   await backend.stop();
   await addStory(page, 'Track a parcel');
-  await tapButton(page, 'Open menu');
-  await tapButton(page, 'Sign out');
+  await tapFirstButton(page, 'Open menu');
+  await tapFirstButton(page, 'Sign out');
   await page.getByRole('alertdialog').waitFor();
 });
 
@@ -104,7 +102,7 @@ defineScene('not-saved', async ({ page, openDemo }) => {
   await failRequests(page, '**/items');
   await openDemo();
   await addStory(page, 'Let a customer change the delivery slot after paying');
-  await tapButton(page, /^Something you typed/);
+  await tapFirstButton(page, /^Something you typed/);
   await page.getByRole('button', { name: 'Retry' }).waitFor();
 });
 

@@ -1,12 +1,11 @@
 import { getButton, tapButtons } from '../support/buttons';
+import { fillField } from '../support/fields';
 import { failRequests, goOffline } from '../support/network';
 import { createUser } from '../support/project';
 import { defineScene } from '../support/scene';
 
 const LONG_DISPLAY_NAME =
   'Samantha Wilhelmina Lindgren-Featherstonehaugh of the Northern Warehouse';
-
-const fillField = (page, name, text) => page.getByRole('textbox', { name, exact: true }).fill(text);
 
 /** Declares a scene that opens `screen`, taps `buttonNames` and waits for `text`. */
 function defineTapScene(name, screen, buttonNames, text) {

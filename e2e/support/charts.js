@@ -1,0 +1,2 @@
+/** Locates a chart by its summary. */
+export const getChart = (page, name) => page.getByRole('img', { name });
