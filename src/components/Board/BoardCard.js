@@ -52,7 +52,7 @@ export function BoardCard({ item, accessory, isLifted = false, ...touchableProps
           maxFontSizeMultiplier={maxFontScale}>
           {item.title}
         </Text>
-        <ConflictMark itemId={item.id} />
+        <ConflictMark itemId={item.id} maxFontSizeMultiplier={maxFontScale} />
         <View style={styles.footer}>
           <View style={styles.identity}>
             {hasTypeIcon && <TypeIcon type={item.type} size={12} />}

@@ -16,10 +16,10 @@ export function PendingIcon() {
   );
 }
 
-function UpdatedByText({ name }) {
+function UpdatedByText({ name, ...props }) {
   const { t } = useTranslation('item');
   return (
-    <Text variant="caption" color="accent" numberOfLines={2} style={styles.updatedBy}>
+    <Text variant="caption" color="accent" numberOfLines={2} style={styles.updatedBy} {...props}>
       {t('sync.updatedBy', { name })}
     </Text>
   );
@@ -27,11 +27,11 @@ function UpdatedByText({ name }) {
 
 /**
  * Shows who won a recent conflict on the item.
- * @param {{itemId: string}} props
+ * @param {{itemId: string}} props Also takes the props of Text.
  */
-export function ConflictMark({ itemId }) {
+export function ConflictMark({ itemId, ...props }) {
   const name = useConflictWinner(itemId);
-  return name ? <UpdatedByText name={name} /> : null;
+  return name ? <UpdatedByText name={name} {...props} /> : null;
 }
 
 /** @param {{itemId: string}} props */

@@ -14,6 +14,8 @@ const ACTION_DURATION_MS = 6000;
 const SLIDE_DURATION_MS = 180;
 // On a tablet, this keeps a toast at the left, clear of the docked activity panel.
 const MAX_WIDTH = 420;
+// A toast covers content and cannot scroll, so it scales less than other text.
+const MAX_FONT_SCALE = 1.5;
 
 /** @param {import('./useOverlay').ToastOptions} options */
 export function showToast(options) {
@@ -34,7 +36,7 @@ function ToastAction({ label, onPress }) {
 
   return (
     <Touchable label={label} onPress={handlePress} style={styles.action}>
-      <Text weight="extrabold" color="toastAction">
+      <Text weight="extrabold" color="toastAction" maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {label}
       </Text>
     </Touchable>
@@ -45,7 +47,12 @@ function ToastMessage({ message, actionLabel, onAction, secondaryActionLabel, on
   const styles = useStyles();
   return (
     <View style={styles.toast}>
-      <Text weight="semibold" color="onToast" numberOfLines={4} style={styles.message}>
+      <Text
+        weight="semibold"
+        color="onToast"
+        numberOfLines={5}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={styles.message}>
         {message}
       </Text>
       <View style={styles.actions}>
