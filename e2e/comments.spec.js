@@ -171,29 +171,33 @@ test('zooms an image with a pinch, and hides it once its viewer is removed', asy
   await expect(page.getByText('cart.png')).toHaveCount(0);
 });
 
-test('scrolls a long thread to the comment that a link names, and to its end', async ({
-  page,
-  account,
-  project,
-  openApp,
-}) => {
-  const story = await project.createItem({ title: 'Checkout' });
-  const comments = [];
-  for (let index = 0; index < 120; index += 1) {
-    const fields = { itemId: story.id, body: `Note ${index}.` };
-    comments.push(await account.request('POST', '/comments', fields));
-  }
-  await openApp({ account });
-  await page.getByText('Northwind').waitFor();
+// At 820 dp the thread is in a pane of its own.
+for (const width of [390, 820]) {
+  test(`scrolls a long thread to a linked comment and to its end at ${width} dp`, async ({
+    page,
+    account,
+    project,
+    openApp,
+  }) => {
+    await page.setViewportSize({ width, height: 844 });
+    const story = await project.createItem({ title: 'Checkout' });
+    const comments = [];
+    for (let index = 0; index < 120; index += 1) {
+      const fields = { itemId: story.id, body: `Note ${index}.` };
+      comments.push(await account.request('POST', '/comments', fields));
+    }
+    await openApp({ account });
+    await page.getByText('Northwind').waitFor();
 
-  await page.goto(
-    `/#furlong://projects/${project.id}/items/${story.id}/comments/${comments[15].id}`
-  );
+    await page.goto(
+      `/#furlong://projects/${project.id}/items/${story.id}/comments/${comments[15].id}`
+    );
 
-  await expect(getComment(page, 'Note 15.')).toBeInViewport({ ratio: 1 });
-  expect(await page.getByRole('article').count()).toBeLessThan(80);
+    await expect(getComment(page, 'Note 15.')).toBeInViewport({ ratio: 1 });
+    expect(await page.getByRole('article').count()).toBeLessThan(80);
 
-  await sendComment(page, 'The last word');
-  await expect(getComment(page, 'The last word')).toBeInViewport();
-  expect(await page.getByRole('article').count()).toBeLessThan(80);
-});
+    await sendComment(page, 'The last word');
+    await expect(getComment(page, 'The last word')).toBeInViewport();
+    expect(await page.getByRole('article').count()).toBeLessThan(80);
+  });
+}

@@ -193,3 +193,21 @@ test('takes a story out of its release in Item Detail', async ({ page, project, 
   await expect(page.getByLabel('0%, 0 of 1 done')).toBeVisible();
   await expect.poll(() => project.fetchItem(story.id)).toMatchObject({ releaseId: null });
 });
+
+test('keeps Done in view while the list of existing items scrolls', async ({
+  page,
+  project,
+  openApp,
+}) => {
+  await project.createRelease();
+  for (let number = 1; number <= 20; number += 1)
+    await project.createItem({ title: `Story ${number}` });
+  await openApp({ project, screen: 'ReleaseBoard' });
+  await tapButtons(page, 'Add existing items');
+  await expect(getButton(page, 'Done')).toBeInViewport({ ratio: 1 });
+
+  await getButton(page, /^Story 20,/).scrollIntoViewIfNeeded();
+
+  await expect(getButton(page, /^Story 1,/)).not.toBeInViewport();
+  await expect(getButton(page, 'Done')).toBeInViewport({ ratio: 1 });
+});

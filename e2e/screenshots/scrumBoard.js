@@ -77,7 +77,7 @@ defineBoardScene('-closed', async ({ page, demo: { accounts, sprints } }) => {
     .waitFor();
   await tapFirstButton(page, /Sprint \d/);
   await tapFirstButton(page, /^Sprint 7.*Closed/);
-  await page.getByText('Slots API').waitFor();
+  await getCard(page, 'Slots API').waitFor();
 });
 
 async function createSprintInNewProject({ accounts: { maya }, workspace, sprints }) {
