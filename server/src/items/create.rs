@@ -100,6 +100,7 @@ async fn build_item(
         done_at: status.resolve_done_at(None, transaction.now),
         comment_count: 0,
         imported_at: None,
+        read_version: transaction.project.version,
     })
 }
 

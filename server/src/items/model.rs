@@ -118,6 +118,9 @@ pub struct Item {
     #[serde(skip_serializing_if = "Option::is_none")]
     #[schema(nullable = false)]
     pub imported_at: Option<DateTime<Utc>>,
+    /// The project's version when the item was read.
+    #[serde(skip)]
+    pub read_version: i64,
 }
 
 /// A fixed number of digits makes the strings sort like the instants.

@@ -15,7 +15,8 @@ pub async fn find_item(executor: impl PgExecutor<'_>, id: Uuid) -> sqlx::Result<
         r#"SELECT id, project_id, type AS "item_type: ItemType", number, title, description,
                   status AS "status: Status", rank, assignee_id, points,
                   severity AS "severity: Severity", parent_id, sprint_id, release_id, created_by,
-                  created_at, updated_at, done_at, comment_count, imported_at
+                  created_at, updated_at, done_at, comment_count, imported_at,
+                  (SELECT version FROM projects WHERE id = project_id) AS "read_version!"
            FROM items WHERE id = $1"#,
         id,
     )
@@ -27,6 +28,9 @@ pub async fn find_project_item(
     transaction: &mut ProjectTransaction,
     id: Uuid,
 ) -> sqlx::Result<Option<Item>> {
+    if let Some(item) = transaction.take_target_item(id) {
+        return Ok(Some(item));
+    }
     let item = find_item(transaction.connection(), id).await?;
     Ok(item.filter(|item| item.project_id == transaction.project.id))
 }
@@ -46,7 +50,7 @@ pub fn stream_changed_items<'a>(
         r#"SELECT id, project_id, type AS "item_type: ItemType", number, title, description,
                   status AS "status: Status", rank, assignee_id, points,
                   severity AS "severity: Severity", parent_id, sprint_id, release_id, created_by,
-                  created_at, updated_at, done_at, comment_count, imported_at
+                  created_at, updated_at, done_at, comment_count, imported_at, $3::bigint AS "read_version!"
            FROM items WHERE project_id = $1 AND version > $2 AND version <= $3 ORDER BY version"#,
         range.project_id,
         range.after,

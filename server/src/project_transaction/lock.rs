@@ -9,6 +9,7 @@ use super::{Target, WriteResponse, Writer};
 use crate::{
     authorization::Role,
     error::{ApiError, ApiResult},
+    items::{Item, find_item},
     projects::Project,
 };
 
@@ -19,23 +20,37 @@ pub struct LockedProject {
     pub stored_response: Option<WriteResponse>,
 }
 
-/// Returns a new transaction, the id of the target's project, and a permit to wait for its lock.
-pub async fn begin_write(
-    writer: &Writer,
-    target: Target,
-) -> ApiResult<(PgTransaction<'static>, Uuid, OwnedSemaphorePermit)> {
+/// A write that may wait for its project's lock.
+pub struct PendingWrite {
+    pub transaction: PgTransaction<'static>,
+    pub permit: OwnedSemaphorePermit,
+    pub project_id: Uuid,
+    /// Read before the lock, so it is current only if the project's version stays the same.
+    pub target_item: Option<Item>,
+}
+
+pub async fn begin_write(writer: &Writer, target: Target) -> ApiResult<PendingWrite> {
     let (pool, permits) = (&writer.state.pool, &writer.state.write_permits);
     let mut transaction = pool.begin().await?;
-    let Some(project_id) = target.find_project_id(&mut transaction).await? else {
+    // A write to an item needs the whole row, which also names the project.
+    let target_item = match target {
+        Target::Item(id) => find_item(&mut *transaction, id).await?,
+        _ => None,
+    };
+    let project_id = match &target_item {
+        Some(item) => Some(item.project_id),
+        None => target.find_project_id(&mut transaction).await?,
+    };
+    let Some(project_id) = project_id else {
         return refuse_write(&mut transaction, writer, target).await;
     };
     if let Some(permit) = permits.try_acquire(project_id) {
-        return Ok((transaction, project_id, permit));
+        return Ok(PendingWrite { transaction, permit, project_id, target_item });
     }
     // The writers of a busy project wait without a connection.
     drop(transaction);
     let permit = permits.acquire(project_id).await?;
-    Ok((pool.begin().await?, project_id, permit))
+    Ok(PendingWrite { transaction: pool.begin().await?, permit, project_id, target_item })
 }
 
 /// Checks the session, locks the project, and then reads the membership and the client's last

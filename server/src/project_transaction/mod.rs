@@ -14,11 +14,12 @@ pub use permits::WritePermits;
 pub use target::Target;
 pub use writer::{ClientHeaders, PROJECT_VERSION_HEADER, WriteResponse, Writer};
 
-use self::lock::LockedProject;
+use self::lock::{LockedProject, PendingWrite};
 use crate::{
     activity::NewActivity,
     authorization::Role,
     error::{ApiError, ApiResult},
+    items::Item,
     projects::Project,
     realtime::Event,
     snapshots::SnapshotDeltas,
@@ -29,6 +30,7 @@ use crate::{
 pub struct ProjectTransaction {
     state: AppState,
     transaction: PgTransaction<'static>,
+    target_item: Option<Item>,
     changes: Vec<Event>,
     announcements: Vec<(Event, Option<Uuid>)>,
     activities: Vec<NewActivity>,
@@ -48,7 +50,8 @@ where
     F: FnOnce(ProjectTransaction) -> Fut + Send + 'static,
     Fut: Future<Output = ApiResult<WriteResponse>> + Send,
 {
-    let (mut transaction, project_id, permit) = lock::begin_write(&writer, target).await?;
+    let PendingWrite { mut transaction, permit, project_id, target_item } =
+        lock::begin_write(&writer, target).await?;
     let state = writer.state.clone();
     state
         .run_detached(async move {
@@ -60,6 +63,7 @@ where
             }
             operation(ProjectTransaction {
                 transaction,
+                target_item: target_item.filter(|item| item.read_version == project.version),
                 changes: Vec::new(),
                 announcements: Vec::new(),
                 activities: Vec::new(),
@@ -98,6 +102,12 @@ impl ProjectTransaction {
             Some(project_id) if project_id != self.project.id => Err(ApiError::duplicate_id()),
             project_id => Ok(project_id.is_some()),
         }
+    }
+
+    /// Returns the write's target if it is the item `id` and was read at the locked version. Only
+    /// the first call returns it, because the write may then change it.
+    pub fn take_target_item(&mut self, id: Uuid) -> Option<Item> {
+        self.target_item.take_if(|item| item.id == id)
     }
 
     pub fn take_item_number(&mut self) -> i32 {

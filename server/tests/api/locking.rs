@@ -23,6 +23,11 @@ async fn wait_for_blocked_writers(project: &TestProject, expected_count: i64) {
     .await;
 }
 
+async fn release_after_two_writers(project: &TestProject, lock: PgConnection) {
+    wait_for_blocked_writers(project, 2).await;
+    drop(lock);
+}
+
 #[tokio::test]
 async fn locked_project_blocks_neither_its_pull_nor_another_project() {
     let project = TestProject::start().await;
@@ -67,13 +72,29 @@ async fn repeat_that_waits_behind_its_original_is_replayed() {
     let phone = project.admin.with_client_id().with_sequence(1);
     let body = project.build_item(json!({}));
     let lock = lock_project(&project).await;
-    let release_lock = async {
-        wait_for_blocked_writers(&project, 2).await;
-        drop(lock);
-    };
 
-    let (first, repeat, ()) =
-        tokio::join!(phone.post("/items", body.clone()), phone.post("/items", body), release_lock);
+    let (first, repeat, ()) = tokio::join!(
+        phone.post("/items", body.clone()),
+        phone.post("/items", body),
+        release_after_two_writers(&project, lock)
+    );
 
     assert_eq!(first.expect(201), repeat.expect(201));
+}
+
+#[tokio::test]
+async fn edits_that_wait_for_the_lock_keep_each_others_fields() {
+    let project = TestProject::start().await;
+    let story = project.create_story(json!({})).await;
+    let (phone, tablet) = (project.admin.with_client_id(), project.admin.with_client_id());
+    let lock = lock_project(&project).await;
+
+    let (title_edit, points_edit, ()) = tokio::join!(
+        phone.patch_item(&story, json!({ "title": "Renamed" })),
+        tablet.patch_item(&story, json!({ "points": 8 })),
+        release_after_two_writers(&project, lock),
+    );
+
+    assert_eq!((title_edit.status, points_edit.status), (200, 200));
+    assert_includes(&project.fetch_item(&story).await, json!({ "title": "Renamed", "points": 8 }));
 }
