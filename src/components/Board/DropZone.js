@@ -1,4 +1,4 @@
-import { useContext, useMemo } from 'react';
+import { useContext, useDeferredValue, useMemo } from 'react';
 import { View } from 'react-native';
 import Animated, {
   useAnimatedRef,
@@ -13,9 +13,28 @@ import { GAP_TIMING } from './dragTiming';
 import { useGapAnimation } from './useGapAnimation';
 import { useRegistration } from './useRegistration';
 
+function useIsTarget(zoneId) {
+  const { target } = useContext(DragControllerContext);
+  return useDerivedValue(() => target.get()?.zoneId === zoneId);
+}
+
+function Highlight({ zoneId }) {
+  const styles = useStyles();
+  const isTarget = useIsTarget(zoneId);
+  const style = useAnimatedStyle(() => ({
+    opacity: withTiming(isTarget.get() ? 1 : 0, GAP_TIMING),
+  }));
+  return (
+    <Animated.View style={[styles.highlight, style]}>
+      <View style={styles.tint} />
+    </Animated.View>
+  );
+}
+
 /** Makes room for the lifted card, except in its source zone, where the card keeps its slot. */
-function InsertionGap({ zoneId, isTarget }) {
+function InsertionGap({ zoneId }) {
   const { drag } = useContext(DragControllerContext);
+  const isTarget = useIsTarget(zoneId);
   const height = useGapAnimation(() => {
     'worklet';
     const source = drag.get();
@@ -35,8 +54,7 @@ function InsertionGap({ zoneId, isTarget }) {
  * @param {boolean} [props.isSortable] Opens a gap between its cards and reports the neighbor.
  */
 export function DropZone({ id, group, isSortable = false, style, children }) {
-  const styles = useStyles();
-  const { zones, target } = useContext(DragControllerContext);
+  const { zones } = useContext(DragControllerContext);
   const listId = useContext(ListIdContext);
   const ref = useAnimatedRef();
   useRegistration(
@@ -44,18 +62,14 @@ export function DropZone({ id, group, isSortable = false, style, children }) {
     useMemo(() => ({ ref, id, group, isSortable, listId }), [ref, id, group, isSortable, listId])
   );
 
-  const isTarget = useDerivedValue(() => target.get()?.zoneId === id);
-  const highlightStyle = useAnimatedStyle(() => ({
-    opacity: withTiming(isTarget.get() ? 1 : 0, GAP_TIMING),
-  }));
+  // These show only during a drag, so they mount after the cards have been painted.
+  const hasDragFeedback = useDeferredValue(true, false);
 
   return (
     <Animated.View ref={ref} collapsable={false} testID={`zone-${id}`} style={style}>
-      <Animated.View style={[styles.highlight, highlightStyle]}>
-        <View style={styles.tint} />
-      </Animated.View>
+      {hasDragFeedback && <Highlight zoneId={id} />}
       <SortableZoneIdContext value={isSortable ? id : null}>{children}</SortableZoneIdContext>
-      {isSortable && <InsertionGap zoneId={id} isTarget={isTarget} />}
+      {hasDragFeedback && isSortable && <InsertionGap zoneId={id} />}
     </Animated.View>
   );
 }
