@@ -39,6 +39,18 @@ test('notifies only the mentioned member, whose tap opens the item', async ({
   await expect(getComment(page, 'Thanks @Maya on it')).toBeVisible();
 });
 
+test('keeps the composer focused when a phone rotates', async ({ page, project, openApp }) => {
+  await openStory({ page, project, openApp });
+  await getCommentInput(page).tap();
+  await page.keyboard.type('Half a');
+
+  await page.setViewportSize({ width: 844, height: 390 });
+  await expect.poll(async () => (await getCommentInput(page).boundingBox()).y).toBeLessThan(390);
+  await page.keyboard.type(' thought');
+
+  await expect(getCommentInput(page)).toHaveValue('Half a thought');
+});
+
 test('marks an edited comment, and refuses a 30 MB file', async ({
   page,
   touch,

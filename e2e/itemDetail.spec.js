@@ -39,6 +39,22 @@ test('saves each field of a story as it is changed', async ({ page, project, ope
     });
 });
 
+test("scrolls to the title's error when the title fills the list", async ({
+  page,
+  project,
+  openApp,
+}) => {
+  await project.createItem({ title: 'Checkout' });
+  await page.setViewportSize({ width: 320, height: 400 });
+  await openApp({ project });
+  await openStory(page, 'Checkout');
+  await getTitleInput(page).tap();
+
+  await getTitleInput(page).fill('Guest checkout '.repeat(14));
+
+  await expect(page.getByText(/^That title is too long/)).toBeInViewport({ ratio: 1 });
+});
+
 test('keeps added and dragged tasks in order after a restart', async ({
   page,
   project,

@@ -11,6 +11,7 @@ import { BaseInput, InlineError } from '../ui';
  * @param {ReturnType<typeof import('../../hooks/useTextDraft').useTextDraft>} props.draft
  * @param {string} props.variant A key of the theme's `typography`.
  * @param {string} [props.color] A key of the theme's `colors`, used while it is not focused.
+ * @param {import('react').Ref<import('react-native').View>} [props.errorRef]
  * @param {(isFocused: boolean) => void} props.onFocusChange
  */
 export function DraftInput({
@@ -18,6 +19,7 @@ export function DraftInput({
   draft,
   variant,
   color = 'text',
+  errorRef,
   onFocusChange,
   style,
   ...props
@@ -56,6 +58,7 @@ export function DraftInput({
         {...props}
       />
       <InlineError
+        ref={errorRef}
         message={draft.errorKey && t(`validation.${draft.errorKey}`)}
         style={styles.error}
       />

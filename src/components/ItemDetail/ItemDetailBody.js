@@ -1,18 +1,18 @@
 import { useCallback, useDeferredValue, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useProjectActions } from '../../hooks/useProjectActions';
 import { useTasks } from '../../hooks/useProjectData';
 import { useSyncClient } from '../../hooks/useSyncClient';
-import { createStyles, radius, spacing } from '../../theme';
+import { createStyles, radius, sizes, spacing } from '../../theme';
 import { CommentComposer } from '../Comments/CommentComposer';
 import { CommentPane } from '../Comments/CommentPane';
 import { CommentThread } from '../Comments/CommentThread';
 import { useThreadScroll } from '../Comments/useThreadScroll';
 import { ReorderableList } from '../Reorder/ReorderableList';
-import { Button, KeyboardBar, useIsTablet } from '../ui';
+import { Button, KeyboardBar } from '../ui';
 import { AddTaskBar } from './AddTaskBar';
 import { ItemSummary } from './ItemSummary';
 import { ParentStoryCard } from './ParentStoryCard';
@@ -24,6 +24,12 @@ const NO_TASKS = [];
 
 const renderTaskListGap = () => <TaskListGap />;
 
+/** Uses the window's shorter side, so that a rotation does not remount a focused composer. */
+function useHasCommentPane() {
+  const { width, height, fontScale } = useWindowDimensions();
+  return Math.min(width, height) / fontScale >= sizes.twoColumnWidth;
+}
+
 /**
  * One virtualized list: the item's fields are its header, a story's tasks are its rows, and the
  * comments are its footer. On a tablet the comments have a pane beside it.
@@ -34,7 +40,7 @@ export function ItemDetailBody({ item, commentId, onOpenItem }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isTablet = useIsTablet();
+  const hasCommentPane = useHasCommentPane();
   const sync = useSyncClient();
   const { moveItem } = useProjectActions();
   const tasks = useTasks(item.id);
@@ -46,9 +52,9 @@ export function ItemDetailBody({ item, commentId, onOpenItem }) {
   // The screen starts to slide in with the item's fields, and the rest follows in the next render.
   const hasDetails = useDeferredValue(true, false);
   const isStory = item.type === 'story';
-  const hasThread = hasDetails && !isTablet && !isAddingTask;
+  const hasThread = hasDetails && !hasCommentPane && !isAddingTask;
   // On a phone, a bar always covers the bottom inset.
-  const paddingBottom = spacing.lg + (isTablet ? insets.bottom : 0);
+  const paddingBottom = spacing.lg + (hasCommentPane ? insets.bottom : 0);
 
   const renderTask = useCallback(
     ({ item: task, ...dragProps }) => <TaskRow task={task} onOpen={onOpenItem} {...dragProps} />,
@@ -56,13 +62,14 @@ export function ItemDetailBody({ item, commentId, onOpenItem }) {
   );
 
   function handleResize() {
-    if (isEditingText) return;
-    if (isAddingTask) listRef.current?.scrollToEnd();
+    if (isEditingText) caret.scrollToError();
+    else if (isAddingTask) listRef.current?.scrollToEnd();
     else scrollToAnchor();
   }
 
   function handleContainerLayout({ layout }) {
-    if (isEditingText) caret.scrollToCaret(layout.height);
+    caret.setListHeight(layout.height);
+    if (isEditingText) caret.scrollToCaret();
     else handleResize();
   }
 
@@ -86,7 +93,11 @@ export function ItemDetailBody({ item, commentId, onOpenItem }) {
             contentContainerStyle={{ paddingBottom }}
             ListHeaderComponent={
               <View style={styles.header}>
-                <ItemSummary item={item} onFocusChange={setIsEditingText} />
+                <ItemSummary
+                  item={item}
+                  titleErrorRef={caret.errorRef}
+                  onFocusChange={setIsEditingText}
+                />
                 {item.type === 'task' && <ParentStoryCard task={item} onOpenItem={onOpenItem} />}
                 {hasDetails && isStory && <TaskListHeader tasks={tasks} />}
               </View>
@@ -119,7 +130,7 @@ export function ItemDetailBody({ item, commentId, onOpenItem }) {
           </KeyboardBar>
         )}
       </View>
-      {isTablet && (
+      {hasCommentPane && (
         <View style={styles.commentPane}>
           {hasDetails && <CommentPane item={item} commentId={commentId} onOpenItem={onOpenItem} />}
         </View>

@@ -21,9 +21,12 @@ function isLongText(text) {
 
 /**
  * The card of an item's editable fields, followed by any text of the user's that was not saved.
- * @param {{item: object, onFocusChange: (isFocused: boolean) => void}} props
+ * @param {object} props
+ * @param {object} props.item
+ * @param {import('react').Ref<View>} props.titleErrorRef Receives the title's error, if it has one.
+ * @param {(isFocused: boolean) => void} props.onFocusChange
  */
-export const ItemSummary = memo(function ItemSummary({ item, onFocusChange }) {
+export const ItemSummary = memo(function ItemSummary({ item, titleErrorRef, onFocusChange }) {
   const { t } = useTranslation('item');
   const sync = useSyncClient();
   const unsavedTexts = useUnsavedTexts(item.id);
@@ -48,6 +51,7 @@ export const ItemSummary = memo(function ItemSummary({ item, onFocusChange }) {
             label={t('text.title')}
             placeholder={t('text.title')}
             draft={drafts.title}
+            errorRef={titleErrorRef}
             onFocusChange={onFocusChange}
             returnKeyType="done"
             blurOnSubmit

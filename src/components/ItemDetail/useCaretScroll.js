@@ -1,6 +1,6 @@
 import { useMemo, useRef } from 'react';
 
-import { sizes } from '../../theme';
+import { sizes, spacing } from '../../theme';
 
 /**
  * Keeps the last touched point, where a tap puts the caret, in view while the keyboard shrinks the
@@ -11,9 +11,23 @@ import { sizes } from '../../theme';
 export function useCaretScroll(listRef, frameRef) {
   const scrollOffsetRef = useRef(0);
   const touchOffsetRef = useRef(0);
+  const listHeightRef = useRef(0);
+  const errorRef = useRef(null);
 
-  return useMemo(
-    () => ({
+  return useMemo(() => {
+    function scrollDownTo(contentOffset) {
+      const offset = contentOffset - listHeightRef.current;
+      if (offset > scrollOffsetRef.current)
+        listRef.current?.scrollToOffset({ offset, animated: false });
+    }
+
+    return {
+      errorRef,
+
+      setListHeight(height) {
+        listHeightRef.current = height;
+      },
+
       handleScrollOffsetChange(offset) {
         scrollOffsetRef.current = offset;
       },
@@ -24,12 +38,14 @@ export function useCaretScroll(listRef, frameRef) {
         });
       },
 
-      scrollToCaret(listHeight) {
-        const offset = touchOffsetRef.current + sizes.touchTarget - listHeight;
-        if (offset > scrollOffsetRef.current)
-          listRef.current?.scrollToOffset({ offset, animated: false });
+      scrollToCaret: () => scrollDownTo(touchOffsetRef.current + sizes.touchTarget),
+
+      /** The platform scrolls only as far as the caret's line, and the error is below it. */
+      scrollToError() {
+        errorRef.current?.measureLayout(frameRef.current, (x, y, width, height) =>
+          scrollDownTo(y + height + spacing.sm)
+        );
       },
-    }),
-    [listRef, frameRef]
-  );
+    };
+  }, [listRef, frameRef]);
 }
