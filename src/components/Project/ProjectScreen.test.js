@@ -53,6 +53,15 @@ it('loads a project on Retry after its first load failed', async () => {
   expect(await screen.findByText('Gift cards')).toBeOnTheScreen();
 });
 
+it('shows no toast over the screen that reports a deleted project', async () => {
+  const { fakeApi, project } = await renderBacklog();
+
+  await act(() => fakeApi.deleteProject(project.id));
+
+  await screen.findByText('This project is no longer available');
+  expect(screen.queryByText(/is no longer available to you/)).toBeNull();
+});
+
 it('leads from a deleted project to the workspace picker', async () => {
   const { fakeApi, project } = await renderBacklog();
 

@@ -2,6 +2,7 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useSyncClient } from '../../hooks/useSyncClient';
 import { useSyncNotices, useUnsavedTexts } from '../../hooks/useSyncState';
 import { useOverlay } from '../ui';
 import { NoticesSheet } from './NoticesSheet';
@@ -18,10 +19,16 @@ function truncateLabel(label) {
   return `${letters.slice(0, MAX_LABEL_LENGTH).join('').trimEnd()}…`;
 }
 
+/** ProjectStatusGate reports the open project's removal, and a toast would cover its button. */
+function isRedundant({ type, projectId, discardedCount }, openProjectId) {
+  return type === 'projectRemoved' && projectId === openProjectId && discardedCount === 0;
+}
+
 /** Shows each notice from the sync client as a toast, and a burst of them as one. */
 export function SyncNotices() {
   const { t } = useTranslation('sync');
   const { openSheet, showToast } = useOverlay();
+  const { store } = useSyncClient();
   const getErrorMessage = useErrorMessage();
   const burstRef = useRef({ messages: [], endsAt: 0 });
   // The sheet lists the open project's text, and a notice can be about another project.
@@ -48,6 +55,7 @@ export function SyncNotices() {
   }
 
   useSyncNotices((notice) => {
+    if (isRedundant(notice, store.getState().projectId)) return;
     const buildReviewAction = (sheet) => ({
       actionLabel: t('unsaved.review'),
       onAction: () => openSheet(sheet),
