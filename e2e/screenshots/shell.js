@@ -120,6 +120,21 @@ defineScene('project-removed', async ({ page, demo, openApp }) => {
   await page.getByText('This project is no longer available').waitFor();
 });
 
+defineScene('crash', async ({ page, demo, openDemo }) => {
+  const fields = { projectId: demo.project.id, type: 'story', title: 'Malformed comment' };
+  const story = await demo.accounts.maya.request('POST', '/items', fields);
+  // A comment without a body throws during its render.
+  const comment = { id: 'malformed', itemId: story.id, createdAt: story.createdAt, body: null };
+  const json = { data: [comment], nextCursor: null };
+  const headers = { 'Access-Control-Allow-Origin': '*' };
+  await page.route(/\/comments/, (route) => route.fulfill({ json, headers }));
+  await openDemo();
+  await tapButtons(page, 'Search');
+  await page.locator('input').fill(story.title);
+  await page.getByTestId('item-summary').first().tap();
+  await getButton(page, 'Restart Furlong').waitFor();
+});
+
 defineScene('forgot-password', async ({ page, openApp }) => {
   await openApp();
   await tapButtons(page, 'Forgot password?', 'Email me a code');

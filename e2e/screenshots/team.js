@@ -30,6 +30,21 @@ defineTapScene('project-settings', 'Settings', [/^Project Settings/], 'General')
 defineTapScene('project-time-zone', 'Settings', [/^Project Settings/, /^Time zone/], 'Abidjan');
 defineTapScene('project-delete', 'Settings', [/^Project Settings/, /^Delete project/], /^Type WEB/);
 
+for (const [name, buttons, text] of [
+  ['project-settings', [/^Project Settings/], 'Only admins can change this'],
+  ['import', [/^Project Settings/, /^Import/], 'Only admins can import'],
+]) {
+  defineScene(`${name}-admins-only`, async ({ page, demo, openApp }) => {
+    const { maya, sam } = demo.accounts;
+    const memberRoute = `/workspaces/${demo.workspace.id}/members/${sam.user.id}`;
+    await maya.request('PATCH', memberRoute, { role: 'admin' });
+    await openApp({ account: sam, project: demo.project, screen: 'Settings' });
+    await tapButtons(page, ...buttons);
+    await maya.request('PATCH', memberRoute, { role: 'member' });
+    await page.getByText(text).waitFor();
+  });
+}
+
 defineScene('members-read-only', async ({ page, demo, openApp }) => {
   const { sam } = demo.accounts;
   await sam.request('PATCH', '/me', { displayName: LONG_DISPLAY_NAME });

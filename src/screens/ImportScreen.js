@@ -16,7 +16,12 @@ export function ImportScreen() {
         {isAdmin ? (
           <ImportFlow key={project.id} projectId={project.id} />
         ) : (
-          <EmptyState icon="lock" title={t('adminsOnly.title')} message={t('adminsOnly.message')} />
+          <EmptyState
+            isScrollable
+            icon="lock"
+            title={t('adminsOnly.title')}
+            message={t('adminsOnly.message')}
+          />
         )}
       </ProjectStatusGate>
     </StackScreen>
