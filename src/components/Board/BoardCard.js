@@ -2,10 +2,10 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useItemKey } from '../../hooks/useProjectData';
 import { useIsAwaitingConnection } from '../../hooks/useSyncState';
-import { sizes, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { ConflictMark, PendingIcon } from '../Item/ItemSyncMark';
 import { TypeIcon } from '../Item/TypeIcon';
-import { Text, Touchable } from '../ui';
+import { Text, Touchable, useIsTablet } from '../ui';
 import { formatCardKey } from './formatCardKey';
 import { useCardFrameStyle } from './useCardFrameStyle';
 import { useItemLabel } from './useItemLabel';
@@ -30,7 +30,7 @@ export function BoardCard({ item, accessory, isLifted = false, ...touchableProps
   const label = useItemLabel(item);
   const isPending = useIsAwaitingConnection(item.id);
   const { width, fontScale } = useWindowDimensions();
-  const isWide = width / fontScale >= sizes.twoColumnWidth;
+  const isWide = useIsTablet();
   const maxFontScale = Math.min(2, Math.max(1, width / WIDTH_PER_FONT_SCALE));
   const hasTypeIcon = item.type !== 'task';
   const iconCount = Number(hasTypeIcon) + Number(isPending);

@@ -80,7 +80,7 @@ export function ProjectScreen({
             onTitlePress={isReady ? onTitlePress : undefined}
             onSubtitlePress={isReady ? onSubtitlePress : undefined}
             onBack={onBack}
-            isCrowded={Boolean(activity)}
+            isDense={Boolean(activity)}
             leading={!onBack && <IconButton icon="menu" label={t('openMenu')} onPress={showMenu} />}
             actions={
               <>

@@ -33,18 +33,18 @@ export function Button({
 }) {
   const styles = useStyles();
   const { colors } = useTheme();
-  // A dimmed gradient leaves its label unreadable on a dark ground.
-  const look = variant === 'primary' && props.isDisabled ? 'secondary' : variant;
-  const color = CONTENT_COLORS[look];
+  // A dimmed gradient leaves its label unreadable on a dark background.
+  const styleVariant = variant === 'primary' && props.isDisabled ? 'secondary' : variant;
+  const color = CONTENT_COLORS[styleVariant];
   const isSmall = isCompact || variant === 'link';
   return (
     <Touchable
       label={label}
       aria-busy={isLoading}
       onPress={isLoading ? undefined : onPress}
-      style={[styles.button, isCompact && styles.compact, styles[look], style]}
+      style={[styles.button, isCompact && styles.compact, styles[styleVariant], style]}
       {...props}>
-      {look === 'primary' && <Gradient style={StyleSheet.absoluteFill} />}
+      {styleVariant === 'primary' && <Gradient style={StyleSheet.absoluteFill} />}
       {isLoading && <ActivityIndicator color={colors[color]} />}
       {icon && !isLoading && <Icon name={icon} size={18} color={color} />}
       <Text

@@ -51,7 +51,7 @@ function Subtitle({ text, isCompact, hasChevron }) {
  * @param {() => void} [props.onTitlePress] Makes the title a button with a chevron.
  * @param {() => void} [props.onSubtitlePress] The same, with the chevron after the subtitle.
  * @param {import('react').ReactNode} [props.actions] Icon buttons after the title.
- * @param {boolean} [props.isCrowded] With three actions, a compact header also narrows its margins.
+ * @param {boolean} [props.isDense] For three actions. A compact header then also narrows its margins.
  */
 export function ScreenHeader({
   title,
@@ -61,7 +61,7 @@ export function ScreenHeader({
   onTitlePress,
   onSubtitlePress,
   actions,
-  isCrowded,
+  isDense,
 }) {
   const { t } = useTranslation();
   const isCompact = useIsNarrowerThan(REGULAR_MIN_WIDTH);
@@ -90,7 +90,7 @@ export function ScreenHeader({
       style={[
         styles.header,
         isCompact && styles.compactHeader,
-        isCompact && isCrowded && styles.crowdedHeader,
+        isCompact && isDense && styles.denseHeader,
       ]}>
       {onBack && <IconButton icon="chevron-left" label={t('back')} onPress={onBack} />}
       {leading}
@@ -119,7 +119,7 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.md,
   },
   compactHeader: { gap: spacing.sm },
-  crowdedHeader: { paddingHorizontal: spacing.md },
+  denseHeader: { paddingHorizontal: spacing.md },
   titles: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center', marginRight: -6 },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   title: { flexShrink: 1 },
