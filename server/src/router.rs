@@ -6,6 +6,7 @@ use axum::{
     Router,
     extract::{DefaultBodyLimit, MatchedPath, Request},
     http::{Extensions, HeaderMap, HeaderValue, StatusCode, header},
+    middleware,
     response::IntoResponse,
 };
 use tower_http::{
@@ -20,8 +21,11 @@ use tracing::{Level, Span};
 use utoipa_axum::router::OpenApiRouter;
 
 use crate::{
-    error::ApiError, extract::MAX_JSON_BYTES, project_transaction::PROJECT_VERSION_HEADER,
-    state::AppState, storage::Download,
+    error::ApiError,
+    extract::MAX_JSON_BYTES,
+    project_transaction::{PROJECT_VERSION_HEADER, check_session_after_refusal},
+    state::AppState,
+    storage::Download,
 };
 
 const MIN_COMPRESSED_BYTES: u16 = 1024;
@@ -78,6 +82,7 @@ pub fn build_router(state: AppState, cors_origins: Vec<HeaderValue>) -> Router {
             let message = "the route does not support this method";
             ApiError::new(StatusCode::METHOD_NOT_ALLOWED, "method_not_allowed", message)
         })
+        .layer(middleware::from_fn_with_state(state.clone(), check_session_after_refusal))
         .layer(DefaultBodyLimit::max(MAX_JSON_BYTES))
         .layer(CatchPanicLayer::custom(|_| ApiError::internal("handler panicked").into_response()))
         .layer(no_store)

@@ -61,14 +61,14 @@ pub fn read_table<T>(
 
 /// Returns the text with every line, the last included, ended by a line feed. It makes no copy.
 fn decode_text(mut bytes: Vec<u8>) -> Result<String, FileError> {
-    let mut is_after_return = false;
+    let mut is_after_carriage_return = false;
     bytes.retain_mut(|byte| {
-        let is_second_half = is_after_return && *byte == b'\n';
-        is_after_return = *byte == b'\r';
-        if is_after_return {
+        let is_end_of_crlf = is_after_carriage_return && *byte == b'\n';
+        is_after_carriage_return = *byte == b'\r';
+        if is_after_carriage_return {
             *byte = b'\n';
         }
-        !is_second_half
+        !is_end_of_crlf
     });
     bytes.push(b'\n');
     let text = String::from_utf8(bytes).map_err(|error| FileError::NotUtf8 {

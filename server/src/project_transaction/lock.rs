@@ -25,7 +25,8 @@ pub struct PendingWrite {
     pub transaction: PgTransaction<'static>,
     pub permit: OwnedSemaphorePermit,
     pub project_id: Uuid,
-    /// Read before the lock, so it is current only if the project's version stays the same.
+    /// Read before the lock. Every change to an item increments its project's version, so this is
+    /// current exactly when its `read_version` is the locked version.
     pub target_item: Option<Item>,
 }
 
@@ -41,9 +42,7 @@ pub async fn begin_write(writer: &Writer, target: Target) -> ApiResult<PendingWr
         Some(item) => Some(item.project_id),
         None => target.find_project_id(&mut transaction).await?,
     };
-    let Some(project_id) = project_id else {
-        return refuse_write(&mut transaction, writer, target).await;
-    };
+    let project_id = project_id.ok_or_else(|| target.build_not_found_error())?;
     if let Some(permit) = permits.try_acquire(project_id) {
         return Ok(PendingWrite { transaction, permit, project_id, target_item });
     }
@@ -54,7 +53,8 @@ pub async fn begin_write(writer: &Writer, target: Target) -> ApiResult<PendingWr
 }
 
 /// Checks the session, locks the project, and then reads the membership and the client's last
-/// write. It is one statement, because round trips are most of a write's cost.
+/// write. It is one statement, because round trips are most of a write's cost. An ended session
+/// finds no row, and `check_session_after_refusal` turns that 404 into 401.
 pub async fn lock_project(
     connection: &mut PgConnection,
     writer: &Writer,
@@ -75,9 +75,9 @@ pub async fn lock_project(
         writer.client.id,
         writer.client.sequence,
     )
-    .fetch_optional(&mut *connection)
-    .await?;
-    let Some(row) = row else { return refuse_write(connection, writer, target).await };
+    .fetch_optional(connection)
+    .await?
+    .ok_or_else(|| target.build_not_found_error())?;
 
     let mut stored_response = None;
     if let (Some(sequence), Some(status), Some(project_version)) =
@@ -103,14 +103,4 @@ pub async fn lock_project(
         created_at: row.created_at,
     };
     Ok(LockedProject { project, role: row.role, stored_response })
-}
-
-/// Answers 401 when the session has ended, and otherwise 404.
-async fn refuse_write<T>(
-    connection: &mut PgConnection,
-    writer: &Writer,
-    target: Target,
-) -> ApiResult<T> {
-    writer.token.require_active_session(connection, writer.state.clock.now()).await?;
-    Err(target.build_not_found_error())
 }

@@ -3,6 +3,7 @@
 mod commit;
 mod lock;
 mod permits;
+mod refusal;
 mod target;
 mod writer;
 
@@ -11,6 +12,7 @@ use sqlx::{PgConnection, PgTransaction};
 use uuid::Uuid;
 
 pub use permits::WritePermits;
+pub use refusal::check_session_after_refusal;
 pub use target::Target;
 pub use writer::{ClientHeaders, PROJECT_VERSION_HEADER, WriteResponse, Writer};
 

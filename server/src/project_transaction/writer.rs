@@ -11,6 +11,7 @@ use serde::Serialize;
 use utoipa::IntoParams;
 use uuid::Uuid;
 
+use super::refusal::WriterToken;
 use crate::{
     auth::Token,
     error::{ApiError, ApiResult},
@@ -51,6 +52,9 @@ impl FromRequestParts<AppState> for Writer {
 
     async fn from_request_parts(parts: &mut Parts, state: &AppState) -> ApiResult<Self> {
         let token = Token::from_headers(state, &parts.headers)?;
+        if let Some(writer_token) = parts.extensions.get::<WriterToken>() {
+            writer_token.get_or_init(|| token);
+        }
         let client = ClientHeaders {
             id: parse_header(&parts.headers, "Client-Id", "must be a UUID")?,
             sequence: parse_header(&parts.headers, "Client-Sequence", "must be an integer")?,

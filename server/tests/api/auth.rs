@@ -83,6 +83,20 @@ async fn write_to_an_unknown_record_gets_401_after_logout() {
 }
 
 #[tokio::test]
+async fn invalid_write_gets_401_after_logout() {
+    let project = TestProject::start().await;
+    project.admin.post("/auth/logout", json!({})).await.expect(204);
+
+    for response in [
+        project.post_item(json!({ "points": "many" })).await,
+        project.admin.delete("/items/not-a-uuid").await,
+        project.admin.with_sequence(1).post("/items", project.build_item(json!({}))).await,
+    ] {
+        response.expect_error(401, "unauthorized");
+    }
+}
+
+#[tokio::test]
 async fn token_expires_after_30_days() {
     let app = TestApp::start().await;
     let ada = app.sign_up("Ada").await;

@@ -98,3 +98,23 @@ async fn edits_that_wait_for_the_lock_keep_each_others_fields() {
     assert_eq!((title_edit.status, points_edit.status), (200, 200));
     assert_includes(&project.fetch_item(&story).await, json!({ "title": "Renamed", "points": 8 }));
 }
+
+#[tokio::test]
+async fn edit_that_waits_behind_a_deletion_does_not_revive_the_item() {
+    let project = TestProject::start().await;
+    let story = project.create_story(json!({})).await;
+    let lock = lock_project(&project).await;
+    let edit_story = async {
+        wait_for_blocked_writers(&project, 1).await;
+        project.admin.patch_item(&story, json!({ "title": "Renamed" })).await
+    };
+
+    let (deletion, edit, ()) = tokio::join!(
+        project.admin.delete_item(&story),
+        edit_story,
+        release_after_two_writers(&project, lock),
+    );
+
+    assert_eq!((deletion.status, edit.status), (204, 404));
+    assert_eq!(project.pull(0).await["items"], json!([]));
+}
