@@ -1,7 +1,7 @@
 //! Stores the records of an import.
 
 use serde::Serialize;
-use sqlx::types::Json;
+use sqlx::{Connection, types::Json};
 
 use super::{
     new_item::NewItem,
@@ -15,7 +15,7 @@ use crate::{
     snapshots::Points,
 };
 
-/// Bounds the size of a statement. A connection keeps a buffer as large as its largest one.
+/// Bounds the size of a statement, and so of the connection's buffer.
 const ITEMS_PER_INSERT: usize = 100;
 
 #[derive(Serialize)]
@@ -45,6 +45,8 @@ pub async fn insert_records(
     for batch in rows.chunks(ITEMS_PER_INSERT) {
         insert_items(transaction, batch).await?;
     }
+    // Otherwise each pooled connection would keep a buffer as large as its largest statement.
+    transaction.connection().shrink_buffers();
 
     for item in &plan.items {
         if let Some(release_id) = item.release_id {
